@@ -1,0 +1,52 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**'];
+
+/** Keeps imports pointing one way: `files` may not import anything that matches `banned`. */
+const layer = (files, banned, message) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: banned.join('|'), message }] }] },
+});
+const OUTSIDE_APP = ['/server/', '^node:', '^@expo/vector-icons$', '^date-fns$'];
+
+export default defineConfig([
+  { ignores: ['**/dist', '**/.expo', 'data', 'test-results', '**/expo-env.d.ts'] },
+  { files: ['apps/mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
+  {
+    ignores: ['apps/mobile/**'],
+    extends: [typescript.configs.recommended],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['apps/mobile/*.js', ...TESTS], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  layer(
+    ['packages/core/**'],
+    ['^node:', '/apps/', '^react', '^date-fns$'],
+    'The core does no I/O, knows neither app, and imports date-fns by subpath.',
+  ),
+  layer(['apps/server/**'], ['/mobile/'], 'The server imports the core, never the app.'),
+  layer(
+    ['apps/server/src/features/**'],
+    ['/mobile/', '^\\.\\./[a-z-]+/(.*routes|.*queries)$'],
+    'Features meet through their services.',
+  ),
+  layer(
+    ['apps/server/src/features/**/*routes.ts'],
+    ['/mobile/', '^drizzle-orm', '(queries|tables)$'],
+    'Routes call services.',
+  ),
+  layer(['apps/mobile/**'], OUTSIDE_APP, 'The app imports no server code and no large barrel.'),
+  layer(
+    ['apps/mobile/hooks/**'],
+    [...OUTSIDE_APP, '^@/(app|components)/'],
+    'Imports run from routes to components to hooks to services.',
+  ),
+  layer(
+    ['apps/mobile/{services,utils}/**'],
+    [...OUTSIDE_APP, '^@/(app|components|hooks|contexts)/'],
+    'Imports run from routes to components to hooks to services.',
+  ),
+]);
