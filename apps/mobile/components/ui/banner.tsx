@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, tintColors } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+import type { Action } from './button';
+import { Icon } from './icon';
+import { Stack } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export const MESSAGE_ICONS = {
+  info: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  error: 'alert-circle',
+} as const;
+
+type Props = { tone?: keyof typeof MESSAGE_ICONS; title?: string; text: string; action?: Action };
+
+export function Banner({ tone = 'info', title, text, action }: Props) {
+  const { ground, ink } = tintColors(useColors(), tone === 'info' ? 'primary' : tone);
+  return (
+    <View role={tone === 'error' ? 'alert' : undefined} style={[styles.banner, { backgroundColor: ground }]}>
+      <Icon name={MESSAGE_ICONS[tone]} size={20} color={ink} />
+      <Stack gap="none" grow>
+        {title ? (
+          <Text variant="label" style={{ color: ink }}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="meta" style={[styles.text, { color: ink }]}>
+          {text}
+        </Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="label" style={[styles.actionLabel, { color: ink }]}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Stack>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', gap: 10, padding: 12, borderRadius: radius.control },
+  text: { paddingVertical: 1 },
+  action: { alignSelf: 'flex-start', justifyContent: 'center', marginBottom: -10, marginTop: -4 },
+  actionLabel: { textDecorationLine: 'underline' },
+});

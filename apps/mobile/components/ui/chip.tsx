@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+import { radius, spacing } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+import type { Action } from './button';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+
+type Props = TouchableProps & Action & { selected?: boolean; icon?: IconName };
+
+/** A button, or a checkbox when it is given `selected`. */
+export function Chip({ label, selected, icon, style, ...rest }: Props) {
+  const colors = useColors();
+  const tone = selected ? 'onPrimary' : 'secondary';
+  const paint = selected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { backgroundColor: colors.card, borderColor: colors.divider };
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      {...rest}
+      style={[styles.chip, paint, style]}
+    >
+      {icon && <Icon name={icon} size={18} tone={tone} />}
+      <Text variant="label" tone={tone}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { radius } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+import { Text } from './text';
+
+const MOST_SHOWN = 99;
+
+/** A number of unread or waiting things; nothing at zero. */
+export function CountBadge({ count }: { count: number }) {
+  const colors = useColors();
+  if (count <= 0) return null;
+  return (
+    <View style={[styles.badge, { backgroundColor: colors.primary }]}>
+      <Text variant="meta" tone="onPrimary" center style={styles.count}>
+        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { minWidth: 22, paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.pill },
+  count: { fontWeight: '700' },
+});

@@ -1,0 +1,24 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { useColors } from '@/hooks/use-colors';
+import { i18n } from '@/locales/i18n';
+import { Notice } from './notice';
+
+/** Needs no provider, since it may replace the root layout. */
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  const colors = useColors();
+  // A browser remembers a script that failed to load, so only a new page load can recover.
+  const recover = () => (Platform.OS === 'web' ? location.reload() : void retry());
+  return (
+    <ScrollView role="main" style={{ backgroundColor: colors.page }} contentContainerStyle={styles.page}>
+      <Notice
+        icon="construct-outline"
+        title={i18n.t('crash.title')}
+        text={i18n.t('crash.text')}
+        action={{ label: i18n.t('retry'), onPress: recover }}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,0 +1,50 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { radius, sizes, spacing, typography } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+type Props = InputProps & { invalid?: boolean; leading?: ReactNode; trailing?: ReactNode };
+
+/** The bare outlined input, for places where a visible label would be in the way. Give it an `aria-label`. */
+export function InputBox({ invalid, leading, trailing, style, onFocus, onBlur, ...rest }: Props) {
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  const edge = invalid ? colors.error : focused ? colors.primary : colors.inputBorder;
+  const paint = { backgroundColor: rest.editable === false ? colors.fill : colors.card, borderColor: edge };
+  return (
+    <View style={[styles.box, paint, (focused || invalid) && { boxShadow: `inset 0 0 0 1px ${edge}` }]}>
+      {leading ? <View style={styles.leading}>{leading}</View> : null}
+      <TextInput
+        placeholderTextColor={colors.muted}
+        {...rest}
+        aria-invalid={invalid}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, { color: colors.text }, style]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.control },
+  leading: { paddingLeft: 12, marginRight: -spacing.xs },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control - 2,
+    padding: 12,
+    fontSize: typography.body.fontSize,
+    // The box shows the focus, so the browser's own ring would be a second one.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

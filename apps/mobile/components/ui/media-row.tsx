@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radius, sizes, spacing } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+import { Badge, type BadgeProps } from './badge';
+import { Card } from './card';
+import { Icon, type IconName } from './icon';
+import { Picture } from './picture';
+import { Row, Stack } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+type Props = {
+  imageUrl?: string | null;
+  /** Shown until the picture has loaded, and where there is none. */
+  icon?: IconName;
+  title: string;
+  meta?: string;
+  badges?: readonly BadgeProps[];
+  locked?: boolean;
+  /** Sits beside the row's own button, so it may be a control. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+};
+
+export function MediaRow({
+  imageUrl,
+  icon = 'image-outline',
+  title,
+  meta,
+  badges,
+  locked,
+  trailing,
+  onPress,
+}: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const Body = onPress ? Touchable : View;
+  return (
+    <Card style={styles.card}>
+      <Body onPress={onPress} style={styles.body}>
+        <View style={[styles.picture, { backgroundColor: colors.primaryTint }]}>
+          <Icon name={icon} size={32} tone="primary" />
+          {imageUrl ? <Picture url={imageUrl} style={StyleSheet.absoluteFill} /> : null}
+        </View>
+        <Stack gap="xs" grow>
+          <Text variant="cardTitle" numberOfLines={3}>
+            {title}
+          </Text>
+          {meta ? (
+            <Text variant="meta" numberOfLines={2}>
+              {meta}
+            </Text>
+          ) : null}
+          {badges?.length ? (
+            <Row gap="xs" wrap>
+              {badges.map((badge) => (
+                <Badge key={badge.label} {...badge} />
+              ))}
+            </Row>
+          ) : null}
+        </Stack>
+        {locked && <Icon name="lock-closed" size={20} tone="muted" label={t('locked')} />}
+      </Body>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: 0, gap: 0 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
+  picture: {
+    width: sizes.picture,
+    height: sizes.picture,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
+  trailing: { paddingRight: spacing.sm },
+});

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+import type { Option } from './option-group';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+type Props<T> = { options: readonly Option<T>[]; value: T; onChange: (value: T) => void; label?: string };
+
+/** Sub-tabs. Each is as wide as its label needs, and with large text they wrap to a second line. */
+export function Segments<T>({ options, value, onChange, label }: Props<T>) {
+  const colors = useColors();
+  return (
+    <View role="tablist" aria-label={label} style={[styles.track, { backgroundColor: colors.divider }]}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.face, selected && { backgroundColor: colors.card }]}>
+              <Text variant="label" tone={selected ? 'primary' : 'secondary'} center>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+    paddingHorizontal: spacing.xs,
+  },
+  segment: { flexGrow: 1, maxWidth: '100%', paddingVertical: spacing.xs },
+  face: { flexGrow: 1, justifyContent: 'center', padding: 6, borderRadius: radius.sm },
+});

@@ -1,0 +1,94 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, sizes, spacing } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+import { ScrollContext, useScroller } from '@/hooks/use-scroller';
+import { IconButton } from './icon-button';
+import { KeyboardClear } from './keyboard-clear';
+import type { SheetProps } from './sheet';
+import { Row, Stack } from './stack';
+import { Text } from './text';
+
+const SLIDE = { duration: 200 };
+
+// The library's own ground and handle announce themselves to screen readers, in English.
+function Ground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.ground, { backgroundColor: useColors().page }]} />;
+}
+
+function Handle() {
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.grip, { backgroundColor: useColors().inputBorder }]} />
+    </View>
+  );
+}
+
+/** The sheet rests on a frame that ends at the keyboard, so an ordinary `TextField` works inside it. */
+export function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'open'>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const { contentRef, scrollTo, handlers } = useScroller(scrollRef);
+
+  // The owner may keep the sheet open, to ask about unsaved text; it must then slide back.
+  const swipedAway = () => {
+    sheetRef.current?.expand();
+    onClose();
+  };
+
+  return (
+    <GestureHandlerRootView style={styles.layer}>
+      <KeyboardClear style={styles.layer}>
+        <View style={[styles.layer, styles.column, { marginTop: insets.top + spacing.lg }]}>
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            animationConfigs={SLIDE}
+            backgroundComponent={Ground}
+            handleComponent={Handle}
+            enablePanDownToClose
+            // In a browser, dragging over the content selects text.
+            enableContentPanningGesture={Platform.OS !== 'web'}
+            onClose={swipedAway}
+          >
+            <BottomSheetScrollView ref={scrollRef} {...handlers} keyboardShouldPersistTaps="handled">
+              <Stack
+                ref={contentRef}
+                collapsable={false}
+                style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+              >
+                <Row between style={styles.header}>
+                  <Text variant="heading">{title}</Text>
+                  <IconButton icon="close" tone="muted" label={t('close')} onPress={onClose} />
+                </Row>
+                <ScrollContext value={scrollTo}>{children}</ScrollContext>
+              </Stack>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </KeyboardClear>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: 'box-none' },
+  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+  ground: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, pointerEvents: 'none' },
+  handle: { alignItems: 'center', paddingVertical: spacing.sm },
+  grip: { width: 36, height: 4, borderRadius: radius.pill },
+  content: { paddingHorizontal: spacing.md },
+  header: { marginRight: -spacing.sm, marginBottom: -spacing.sm },
+});

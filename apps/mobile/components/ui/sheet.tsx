@@ -1,0 +1,26 @@
+import { Suspense, useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '@/hooks/use-colors';
+import { Overlay } from './overlay';
+import { preloadSheets, SheetPanel } from './sheet-loader';
+
+export type SheetProps = { open: boolean; onClose: () => void; title: string; children: ReactNode };
+
+/** Its children exist only while it is open. */
+export function Sheet({ open, ...panel }: SheetProps) {
+  const colors = useColors();
+  useEffect(preloadSheets, []);
+  if (!open) return null;
+  return (
+    <Overlay label={panel.title} onClose={panel.onClose}>
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={panel.onClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+      <Suspense>
+        <SheetPanel {...panel} />
+      </Suspense>
+    </Overlay>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Ref } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { spacing, type Gap } from '@/constants/theme';
+
+const ALIGNMENTS = {
+  start: 'flex-start',
+  center: 'center',
+  end: 'flex-end',
+  baseline: 'baseline',
+  stretch: 'stretch',
+} as const;
+
+type StackProps = ViewProps & {
+  gap?: Gap | 'none';
+  align?: keyof typeof ALIGNMENTS;
+  grow?: boolean;
+  ref?: Ref<View>;
+};
+type RowProps = StackProps & { wrap?: boolean; between?: boolean };
+
+export function Stack({ gap = 'md', align = 'stretch', grow, style, ...rest }: StackProps) {
+  const layout = { gap: gap === 'none' ? 0 : spacing[gap], alignItems: ALIGNMENTS[align] };
+  return <View {...rest} style={[layout, grow && styles.grow, style]} />;
+}
+
+export function Row({ gap = 'sm', align = 'center', wrap, between, style, ...rest }: RowProps) {
+  return (
+    <Stack
+      {...rest}
+      gap={gap}
+      align={align}
+      style={[styles.row, wrap && styles.wrap, between && styles.between, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  between: { justifyContent: 'space-between' },
+});

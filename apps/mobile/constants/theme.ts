@@ -1,0 +1,105 @@
+import type { TextStyle } from 'react-native';
+
+const light = {
+  page: '#F8FAFC',
+  card: '#FFFFFF',
+  fill: '#F1F5F9',
+  divider: '#E2E8F0',
+  inputBorder: '#7793B9',
+  scrim: 'rgba(15, 23, 42, 0.5)',
+  text: '#0F172A',
+  secondary: '#334155',
+  muted: '#5B6A7F',
+  primary: '#2B59C3',
+  onPrimary: '#FFFFFF',
+  accent: '#C05205',
+  success: '#17843F',
+  warning: '#8E6D05',
+  error: '#E51414',
+  primaryTint: '#E0E9F7',
+  onPrimaryTint: '#1E4294',
+  accentTint: '#FFEDD5',
+  onAccentTint: '#9A3412',
+  successTint: '#DCFCE7',
+  onSuccessTint: '#166534',
+  warningTint: '#FEF9C3',
+  onWarningTint: '#854D0E',
+  errorTint: '#FEE2E2',
+  onErrorTint: '#991B1B',
+};
+
+export type Colors = typeof light;
+
+const dark: Colors = {
+  page: '#0B1120',
+  card: '#1E293B',
+  fill: '#334155',
+  divider: '#334155',
+  inputBorder: '#758CAC',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  text: '#F8FAFC',
+  secondary: '#CBD5E1',
+  muted: '#9FACBF',
+  primary: '#5B8DEF',
+  onPrimary: '#0B1120',
+  accent: '#FB923C',
+  success: '#4ADE80',
+  warning: '#FACC15',
+  error: '#F87171',
+  primaryTint: '#1A2744',
+  onPrimaryTint: '#AECBFA',
+  accentTint: '#43240F',
+  onAccentTint: '#FDBA74',
+  successTint: '#12382A',
+  onSuccessTint: '#86EFAC',
+  warningTint: '#3A300F',
+  onWarningTint: '#FDE68A',
+  errorTint: '#451A22',
+  onErrorTint: '#FCA5A5',
+};
+
+export const palettes = { light, dark };
+export type Scheme = keyof typeof palettes;
+
+export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export type Gap = keyof typeof spacing;
+
+export const radius = { sm: 8, control: 12, card: 16, sheet: 24, pill: 999 } as const;
+
+/** `target` is the least height and width of anything that can be tapped. */
+export const sizes = { target: 44, control: 48, picture: 72, column: 640, wideColumn: 1040 } as const;
+
+export const typography = {
+  title: { fontSize: 26, lineHeight: 32, fontWeight: '800' },
+  heading: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
+  cardTitle: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
+  body: { fontSize: 16, lineHeight: 23 },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
+  meta: { fontSize: 13, lineHeight: 18 },
+  number: { fontSize: 36, lineHeight: 44, fontWeight: '800', fontVariant: ['tabular-nums'] },
+} satisfies Record<string, TextStyle>;
+
+/** The colour of text or of an icon, on the page or on a card. */
+export type Tone =
+  'default' | 'secondary' | 'muted' | 'primary' | 'success' | 'warning' | 'error' | 'accent' | 'onPrimary';
+
+export function toneColor(colors: Colors, tone: Tone): string {
+  return tone === 'default' ? colors.text : colors[tone];
+}
+
+const TINTS = {
+  neutral: ['fill', 'secondary'],
+  primary: ['primaryTint', 'onPrimaryTint'],
+  accent: ['accentTint', 'onAccentTint'],
+  success: ['successTint', 'onSuccessTint'],
+  warning: ['warningTint', 'onWarningTint'],
+  error: ['errorTint', 'onErrorTint'],
+} as const;
+
+/** A pale ground with the ink that reads on it. */
+export type Tint = keyof typeof TINTS;
+
+export function tintColors(colors: Colors, tint: Tint): { ground: string; ink: string } {
+  const [ground, ink] = TINTS[tint];
+  return { ground: colors[ground], ink: colors[ink] };
+}

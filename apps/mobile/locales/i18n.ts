@@ -1,0 +1,25 @@
+// Hermes has no Intl.PluralRules, and i18next looks for it when it starts.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { sk } from './sk';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof sk;
+  }
+}
+
+/** For text outside React: `i18n.t('common:tryLater')`. */
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'sk',
+  fallbackLng: false,
+  resources: { sk },
+  defaultNS: 'common',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+  react: { useSuspense: false },
+});

@@ -1,0 +1,37 @@
+import { account } from './account';
+import { calculator } from './calculator';
+import { coaching } from './coaching';
+import { common } from './common';
+import { community } from './community';
+import { content } from './content';
+import { exercises } from './exercises';
+import { legal } from './legal';
+import { meals } from './meals';
+import { membership } from './membership';
+import { moderation } from './moderation';
+import { planning } from './planning';
+import { profile } from './profile';
+import { referrals } from './referrals';
+import { training } from './training';
+import { uploads } from './uploads';
+import { workout } from './workout';
+
+export const sk = {
+  account,
+  calculator,
+  coaching,
+  common,
+  community,
+  content,
+  exercises,
+  legal,
+  meals,
+  membership,
+  moderation,
+  planning,
+  profile,
+  referrals,
+  training,
+  uploads,
+  workout,
+} as const;

@@ -1,0 +1,35 @@
+import '@/locales/i18n';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: require('react-native').View }));
+jest.mock('expo-video', () => require('./fake-video'));
+jest.mock('expo-notifications', () => require('./fake-notifications'));
+
+// The real icon loads its font after mounting, which would update state outside act().
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+// The real sheet waits for a layout that never comes.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { ScrollView } = require('react-native');
+  return { __esModule: true, default: ({ children }) => children, BottomSheetScrollView: ScrollView };
+});
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 360, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(800),
+    measureFirstChildLayout: box(800),
+    measureItemLayout: box(80),
+  };
+});
