@@ -1,10 +1,10 @@
 import { dumbbell } from './equipment';
 import { add, angleOf, between, cos, dot, minus, sin, times, vec } from './geometry';
-import { FAR, NEAR, PALETTE } from './palette';
+import { FACING, FAR, NEAR, PALETTE, type Tone } from './palette';
 import { ball, rod, shape, type Shape, type Solid } from './shapes';
 import { frameAt, solveArm, solveLeg, spineAt, within, type Frame, type Pose, type Side } from './skeleton';
 
-/** From this angle on the camera sees the chest, so both arms pass in front of it. */
+/** From this angle on the camera sees the chest, so both arms pass in front of it and no side is shaded. */
 const FRONT_VIEW = 55;
 
 /** Sections of the trunk: the share of the spine, then half its depth, height and width. */
@@ -14,8 +14,11 @@ const SECTIONS = [
   [0.38, 9.4, 5, 13],
   [0.55, 10.2, 6, 14],
   [0.74, 11.6, 9, 15.8],
-  [0.96, 8.4, 7, 17.5],
+  [0.98, 8.2, 7, 18],
 ] as const;
+
+/** Where the dots that make up the mouth lie across the face. */
+const SMILE = Array.from({ length: 13 }, (_, step) => (step - 6) * 0.45);
 
 function oval(frame: Frame, x: number, y: number, depth: number, height: number, width: number): Solid {
   return {
@@ -47,7 +50,7 @@ function trunk(pose: Pose): { hips: Shape; shirt: Shape[] } {
 function head(pose: Pose, turn: number): Shape[] {
   const shoulders = spineAt(pose, 1);
   const lean = pose.headLean ?? pose.lean + (pose.curl ?? 0) / 2;
-  const neck = frameAt(within(shoulders, 0, 6), lean, pose.sideBend);
+  const neck = frameAt(within(shoulders, 0, 6.5), lean, pose.sideBend);
   const skull = { ...neck, origin: within(neck, 1, 15.5) };
   const camera = vec(sin(turn), 0, cos(turn));
   const inView = (x: number, y: number, z: number, radius: number, colour: string): Shape[] => {
@@ -55,20 +58,20 @@ function head(pose: Pose, turn: number): Shape[] {
     return dot(minus(spot, skull.origin), camera) > 1.5 ? [shape(colour, ball(spot, radius))] : [];
   };
   return [
-    shape(PALETTE.hair, ball(within(skull, -7.5, 11), 5.2)),
-    rod(FAR.skin, neck.origin, skull.origin, 4.2),
+    shape(PALETTE.hair, ball(within(skull, -6, 12), 5.2)),
+    rod(FAR.skin, within(shoulders, 0, 7.5), skull.origin, 3.9),
     shape(PALETTE.hair, oval(skull, -1.2, 1.8, 11.2, 11, 10.6)),
     shape(NEAR.skin, oval(skull, 2.6, -0.8, 8, 9, 8.4), ball(within(skull, 5, -7), 4.4)),
     shape(NEAR.skin, ball(within(skull, 10.4, -2), 1.8)),
     shape(PALETTE.hair, oval(skull, 1.5, 7.6, 8.6, 4, 8)),
     ...[-3.8, 3.8].flatMap((z) => inView(7.4, 0.6, z, 1.05, PALETTE.hair)),
+    ...SMILE.flatMap((z) => inView(9 - Math.abs(z) * 0.4, -6.2 + z * z * 0.16, z, 0.55, PALETTE.lips)),
     ...[-9, 9].flatMap((z) => inView(-2, -1, z, 2.3, NEAR.skin)),
   ];
 }
 
-function leg(pose: Pose, side: Side): Shape[] {
+function leg(pose: Pose, side: Side, tone: Tone): Shape[] {
   const { root, joint, to, pitch } = solveLeg(pose, side);
-  const tone = side === 1 ? NEAR : FAR;
   const calf = between(joint, to, 0.3);
   const cuff = between(joint, to, 0.78);
   const foot = frameAt(to, pitch ?? angleOf(minus(joint, to)) + 20);
@@ -88,13 +91,12 @@ function leg(pose: Pose, side: Side): Shape[] {
   ];
 }
 
-function arm(pose: Pose, side: Side): Shape[] {
+function arm(pose: Pose, side: Side, tone: Tone): Shape[] {
   const { root, joint, to, fingers, dumbbell: handle } = solveArm(pose, side);
-  const tone = side === 1 ? NEAR : FAR;
   const weight = handle && dumbbell(to, handle);
   return [
-    rod(tone.skin, root, joint, 5.2, 4),
-    rod(tone.sleeve, root, between(root, joint, 0.34), 6.2, 5.5),
+    rod(tone.skin, root, joint, 4.9, 3.9),
+    rod(tone.sleeve, root, between(root, joint, 0.36), 5.5, 5.1),
     ...(weight?.far ?? []),
     rod(tone.skin, joint, to, 4.1, 2.7),
     fingers ? rod(tone.skin, to, add(to, times(fingers, 9)), 3.4, 2.1) : shape(tone.skin, ball(to, 4)),
@@ -106,19 +108,21 @@ function arm(pose: Pose, side: Side): Shape[] {
 export function drawFigure(pose: Pose, turn: number): Shape[] {
   const { behind = [], betweenLegs = [], held = [], front = [] } = pose.props ?? {};
   const { hips, shirt } = trunk(pose);
-  const farArm = arm(pose, -1);
+  const fromFront = turn >= FRONT_VIEW;
+  const [near, far] = fromFront ? [FACING, FACING] : [NEAR, FAR];
+  const farArm = arm(pose, -1, far);
   return [
     ...behind,
-    ...(turn < FRONT_VIEW ? farArm : []),
-    ...leg(pose, -1),
+    ...(fromFront ? [] : farArm),
+    ...leg(pose, -1, far),
     ...betweenLegs,
     hips,
-    ...leg(pose, 1),
+    ...leg(pose, 1, near),
     ...shirt,
     ...head(pose, turn),
     ...held,
-    ...(turn < FRONT_VIEW ? [] : farArm),
-    ...arm(pose, 1),
+    ...(fromFront ? farArm : []),
+    ...arm(pose, 1, near),
     ...front,
   ];
 }

@@ -5,6 +5,7 @@ export const PALETTE = {
   shadow: '#1E4294',
   shirt: '#2B59C3',
   sole: '#FFFFFF',
+  lips: '#B4533C',
   hair: '#2A2238',
   accent: '#F97316',
   accentDark: '#C9560A',
@@ -15,5 +16,8 @@ export const PALETTE = {
   matEdge: '#7C9FE3',
 };
 
-export const NEAR = { skin: '#F3BE98', sleeve: '#4673DA', leggings: '#43526B', shoe: '#4673DA' };
-export const FAR = { skin: '#D99C72', sleeve: '#1E4294', leggings: '#222D42', shoe: '#1E4294' };
+export type Tone = Record<'skin' | 'sleeve' | 'leggings' | 'shoe', string>;
+
+export const NEAR: Tone = { skin: '#F3BE98', sleeve: '#4673DA', leggings: '#43526B', shoe: '#4673DA' };
+export const FACING: Tone = { ...NEAR, sleeve: PALETTE.shirt };
+export const FAR: Tone = { skin: '#D99C72', sleeve: '#1E4294', leggings: '#222D42', shoe: '#1E4294' };

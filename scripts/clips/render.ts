@@ -14,7 +14,7 @@ const INPUT_OPTIONS = `-f rawvideo -pix_fmt rgb24 -s ${WIDTH}x${HEIGHT} -r ${FRA
 const COLOUR_OPTIONS =
   '-vf scale=out_color_matrix=bt709 -colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1';
 const CODEC_OPTIONS =
-  '-c:v libx264 -preset slow -tune animation -crf 24 -pix_fmt yuv420p -movflags +faststart';
+  '-c:v libx264 -preset slow -tune animation -crf 25 -pix_fmt yuv420p -movflags +faststart';
 
 async function render(slug: string, move: Move): Promise<void> {
   const picture = pictureOf(move);

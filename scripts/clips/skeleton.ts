@@ -20,6 +20,7 @@ const SPINE_LINKS = 6;
 
 /** 1 is the side nearer to the camera. */
 export type Side = 1 | -1;
+export const opposite = (side: Side): Side => (side === 1 ? -1 : 1);
 
 export interface Limb {
   /** The ankle or the hand. */

@@ -1,7 +1,7 @@
 import { mat } from '../equipment';
 import { add, between, mix, sideways, sin, times, toward, vec } from '../geometry';
 import type { Move } from '../picture';
-import { BONE, type Side } from '../skeleton';
+import { BONE, opposite } from '../skeleton';
 import { ease, hold, inTurn, repetition, wave } from '../tempo';
 import {
   ALL_FOURS,
@@ -17,8 +17,6 @@ import {
   palmOnFloor,
   straightArm,
 } from './stances';
-
-const opposite = (side: Side): Side => (side === 1 ? -1 : 1);
 
 export const CORE_MOVES: Record<string, Move> = {
   doska: {

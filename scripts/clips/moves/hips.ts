@@ -38,7 +38,7 @@ export const HIP_MOVES: Record<string, Move> = {
   },
   'rumunsky-mrtvy-tah': {
     seconds: 3.8,
-    turn: 20,
+    turn: 6,
     poster: 0.5,
     pose: (phase) => {
       const depth = repetition(phase);

@@ -1,7 +1,7 @@
 import { barbell, bench, kettlebell, wall } from '../equipment';
 import { add, atDepth, between, mix, sin, toward, vec } from '../geometry';
 import type { Move } from '../picture';
-import { BONE, frameAt, within, type Pose } from '../skeleton';
+import { BONE, frameAt, opposite, within, type Pose } from '../skeleton';
 import { ease, hold, inTurn, repetition, wave } from '../tempo';
 import {
   feetApart,
@@ -90,7 +90,7 @@ export const LEG_MOVES: Record<string, Move> = {
         lean: 9 * depth,
         headLean: 0,
         leg: (side) => {
-          const step = ease(inTurn(phase, side === 1 ? -1 : 1), 0, 0.72);
+          const step = ease(inTurn(phase, opposite(side)), 0, 0.72);
           const foot = onToes(-96 * step, side * 10, step * mix(50, 78, depth));
           return { ...foot, to: add(foot.to, vec(0, 7 * sin(step * 180))) };
         },

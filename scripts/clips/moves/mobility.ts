@@ -1,13 +1,14 @@
 import { mat } from '../equipment';
 import { add, angleOf, atDepth, jointBetween, minus, mix, sideways, times, toward, vec } from '../geometry';
 import type { Move } from '../picture';
-import { BONE } from '../skeleton';
+import { BONE, HIP_OFFSET } from '../skeleton';
 import { hold, inTurn, repetition, wave } from '../tempo';
 import {
   ALL_FOURS,
   ARM_LENGTH,
   feetApart,
   flatFoot,
+  handOnHip,
   hipOver,
   KNEE_HEIGHT,
   LEG_LENGTH,
@@ -92,14 +93,14 @@ export const MOBILITY_MOVES: Record<string, Move> = {
     pose: (phase) => {
       const stretch = repetition(phase);
       const knee = vec(-25, KNEE_HEIGHT);
+      const hip = add(knee, toward(mix(2, 24, stretch), BONE.thigh));
+      const kneeling = { to: atDepth(add(knee, toward(271, BONE.shin)), -HIP_OFFSET), pitch: ON_LACES };
       return {
-        hip: add(knee, toward(mix(2, 24, stretch), BONE.thigh)),
+        hip,
         lean: -3 * stretch,
-        leg: (side, hip) =>
-          side === 1
-            ? { to: atDepth(add(knee, toward(271, BONE.shin)), hip.z), pitch: ON_LACES }
-            : flatFoot(30, -11),
-        arm: (_, shoulder) => straightArm(shoulder, mix(170, -10, stretch)),
+        leg: (side) => (side === 1 ? flatFoot(30, 11) : kneeling),
+        arm: (side, shoulder) =>
+          side === 1 ? handOnHip(hip, side) : straightArm(shoulder, mix(170, -10, stretch)),
         props: { behind: mat(-94, 66) },
       };
     },
@@ -113,10 +114,10 @@ export const MOBILITY_MOVES: Record<string, Move> = {
       return {
         ...STANDING,
         hip: hipOver(1, mix(-1, -20, fold)),
-        lean: 122 * fold,
+        lean: 112 * fold,
         curl: 58 * Math.sqrt(fold),
-        headLean: 164 * fold ** 0.8,
-        arm: (_, shoulder) => straightArm(shoulder, mix(176, 184, fold)),
+        headLean: 150 * fold ** 0.8,
+        arm: (_, shoulder) => straightArm(shoulder, mix(176, 196, fold)),
       };
     },
   },

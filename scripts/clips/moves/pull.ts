@@ -22,7 +22,7 @@ export const PULL_MOVES: Record<string, Move> = {
   zhyb: {
     seconds: 3.6,
     turn: 64,
-    poster: 0.36,
+    poster: 0.5,
     pose: (phase) => {
       const pull = repetition(phase);
       return {
@@ -38,8 +38,8 @@ export const PULL_MOVES: Record<string, Move> = {
   },
   'stahovanie-kladky': {
     seconds: 3.4,
-    turn: 34,
-    poster: 0.22,
+    turn: 42,
+    poster: 0.14,
     pose: (phase) => {
       const pull = repetition(phase);
       const bar = between(vec(9, 156), vec(3, 100), pull);
@@ -89,8 +89,8 @@ export const PULL_MOVES: Record<string, Move> = {
   },
   'bicepsovy-zdvih': {
     seconds: 4.6,
-    turn: 26,
-    poster: 0.17,
+    turn: 8,
+    poster: 0.145,
     pose: (phase) => ({
       ...STANDING,
       arm: (side, shoulder) => {

@@ -19,15 +19,15 @@ export const PUSH_MOVES: Record<string, Move> = {
   kluk: {
     seconds: 3,
     turn: 14,
-    poster: 0.2,
+    poster: 0.17,
     pose: (phase) => {
-      const lean = mix(72, 88.5, repetition(phase));
+      const lean = mix(72.6, 88.5, repetition(phase));
       return {
         hip: add(onToes(-86, 0, 80).to, toward(lean, LEG_LENGTH)),
         lean,
         leg: (side) => onToes(-86, side * 8.5, 80),
-        arm: (side) => palmOnFloor(54, side * 24),
-        props: { behind: mat(-88, 92) },
+        arm: (side) => palmOnFloor(49, side * 24),
+        props: { behind: mat(-88, 104) },
       };
     },
   },
@@ -49,7 +49,7 @@ export const PUSH_MOVES: Record<string, Move> = {
   },
   'tlak-na-lavicke': {
     seconds: 3.4,
-    turn: 32,
+    turn: 39,
     poster: 0,
     pose: (phase) => {
       const bar = between(vec(-33, 109), vec(-21, 67), repetition(phase));
@@ -73,7 +73,7 @@ export const PUSH_MOVES: Record<string, Move> = {
       return {
         ...STANDING,
         arm: (side, shoulder) => ({
-          to: add(shoulder, vec(mix(9, 1, press), mix(10, 58, press), side * mix(23, 3, press ** 2))),
+          to: add(shoulder, vec(mix(8, 1, press), mix(10, 58, press), side * mix(28, 3, press ** 3.5))),
           bend: vec(0.4, -1, side),
           dumbbell: ACROSS,
         }),
