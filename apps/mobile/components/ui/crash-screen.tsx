@@ -3,6 +3,7 @@ import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { useColors } from '@/hooks/use-colors';
 import { i18n } from '@/locales/i18n';
 import { Notice } from './notice';
+import { Text } from './text';
 
 /** Needs no provider, since it may replace the root layout. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
@@ -11,6 +12,9 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const recover = () => (Platform.OS === 'web' ? location.reload() : void retry());
   return (
     <ScrollView role="main" style={{ backgroundColor: colors.page }} contentContainerStyle={styles.page}>
+      <Text variant="title" tone="primary" center>
+        {i18n.t('appName')}
+      </Text>
       <Notice
         icon="construct-outline"
         title={i18n.t('crash.title')}

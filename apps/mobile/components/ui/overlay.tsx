@@ -1,11 +1,16 @@
-import type { ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 type Props = { label: string; onClose: () => void; children: ReactNode };
 
 /** A layer over the whole app, closed by Android's back button, Escape and VoiceOver's escape gesture. */
 export function Overlay({ label, onClose, children }: Props) {
+  // A keyboard left open by the screen beneath would cover the layer.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
+
   // iOS presents one Modal at a time, and a sheet may ask for a confirmation in another.
   if (Platform.OS === 'ios') {
     return (

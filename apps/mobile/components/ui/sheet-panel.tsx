@@ -21,7 +21,8 @@ const SLIDE = { duration: 200 };
 
 // The library's own ground and handle announce themselves to screen readers, in English.
 function Ground({ style }: BottomSheetBackgroundProps) {
-  return <View style={[style, styles.ground, { backgroundColor: useColors().page }]} />;
+  const { page, divider } = useColors();
+  return <View style={[style, styles.ground, { backgroundColor: page, boxShadow: `0 -1px 0 ${divider}` }]} />;
 }
 
 function Handle() {
@@ -58,6 +59,9 @@ export function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'open'
             animationConfigs={SLIDE}
             backgroundComponent={Ground}
             handleComponent={Handle}
+            // Otherwise its frame clips, and a browser scrolls that frame to a field focused mid-slide.
+            detached
+            enableOverDrag={false}
             enablePanDownToClose
             // In a browser, dragging over the content selects text.
             enableContentPanningGesture={Platform.OS !== 'web'}

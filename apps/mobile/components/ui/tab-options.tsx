@@ -1,8 +1,14 @@
-import type { BottomTabBarButtonProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  type BottomTabBarButtonProps,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import { selectionAsync } from 'expo-haptics';
 import { useEffect } from 'react';
-import { Platform, Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { Icon, type IconName } from './icon';
 import { preloadSheets } from './sheet-loader';
@@ -42,6 +48,21 @@ function TabButton({
   );
 }
 
+/** The navigator's `tabBar`: a landmark for screen readers, with the tabs kept to the page's column. */
+export function TabBar(props: BottomTabBarProps) {
+  const colors = useColors();
+  return (
+    <View
+      role="navigation"
+      style={[styles.ground, { backgroundColor: colors.card, borderColor: colors.divider }]}
+    >
+      <View style={styles.column}>
+        <BottomTabBar {...props} />
+      </View>
+    </View>
+  );
+}
+
 export function useTabOptions(): BottomTabNavigationOptions {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -52,8 +73,14 @@ export function useTabOptions(): BottomTabNavigationOptions {
     tabBarActiveTintColor: colors.primary,
     tabBarInactiveTintColor: colors.muted,
     tabBarLabelPosition: 'below-icon',
-    tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
-    tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors.onPrimary },
+    tabBarStyle: { height: BAR_HEIGHT + insets.bottom, borderTopWidth: 0, elevation: 0 },
+    tabBarBadgeStyle: {
+      backgroundColor: colors.primary,
+      color: colors.onPrimary,
+      fontSize: 11,
+      top: -2,
+      end: -8,
+    },
     tabBarButton: (props) => <TabButton {...props} />,
     tabBarLabel: ({ color, children }) => (
       <Text numberOfLines={1} maxFontSizeMultiplier={1.15} style={[styles.label, { color }]}>
@@ -64,6 +91,8 @@ export function useTabOptions(): BottomTabNavigationOptions {
 }
 
 const styles = StyleSheet.create({
+  ground: { borderTopWidth: StyleSheet.hairlineWidth },
+  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: 0.65 },
   label: { fontSize: 11, lineHeight: 15, fontWeight: '500' },

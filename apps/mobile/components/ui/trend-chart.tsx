@@ -47,7 +47,9 @@ export function TrendChart({ points, dashed = NONE, formatX, formatY, summary }:
   const top = (y: number) => HEIGHT - place(y, ys, HEIGHT);
   const path = (along: readonly Point[]) =>
     along.map(({ x, y }, index) => `${index ? 'L' : 'M'}${left(x).toFixed(1)} ${top(y).toFixed(1)}`).join('');
-  const levels = [...new Set([ys.high, (ys.high + ys.low) / 2, ys.low])];
+  const middle = (ys.high + ys.low) / 2;
+  const middleIsDistinct = ![ys.high, ys.low].some((end) => formatY(end) === formatY(middle));
+  const levels = [...new Set([ys.high, middleIsDistinct ? middle : ys.low, ys.low])];
   const ends = [...new Set([formatX(xs.low), formatX(xs.high)])];
 
   return (
