@@ -1,0 +1,85 @@
+import { createHmac } from 'node:crypto';
+import type { AddressInfo } from 'node:net';
+import { openEvents } from './adapters/events';
+import { createHooks } from './adapters/hooks';
+import { createJobs } from './adapters/jobs';
+import { mailboxMailer, smtpMailer, type Mail } from './adapters/mail';
+import { claimInstallation, type Mode } from './db/installation';
+import { openDatabase } from './db/open';
+import { mailboxRoutes } from './demo/mailbox-routes';
+import type { Deps } from './deps';
+import { FEATURES } from './features';
+import { createApi, type Api } from './http/api';
+import { createHttpServer } from './http/server';
+import { serveWebApp } from './http/web-app';
+import { createLog } from './log';
+import type { Settings } from './settings';
+
+export interface App {
+  deps: Deps;
+  api: Api;
+  /** Mail that the demo would have sent, newest first. */
+  mailbox: Mail[];
+  /** Takes requests from now on, and gives the address that it listens at. */
+  listen(): Promise<string>;
+  close(): Promise<void>;
+}
+
+interface Options {
+  mode: Mode;
+  /** False for a one-off command, which does no background work. */
+  working?: boolean;
+  now?: () => Date;
+}
+
+export async function openApp(settings: Settings, { mode, working = true, now = () => new Date() }: Options): Promise<App> {
+  const log = createLog(settings);
+  const database = await openDatabase(settings, log);
+  const { demo, secret } = await claimInstallation(database.db, mode).catch(async (error: unknown) => {
+    await database.close();
+    throw error;
+  });
+  const events = await openEvents(database, log);
+  const mailbox: Mail[] = [];
+  let port = settings.PORT;
+  const ownUrl = (): string => `http://${settings.HOST.includes(':') ? `[${settings.HOST}]` : settings.HOST}:${port}`;
+  const publicUrl = (): string => settings.PUBLIC_URL ?? ownUrl();
+  const sender = settings.MAIL_FROM ?? `noreply@${new URL(publicUrl()).hostname}`;
+
+  const deps: Deps = {
+    db: database.db,
+    settings,
+    demo,
+    log,
+    events,
+    hooks: createHooks(),
+    jobs: createJobs(database, events, log),
+    sendMail: settings.SMTP_URL && !demo ? smtpMailer(settings.SMTP_URL, sender) : mailboxMailer(mailbox),
+    now,
+    publicUrl,
+    sign: (purpose, text) => createHmac('sha256', secret).update(`${purpose}\n${text}`).digest('base64url'),
+  };
+
+  const http = await createHttpServer(deps);
+  const api = createApi(http, deps);
+  for (const feature of FEATURES) await feature(api, deps);
+  if (demo) mailboxRoutes(api, mailbox);
+  await serveWebApp(http);
+  await deps.jobs.start(working);
+
+  return {
+    deps,
+    api,
+    mailbox,
+    async listen() {
+      await http.listen({ host: settings.HOST, port });
+      port = (http.server.address() as AddressInfo).port;
+      return ownUrl();
+    },
+    async close() {
+      await http.close();
+      await deps.jobs.stop();
+      await database.close();
+    },
+  };
+}

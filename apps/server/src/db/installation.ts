@@ -1,0 +1,18 @@
+import { randomBytes } from 'node:crypto';
+import { found, Refusal } from '@coaching/core/http/refusal';
+import type { Db } from './database';
+import { installation } from './tables';
+
+/** `either` is for commands that work on whatever is there; an empty database then becomes a real one. */
+export type Mode = 'demo' | 'real' | 'either';
+
+export async function claimInstallation(db: Db, mode: Mode): Promise<typeof installation.$inferSelect> {
+  const fresh = { demo: mode === 'demo', secret: randomBytes(32).toString('base64url') };
+  await db.insert(installation).values(fresh).onConflictDoNothing();
+  const claimed = found((await db.select().from(installation))[0]);
+  if (mode === 'either' || claimed.demo === fresh.demo) return claimed;
+  const cause = claimed.demo
+    ? 'Táto databáza obsahuje ukážkové údaje a účty so známym heslom, preto ju ostrý server nepoužije.'
+    : 'Táto databáza obsahuje skutočné údaje, preto ju ukážka nepoužije.';
+  throw new Refusal('conflict', `${cause} Nastavte iný DATA_DIR alebo DATABASE_URL.`);
+}

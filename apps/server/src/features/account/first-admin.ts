@@ -1,0 +1,20 @@
+import { inTransaction, type Deps } from '../../deps';
+import { makeLink } from './mailed-links';
+import { endSessions } from './sessions';
+import { findUserByEmail, makeAccount, replacePassword, setRole } from './users';
+
+/** Gives the link that sets the admin's password. */
+export function makeAdmin(deps: Deps, email: string): Promise<string> {
+  return inTransaction(deps, async (tx) => {
+    const user =
+      (await findUserByEmail(tx, email)) ?? (await makeAccount(tx, { email, displayName: 'Správca', passwordHash: null }));
+    // Anyone can register any address, so an unproved account's password and sessions must not become an admin's.
+    if (!user.emailProvedAt) {
+      await replacePassword(tx, user.id, null);
+      await endSessions(tx, user.id);
+    }
+    await setRole(tx, user.id, 'admin', true);
+    await setRole(tx, user.id, 'coach', true);
+    return makeLink(tx, email);
+  });
+}

@@ -1,0 +1,55 @@
+import { DAY } from '@coaching/core/time/calendar';
+import { and, eq, lt } from 'drizzle-orm';
+import { publish } from '../../adapters/events';
+import { prepared, type Params } from '../../db/prepared';
+import type { Deps } from '../../deps';
+import { memberships } from '../membership/tables';
+import { sessions, users } from './tables';
+import { hashToken, makeToken } from './tokens';
+import { standingChanged } from './topics';
+
+const LONGEST_IDLE = 365 * DAY;
+
+const selectViewer = prepared((db, { tokenHash }: Params<{ tokenHash: string }>) =>
+  db
+    .select({
+      id: users.id,
+      roles: users.roles,
+      suspended: users.suspended,
+      tokenHash: sessions.tokenHash,
+      membership: { status: memberships.status, expiresAt: memberships.expiresAt },
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(memberships, eq(memberships.userId, users.id))
+    .where(eq(sessions.tokenHash, tokenHash)),
+);
+
+/** Who is calling, with just what the audience check needs: every request pays for this query. */
+export type Viewer = Awaited<ReturnType<typeof selectViewer>>[number];
+
+export async function findViewer({ db }: Deps, token: string): Promise<Viewer | undefined> {
+  return (await selectViewer(db, { tokenHash: hashToken(token) }))[0];
+}
+
+export async function startSession(deps: Deps, userId: string): Promise<{ token: string }> {
+  const { token, tokenHash } = makeToken();
+  await deps.db.insert(sessions).values({ tokenHash, userId, lastUsedAt: deps.now() });
+  return { token };
+}
+
+export async function keepSessionAlive(deps: Deps, { tokenHash }: Viewer): Promise<void> {
+  const now = deps.now();
+  const notToday = lt(sessions.lastUsedAt, new Date(now.getTime() - DAY));
+  await deps.db.update(sessions).set({ lastUsedAt: now }).where(and(eq(sessions.tokenHash, tokenHash), notToday));
+}
+
+/** Ends the one session given, or else all of the user's. */
+export async function endSessions({ db }: Deps, userId: string, tokenHash?: string): Promise<void> {
+  await db.delete(sessions).where(tokenHash ? eq(sessions.tokenHash, tokenHash) : eq(sessions.userId, userId));
+  await publish(db, standingChanged, { userId });
+}
+
+export async function clearIdleSessions(deps: Deps): Promise<void> {
+  await deps.db.delete(sessions).where(lt(sessions.lastUsedAt, new Date(deps.now().getTime() - LONGEST_IDLE)));
+}

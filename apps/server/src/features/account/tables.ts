@@ -1,0 +1,41 @@
+import { ROLES } from '@coaching/core/account/contract';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, randomId } from '../../db/columns';
+
+export const users = pgTable('users', {
+  id: randomId(),
+  email: text().notNull().unique(),
+  /** Set once a mailed link has shown that the address is the user's own. */
+  emailProvedAt: instant(),
+  passwordHash: text(),
+  displayName: text().notNull(),
+  avatarId: uuid(),
+  bio: text(),
+  roles: text({ enum: ROLES }).array().notNull().default(['member']),
+  suspended: boolean().notNull().default(false),
+  createdAt: instant().notNull(),
+});
+
+/** A column for rows that go when their user's account does. */
+export const ownedByUser = () => uuid().notNull().references(() => users.id, { onDelete: 'cascade' });
+
+export const sessions = pgTable(
+  'sessions',
+  { tokenHash: text().primaryKey(), userId: ownedByUser(), lastUsedAt: instant().notNull() },
+  (table) => [index().on(table.userId)],
+);
+
+export const mailedLinks = pgTable(
+  'mailed_links',
+  { tokenHash: text().primaryKey(), email: text().notNull(), expiresAt: instant().notNull() },
+  (table) => [index().on(table.email)],
+);
+
+/** Counted in the database, so that more processes do not mean more guesses. */
+export const attempts = pgTable('attempts', {
+  key: text().primaryKey(),
+  count: integer().notNull(),
+  resetsAt: instant().notNull(),
+});
+
+export type User = typeof users.$inferSelect;

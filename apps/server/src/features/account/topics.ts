@@ -1,0 +1,18 @@
+import { topic } from '../../adapters/events';
+
+interface Account {
+  userId: string;
+  email: string;
+}
+
+/** Hook: an account was made. Its address is not proved yet. */
+export const accountMade = topic<Account & { referralCode?: string }>('account-made');
+
+/** Hook: a mailed link showed that the address is the user's own. */
+export const addressProved = topic<Account>('address-proved');
+
+/** Hook: the account is about to be deleted, and with it every row that is `ownedByUser`. */
+export const accountClosing = topic<Account>('account-closing');
+
+/** Event: the user's sessions, roles, suspension or membership changed, or the account is gone. */
+export const standingChanged = topic<{ userId: string }>('standing-changed');

@@ -1,0 +1,44 @@
+import type { Role } from '@coaching/core/account/contract';
+import { fieldRefusal } from '@coaching/core/http/refusal';
+import { eq, sql } from 'drizzle-orm';
+import { publish } from '../../adapters/events';
+import type { Deps } from '../../deps';
+import { users, type User } from './tables';
+import { accountMade, addressProved, standingChanged } from './topics';
+
+type NewAccount = Pick<User, 'email' | 'displayName' | 'passwordHash'> & { referralCode?: string };
+
+export async function findUserByEmail({ db }: Deps, email: string): Promise<User | undefined> {
+  return (await db.select().from(users).where(eq(users.email, email)))[0];
+}
+
+/** Call it inside a transaction, since other features join in. */
+export async function makeAccount(deps: Deps, { referralCode, ...account }: NewAccount): Promise<User> {
+  const [user] = await deps.db.insert(users).values({ ...account, createdAt: deps.now() }).onConflictDoNothing().returning();
+  if (!user) {
+    throw fieldRefusal('email', 'Účet s týmto e-mailom už existuje. Prihláste sa alebo si obnovte heslo.', 'conflict');
+  }
+  await deps.hooks.run(deps, accountMade, { userId: user.id, email: user.email, referralCode });
+  return user;
+}
+
+export async function markAddressProved(deps: Deps, { id, email }: User): Promise<void> {
+  await deps.db.update(users).set({ emailProvedAt: deps.now() }).where(eq(users.id, id));
+  await deps.hooks.run(deps, addressProved, { userId: id, email });
+}
+
+export async function setRole({ db }: Deps, userId: string, role: Role, held: boolean): Promise<void> {
+  const others = sql`array_remove(${users.roles}, ${role})`;
+  await db.update(users).set({ roles: held ? sql`array_append(${others}, ${role})` : others }).where(eq(users.id, userId));
+  await publish(db, standingChanged, { userId });
+}
+
+/** Holds the row until the transaction ends, so that the answer stays true. */
+export async function stillHasPassword({ db }: Deps, { id, passwordHash }: User): Promise<boolean> {
+  const [user] = await db.select().from(users).where(eq(users.id, id)).for('share');
+  return user?.passwordHash === passwordHash;
+}
+
+export async function replacePassword({ db }: Deps, userId: string, passwordHash: string | null): Promise<void> {
+  await db.update(users).set({ passwordHash }).where(eq(users.id, userId));
+}

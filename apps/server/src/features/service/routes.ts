@@ -1,0 +1,13 @@
+import { serviceApi } from '@coaching/core/service/contract';
+import type { Deps } from '../../deps';
+import type { Api } from '../../http/api';
+import { pingDatabase } from './service';
+
+export function serviceRoutes(api: Api, deps: Deps): void {
+  api.on(serviceApi.health, () => pingDatabase(deps));
+  api.on(serviceApi.info, () => ({
+    termsUrl: deps.settings.TERMS_URL ?? null,
+    messengerUrl: deps.settings.MESSENGER_URL ?? null,
+    demo: deps.demo,
+  }));
+}

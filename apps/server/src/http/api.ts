@@ -1,0 +1,95 @@
+import { assertAdmitted, assertMayPost } from '@coaching/core/http/audience';
+import { checked } from '@coaching/core/http/check';
+import { API_PREFIX, type Checked, type Endpoint, type OutputOf } from '@coaching/core/http/endpoint';
+import { Refusal } from '@coaching/core/http/refusal';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Deps } from '../deps';
+import { findViewer, type Viewer } from '../features/account/sessions';
+import { schemaOf } from './json-schema';
+import { createLimiters } from './rate-limit';
+
+/** A reply as a handler may give it: a `Date` can stand wherever the contract has a time. */
+export type Sendable<Value> = Value extends string
+  ? string extends Value
+    ? string | Date
+    : Value
+  : Value extends object
+    ? { [Key in keyof Value]: Sendable<Value[Key]> }
+    : Value;
+
+export interface Call<E extends Endpoint> {
+  viewer: E['audience'] extends 'public' ? undefined : Viewer;
+  params: Checked<E, 'params'>;
+  query: Checked<E, 'query'>;
+  body: Checked<E, 'body'>;
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+type Reply<E extends Endpoint> = E extends { output: unknown } ? Sendable<OutputOf<E>> : unknown;
+
+export interface Api {
+  /** For what is no JSON endpoint: pages, files and the socket. */
+  app: FastifyInstance;
+  endpoints: Endpoint[];
+  /** Binds a declared endpoint, enforcing its audience, its rate, and its input and output schemas. */
+  on<E extends Endpoint>(declared: E, handler: (call: Call<E>) => Promise<Reply<E>> | Reply<E>): void;
+}
+
+export function createApi(app: FastifyInstance, deps: Deps): Api {
+  const endpoints: Endpoint[] = [];
+  const limiterFor = createLimiters(app, deps.settings);
+  app.decorateRequest('viewer', undefined);
+
+  /** Runs before the body is read, so that a refusal costs little. */
+  function guard(declared: Endpoint): (request: FastifyRequest, reply: FastifyReply) => Promise<void> {
+    const limit = limiterFor(declared.rateShare);
+    return async (request, reply) => {
+      const token = declared.audience !== 'public' && /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+      const viewer = (request.viewer = token ? await findViewer(deps, token) : undefined);
+      reply.header('cache-control', 'no-store');
+      await limit(request, reply);
+      if (declared.audience === 'public') return;
+      if (!viewer) throw new Refusal('unauthorized', 'Prihláste sa, prosím, znova.');
+      assertAdmitted(viewer, declared.audience, deps.now());
+      if (declared.posts) assertMayPost(viewer);
+    };
+  }
+
+  return {
+    app,
+    endpoints,
+    on(declared, handler) {
+      endpoints.push(declared);
+      app.register(async (scope) => {
+        if (declared.reads === 'text') {
+          scope.removeAllContentTypeParsers();
+          scope.addContentTypeParser('*', { parseAs: 'string' }, (_request, text, done) => done(null, text));
+        }
+        scope.route({
+          method: declared.method,
+          url: API_PREFIX + declared.path,
+          schema: schemaOf(declared),
+          onRequest: guard(declared),
+          async handler(request, reply) {
+            const result = await handler({
+              viewer: request.viewer,
+              params: declared.params && checked(declared.params, request.params),
+              query: declared.query && checked(declared.query, request.query),
+              body: declared.body && checked(declared.body, request.body ?? {}),
+              request,
+              reply,
+            } as Call<typeof declared>);
+            return declared.output ? result : {};
+          },
+        });
+      });
+    },
+  };
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    viewer: Viewer | undefined;
+  }
+}

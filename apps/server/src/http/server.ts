@@ -1,0 +1,56 @@
+import { API_PREFIX } from '@coaching/core/http/endpoint';
+import { REFUSAL_STATUS } from '@coaching/core/http/refusal';
+import { APP_NAME } from '@coaching/core/service/name';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import type { Deps } from '../deps';
+import { asRefusal } from './errors';
+
+const BODY_LIMIT = 2 * 1024 * 1024;
+
+/** The web app keeps its token where scripts can read it, so no script but its own may run. */
+const CONTENT_POLICY = {
+  defaultSrc: ["'self'"],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  mediaSrc: ["'self'", 'blob:'],
+  connectSrc: ["'self'", 'blob:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+export async function createHttpServer({ settings, log }: Deps): Promise<FastifyInstance> {
+  function refuse(err: unknown, request: FastifyRequest, reply: FastifyReply): void {
+    const { code, message, fields } = asRefusal(err);
+    // The route's pattern, never the address itself, which may hold a signature or a search.
+    if (REFUSAL_STATUS[code] >= 500) log.error({ err, route: request.routeOptions.url }, 'request failed');
+    reply.code(REFUSAL_STATUS[code]).type('application/json').send({ code, message, fields });
+  }
+
+  const app = Fastify({ bodyLimit: BODY_LIMIT, trustProxy: settings.TRUST_PROXY ?? false, frameworkErrors: refuse });
+  app.setErrorHandler(refuse);
+  app.setValidatorCompiler(() => () => true);
+
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null, undefined) : parseJson(request, text, done),
+  );
+
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+  await app.register(rateLimit, { global: false });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: APP_NAME, version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  app.get(`${API_PREFIX}/openapi.json`, { schema: { hide: true } }, () => app.swagger());
+  return app;
+}

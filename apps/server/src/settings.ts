@@ -1,0 +1,61 @@
+import { resolve } from 'node:path';
+import { check } from '@coaching/core/http/check';
+import { typedNumber } from '@coaching/core/http/fields';
+import { Refusal } from '@coaching/core/http/refusal';
+import * as v from 'valibot';
+
+export const DEFAULT_RATE_LIMIT = 600;
+
+function address(schemes: string[], example: string): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.check(
+      (value) => URL.canParse(value) && schemes.includes(new URL(value).protocol.slice(0, -1)),
+      `Zadajte adresu v tvare ${example}.`,
+    ),
+  );
+}
+
+const webAddress = address(['https', 'http'], 'https://example.com');
+
+const schema = v.object({
+  HOST: v.optional(v.string(), '127.0.0.1'),
+  PORT: v.optional(typedNumber({ min: 0, max: 65_535 }), 3000),
+  DATA_DIR: v.pipe(v.optional(v.string(), 'data'), v.transform<string, string>(resolve)),
+  DATABASE_URL: v.optional(address(['postgres', 'postgresql'], 'postgres://meno:heslo@server/databaza')),
+  PUBLIC_URL: v.optional(
+    v.pipe(
+      webAddress,
+      v.check((value) => new URL(value).pathname === '/', 'Zadajte len doménu, bez cesty za lomkou.'),
+      v.transform((value) => new URL(value).origin),
+    ),
+  ),
+  SMTP_URL: v.optional(address(['smtp', 'smtps'], 'smtps://meno:heslo@server')),
+  MAIL_FROM: v.optional(v.string()),
+  WEB_WEBHOOK_SECRET: v.optional(v.string()),
+  STORE_PUBLIC_KEY: v.optional(v.string()),
+  MESSENGER_URL: v.optional(webAddress),
+  TERMS_URL: v.optional(webAddress),
+  RATE_LIMIT_PER_MINUTE: v.optional(typedNumber({ min: 1, max: 1e12 }), DEFAULT_RATE_LIMIT),
+  TRUST_PROXY: v.optional(v.string()),
+  LOG_LEVEL: v.optional(v.picklist(['silent', 'error', 'warn', 'info']), 'info'),
+});
+
+export type Settings = v.InferOutput<typeof schema>;
+
+/** Reads the environment, where an empty value counts as unset, and names every setting that is wrong. */
+export function readSettings(env: NodeJS.ProcessEnv, required: (keyof Settings)[] = []): Settings {
+  const given = Object.fromEntries(Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]));
+  const { value, fields } = check(schema, given);
+  const problems = [
+    ...Object.entries(fields ?? {}).map(([name, message]) => `${name}: ${message}`),
+    ...required.filter((name) => !given[name]).map((name) => `${name}: Toto nastavenie je povinné.`),
+  ];
+  if (!value || problems.length > 0) throw new Refusal('invalid', ['Nesprávne nastavenia:', ...problems].join('\n  '));
+  return value;
+}
+
+/** A limit stated for the default rate, moved in step with `RATE_LIMIT_PER_MINUTE`. */
+export function scaledLimit(settings: Settings, limit: number): number {
+  return Math.ceil((limit * settings.RATE_LIMIT_PER_MINUTE) / DEFAULT_RATE_LIMIT);
+}

@@ -1,0 +1,11 @@
+export const CATEGORIES = ['mindset', 'development', 'exercise', 'material'] as const;
+export const MUSCLES = ['legs', 'glutes', 'back', 'chest', 'shoulders', 'arms', 'core', 'fullBody'] as const;
+export const EQUIPMENT = ['none', 'dumbbell', 'barbell', 'kettlebell', 'band', 'pullUpBar', 'bench', 'machine'] as const;
+export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
+export const LOADS = ['weight', 'bodyweight'] as const;
+
+export type Category = (typeof CATEGORIES)[number];
+export type Muscle = (typeof MUSCLES)[number];
+export type Equipment = (typeof EQUIPMENT)[number];
+export type Level = (typeof LEVELS)[number];
+export type Load = (typeof LOADS)[number];

@@ -1,0 +1,43 @@
+import type { Role } from '../account/contract';
+import { givesAccess, type PaidTime } from '../membership/access';
+import { Refusal } from './refusal';
+
+interface Admission {
+  /** An active membership is enough. */
+  paid: boolean;
+  roles: Role[];
+}
+
+const ADMISSIONS = {
+  member: { paid: true, roles: ['coach', 'admin'] },
+  legalReader: { paid: true, roles: ['lawyer', 'admin'] },
+  coach: { paid: false, roles: ['coach', 'admin'] },
+  lawyer: { paid: false, roles: ['lawyer'] },
+  admin: { paid: false, roles: ['admin'] },
+} satisfies Record<string, Admission>;
+
+export type Audience = 'public' | 'signedIn' | keyof typeof ADMISSIONS;
+
+export interface Standing {
+  roles: Role[];
+  membership: PaidTime | null;
+}
+
+export function isAdmitted(user: Standing, audience: Audience, now: Date): boolean {
+  if (audience === 'public' || audience === 'signedIn') return true;
+  const { paid, roles }: Admission = ADMISSIONS[audience];
+  return roles.some((role) => user.roles.includes(role)) || (paid && givesAccess(user.membership, now));
+}
+
+export function assertAdmitted(user: Standing, audience: Audience, now: Date): void {
+  if (isAdmitted(user, audience, now)) return;
+  throw ADMISSIONS[audience as keyof typeof ADMISSIONS].paid
+    ? new Refusal('locked', 'Táto časť je dostupná len s aktívnym členstvom.')
+    : new Refusal('forbidden', 'Na túto akciu nemáte oprávnenie.');
+}
+
+export function assertMayPost(user: { suspended: boolean }): void {
+  if (user.suspended) {
+    throw new Refusal('suspended', 'Váš účet je pozastavený. Môžete čítať, ale nie prispievať.');
+  }
+}
