@@ -32,7 +32,10 @@ interface Options {
   now?: () => Date;
 }
 
-export async function openApp(settings: Settings, { mode, working = true, now = () => new Date() }: Options): Promise<App> {
+export async function openApp(
+  settings: Settings,
+  { mode, working = true, now = () => new Date() }: Options,
+): Promise<App> {
   const log = createLog(settings);
   const database = await openDatabase(settings, log);
   const { demo, secret } = await claimInstallation(database.db, mode).catch(async (error: unknown) => {
@@ -42,7 +45,8 @@ export async function openApp(settings: Settings, { mode, working = true, now = 
   const events = await openEvents(database, log);
   const mailbox: Mail[] = [];
   let port = settings.PORT;
-  const ownUrl = (): string => `http://${settings.HOST.includes(':') ? `[${settings.HOST}]` : settings.HOST}:${port}`;
+  const ownUrl = (): string =>
+    `http://${settings.HOST.includes(':') ? `[${settings.HOST}]` : settings.HOST}:${port}`;
   const publicUrl = (): string => settings.PUBLIC_URL ?? ownUrl();
   const sender = settings.MAIL_FROM ?? `noreply@${new URL(publicUrl()).hostname}`;
 

@@ -45,13 +45,16 @@ export type Settings = v.InferOutput<typeof schema>;
 
 /** Reads the environment, where an empty value counts as unset, and names every setting that is wrong. */
 export function readSettings(env: NodeJS.ProcessEnv, required: (keyof Settings)[] = []): Settings {
-  const given = Object.fromEntries(Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]));
+  const given = Object.fromEntries(
+    Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
   const { value, fields } = check(schema, given);
   const problems = [
     ...Object.entries(fields ?? {}).map(([name, message]) => `${name}: ${message}`),
     ...required.filter((name) => !given[name]).map((name) => `${name}: Toto nastavenie je povinné.`),
   ];
-  if (!value || problems.length > 0) throw new Refusal('invalid', ['Nesprávne nastavenia:', ...problems].join('\n  '));
+  if (!value || problems.length > 0)
+    throw new Refusal('invalid', ['Nesprávne nastavenia:', ...problems].join('\n  '));
   return value;
 }
 

@@ -27,7 +27,9 @@ const jobAdded = topic<string>('job-added');
 function within(db: Db): PgBoss.Db {
   return {
     executeSql: (sql, params) =>
-      db._.session.prepareQuery({ sql, params }, undefined, undefined, false).execute() as Promise<{ rows: [] }>,
+      db._.session.prepareQuery({ sql, params }, undefined, undefined, false).execute() as Promise<{
+        rows: [];
+      }>,
   };
 }
 
@@ -58,7 +60,9 @@ export function createJobs(database: Database, events: Events, log: Logger): Job
   }
 
   function run(task: () => Promise<unknown>): void {
-    const attempt = task().catch(report).finally(() => running.delete(attempt));
+    const attempt = task()
+      .catch(report)
+      .finally(() => running.delete(attempt));
     running.add(attempt);
   }
 

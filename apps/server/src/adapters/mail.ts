@@ -17,9 +17,19 @@ export function mailQueue<Payload>(name: string): Queue<Payload> {
 }
 
 export function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport({ url, connectionTimeout: 15_000, greetingTimeout: 15_000, socketTimeout: 60_000 });
+  const transport = createTransport({
+    url,
+    connectionTimeout: 15_000,
+    greetingTimeout: 15_000,
+    socketTimeout: 60_000,
+  });
   return async ({ to, subject, text }) => {
-    await transport.sendMail({ from: { name: APP_NAME, address: from }, to: { name: '', address: to }, subject, text });
+    await transport.sendMail({
+      from: { name: APP_NAME, address: from },
+      to: { name: '', address: to },
+      subject,
+      text,
+    });
   };
 }
 

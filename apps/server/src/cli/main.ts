@@ -3,7 +3,10 @@ import { Command } from 'commander';
 import { rootCause } from '../log';
 
 // Each command is loaded when it is run, so that a quick one does not wait for the server's libraries.
-const program = new Command('coaching').description('Server aplikácie Vo forme').helpOption('-h, --help', 'zobrazí pomoc').helpCommand(false);
+const program = new Command('coaching')
+  .description('Server aplikácie Vo forme')
+  .helpOption('-h, --help', 'zobrazí pomoc')
+  .helpCommand(false);
 
 program
   .command('demo')

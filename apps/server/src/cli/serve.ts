@@ -27,8 +27,15 @@ export async function runDemo(): Promise<void> {
   const app = await openApp(readSettings(process.env), { mode: 'demo' });
   await seedDemo(app.deps);
   const url = await listenUntilStopped(app);
-  const accounts = Object.values(DEMO_ACCOUNTS).map(({ email, displayName }) => `  ${email.padEnd(22)}${displayName}`);
+  const accounts = Object.values(DEMO_ACCOUNTS).map(
+    ({ email, displayName }) => `  ${email.padEnd(22)}${displayName}`,
+  );
   console.log(
-    [`Ukážka beží na ${url}`, `E-maily: ${url}${MAILBOX_PATH}`, `Účty (heslo ${DEMO_PASSWORD}):`, ...accounts].join('\n'),
+    [
+      `Ukážka beží na ${url}`,
+      `E-maily: ${url}${MAILBOX_PATH}`,
+      `Účty (heslo ${DEMO_PASSWORD}):`,
+      ...accounts,
+    ].join('\n'),
   );
 }

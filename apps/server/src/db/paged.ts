@@ -32,7 +32,10 @@ export function paged<Values extends object, Query extends PgSelect>(
   list: List<Values, Query>,
 ): (db: Db, page: PageQuery, values: Values) => Promise<Page<Awaited<Query>[number]>> {
   const columns = sql.join(list.by, sql`, `);
-  const bounds = sql.join(list.by.map((_, index) => sql.placeholder(`cursor${index}`)), sql`, `);
+  const bounds = sql.join(
+    list.by.map((_, index) => sql.placeholder(`cursor${index}`)),
+    sql`, `,
+  );
   const after = list.order === 'asc' ? sql`(${columns}) > (${bounds})` : sql`(${columns}) < (${bounds})`;
   const run = prepared((db, params: Params<Record<string, unknown>>) =>
     list

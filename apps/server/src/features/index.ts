@@ -4,7 +4,4 @@ import { accountRoutes } from './account/routes';
 import { serviceRoutes } from './service/routes';
 
 /** Each binds its endpoints, and its hooks and jobs if it has any. */
-export const FEATURES: ((api: Api, deps: Deps) => void | Promise<void>)[] = [
-  serviceRoutes,
-  accountRoutes,
-];
+export const FEATURES: ((api: Api, deps: Deps) => void | Promise<void>)[] = [serviceRoutes, accountRoutes];

@@ -45,7 +45,8 @@ export function createApi(app: FastifyInstance, deps: Deps): Api {
   function guard(declared: Endpoint): (request: FastifyRequest, reply: FastifyReply) => Promise<void> {
     const limit = limiterFor(declared.rateShare);
     return async (request, reply) => {
-      const token = declared.audience !== 'public' && /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+      const token =
+        declared.audience !== 'public' && /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
       const viewer = (request.viewer = token ? await findViewer(deps, token) : undefined);
       reply.header('cache-control', 'no-store');
       await limit(request, reply);

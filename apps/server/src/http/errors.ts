@@ -10,8 +10,13 @@ const DUPLICATE = '23505';
 /** What the user is told of any error. Only `failed`, `unavailable` and `storageFull` need the operator. */
 export function asRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
-  const { code = '', statusCode = 500, message } = rootCause(error) as Error & { code?: string; statusCode?: number };
-  if (DISK_FULL.test(code)) return new Refusal('storageFull', 'Na serveri nie je voľné miesto. Skúste neskôr.');
+  const {
+    code = '',
+    statusCode = 500,
+    message,
+  } = rootCause(error) as Error & { code?: string; statusCode?: number };
+  if (DISK_FULL.test(code))
+    return new Refusal('storageFull', 'Na serveri nie je voľné miesto. Skúste neskôr.');
   if (DATABASE_AWAY.test(code) || /^Connection terminated|^timeout exceeded|connection error/.test(message)) {
     return new Refusal('unavailable', 'Služba je dočasne nedostupná. Skúste neskôr.');
   }

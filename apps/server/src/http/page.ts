@@ -31,13 +31,45 @@ export function sendPage(reply: FastifyReply, title: string, content: Markup): F
       <meta name="viewport" content="width=device-width, initial-scale=1" />
       <title>${title}</title>
       <style>
-        :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif; }
-        body { max-width: 600px; margin: auto; padding: 16px; background: light-dark(#f8fafc, #0b1120); color: light-dark(#0f172a, #f8fafc); }
-        section { margin: 16px 0; padding: 1px 16px; border-radius: 16px; background: light-dark(#fff, #1e293b); overflow-wrap: anywhere; }
-        a { color: light-dark(#2b59c3, #aecbfa); }
-        button { width: 100%; min-height: 48px; margin-bottom: 12px; border: 0; border-radius: 12px; font: inherit; font-weight: 600; background: light-dark(#e0e9f7, #1a2744); color: light-dark(#1e4294, #aecbfa); }
+        :root {
+          color-scheme: light dark;
+          font:
+            16px/1.5 system-ui,
+            sans-serif;
+        }
+        body {
+          max-width: 600px;
+          margin: auto;
+          padding: 16px;
+          background: light-dark(#f8fafc, #0b1120);
+          color: light-dark(#0f172a, #f8fafc);
+        }
+        section {
+          margin: 16px 0;
+          padding: 1px 16px;
+          border-radius: 16px;
+          background: light-dark(#fff, #1e293b);
+          overflow-wrap: anywhere;
+        }
+        a {
+          color: light-dark(#2b59c3, #aecbfa);
+        }
+        button {
+          width: 100%;
+          min-height: 48px;
+          margin-bottom: 12px;
+          border: 0;
+          border-radius: 12px;
+          font: inherit;
+          font-weight: 600;
+          background: light-dark(#e0e9f7, #1a2744);
+          color: light-dark(#1e4294, #aecbfa);
+        }
       </style>
-      <main><h1>${title}</h1>${content}</main>
+      <main>
+        <h1>${title}</h1>
+        ${content}
+      </main>
     </html>`;
   return reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(page.text);
 }

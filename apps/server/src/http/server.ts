@@ -31,7 +31,11 @@ export async function createHttpServer({ settings, log }: Deps): Promise<Fastify
     reply.code(REFUSAL_STATUS[code]).type('application/json').send({ code, message, fields });
   }
 
-  const app = Fastify({ bodyLimit: BODY_LIMIT, trustProxy: settings.TRUST_PROXY ?? false, frameworkErrors: refuse });
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT,
+    trustProxy: settings.TRUST_PROXY ?? false,
+    frameworkErrors: refuse,
+  });
   app.setErrorHandler(refuse);
   app.setValidatorCompiler(() => () => true);
 

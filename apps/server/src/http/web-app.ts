@@ -10,13 +10,21 @@ const HASHED = /[.-][0-9a-f]{32}\./;
 /** Serves the web build. Any other address that a browser opens is a screen, which the app's router finds. */
 export async function serveWebApp(app: FastifyInstance): Promise<void> {
   await app.register(async (scope) => {
-    await scope.register(fastifyStatic, { root: WEB_APP_DIR, preCompressed: true, cacheControl: false, suppressWarning: true });
+    await scope.register(fastifyStatic, {
+      root: WEB_APP_DIR,
+      preCompressed: true,
+      cacheControl: false,
+      suppressWarning: true,
+    });
     scope.addHook('onSend', async (request, reply) => {
       const lasting = reply.statusCode < 400 && HASHED.test(request.url);
       reply.header('cache-control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
     });
     scope.setNotFoundHandler((request, reply) => {
-      const isScreen = /^(GET|HEAD)$/.test(request.method) && !request.url.startsWith(`${API_PREFIX}/`) && !HASHED.test(request.url);
+      const isScreen =
+        /^(GET|HEAD)$/.test(request.method) &&
+        !request.url.startsWith(`${API_PREFIX}/`) &&
+        !HASHED.test(request.url);
       if (!isScreen || request.url === '/') throw new Refusal('notFound', 'Táto adresa neexistuje.');
       return reply.code(200).sendFile('index.html');
     });

@@ -1,4 +1,10 @@
-import { API_PREFIX, requestOf, type Endpoint, type InputArgs, type OutputOf } from '@coaching/core/http/endpoint';
+import {
+  API_PREFIX,
+  requestOf,
+  type Endpoint,
+  type InputArgs,
+  type OutputOf,
+} from '@coaching/core/http/endpoint';
 import * as v from 'valibot';
 
 /** Real requests to a running server, as a visitor or with a token. */
@@ -20,7 +26,8 @@ export function createClient(url: string, token?: string) {
   /** Throws unless the call succeeds with a reply that keeps the contract. */
   async function call<E extends Endpoint>(declared: E, ...[input]: InputArgs<E>): Promise<OutputOf<E>> {
     const { status, body } = await attempt(declared, input);
-    if (status !== 200) throw new Error(`${declared.method} ${declared.path}: ${status} ${JSON.stringify(body)}`);
+    if (status !== 200)
+      throw new Error(`${declared.method} ${declared.path}: ${status} ${JSON.stringify(body)}`);
     if (declared.output) v.parse(declared.output, body);
     return body;
   }

@@ -59,7 +59,12 @@ export const accountApi = {
     body: v.object({ email, password: v.pipe(anyPassword, v.nonEmpty('Zadajte heslo.')) }),
     output: session,
   }),
-  signOut: endpoint({ method: 'POST', path: '/auth/logout', summary: 'End this session', audience: 'signedIn' }),
+  signOut: endpoint({
+    method: 'POST',
+    path: '/auth/logout',
+    summary: 'End this session',
+    audience: 'signedIn',
+  }),
   requestLink: endpoint({
     method: 'POST',
     path: '/auth/reset',
@@ -86,5 +91,11 @@ export const accountApi = {
     body: v.object({ token: linkToken, password: newPassword, ...v.partial(newAccountDetails).entries }),
     output: session,
   }),
-  me: endpoint({ method: 'GET', path: '/me', summary: 'The signed-in user', audience: 'signedIn', output: me }),
+  me: endpoint({
+    method: 'GET',
+    path: '/me',
+    summary: 'The signed-in user',
+    audience: 'signedIn',
+    output: me,
+  }),
 };

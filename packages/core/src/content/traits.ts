@@ -1,6 +1,15 @@
 export const CATEGORIES = ['mindset', 'development', 'exercise', 'material'] as const;
 export const MUSCLES = ['legs', 'glutes', 'back', 'chest', 'shoulders', 'arms', 'core', 'fullBody'] as const;
-export const EQUIPMENT = ['none', 'dumbbell', 'barbell', 'kettlebell', 'band', 'pullUpBar', 'bench', 'machine'] as const;
+export const EQUIPMENT = [
+  'none',
+  'dumbbell',
+  'barbell',
+  'kettlebell',
+  'band',
+  'pullUpBar',
+  'bench',
+  'machine',
+] as const;
 export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export const LOADS = ['weight', 'bodyweight'] as const;
 

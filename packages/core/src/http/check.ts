@@ -22,7 +22,10 @@ export function check<Schema extends v.GenericSchema>(
   return { fields };
 }
 
-export function checked<Schema extends v.GenericSchema>(schema: Schema, input: unknown): v.InferOutput<Schema> {
+export function checked<Schema extends v.GenericSchema>(
+  schema: Schema,
+  input: unknown,
+): v.InferOutput<Schema> {
   const { value, fields } = check(schema, input);
   if (!fields) return value;
   throw new Refusal('invalid', Object.values(fields)[0] ?? '', fields);

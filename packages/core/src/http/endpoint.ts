@@ -39,7 +39,8 @@ type Sent<E, P extends Part> =
 export type InputOf<E extends Endpoint> = Sent<E, 'params'> & Sent<E, 'query'> & Sent<E, 'body'>;
 
 /** The input as an argument list, so that it can be left out where nothing in it is required. */
-export type InputArgs<E extends Endpoint> = object extends InputOf<E> ? [input?: InputOf<E>] : [input: InputOf<E>];
+export type InputArgs<E extends Endpoint> =
+  object extends InputOf<E> ? [input?: InputOf<E>] : [input: InputOf<E>];
 
 /** One part of the input after checking. */
 export type Checked<E, P extends Part> =
@@ -58,7 +59,9 @@ export interface PlainRequest {
 
 export function requestOf(declared: Endpoint, input: Partial<Record<Part, unknown>> = {}): PlainRequest {
   const params = input.params as Record<string, string>;
-  const path = declared.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(params[name])));
+  const path = declared.path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(String(params[name])),
+  );
   const given = Object.entries((input.query ?? {}) as Record<string, string | undefined>).filter(
     (entry): entry is [string, string] => entry[1] !== undefined,
   );

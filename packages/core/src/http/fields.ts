@@ -12,7 +12,10 @@ export const instant = v.pipe(v.string(), v.isoTimestamp());
 export const givenInstant = v.pipe(
   v.string(),
   v.isoTimestamp('Čas musí mať tvar ISO 8601 s časovým pásmom, napríklad 2027-01-06T10:00:00Z.'),
-  v.check((value) => isRealDay(value.slice(0, 10)) && !Number.isNaN(Date.parse(value)), 'Taký dátum neexistuje.'),
+  v.check(
+    (value) => isRealDay(value.slice(0, 10)) && !Number.isNaN(Date.parse(value)),
+    'Taký dátum neexistuje.',
+  ),
   v.transform((value) => new Date(value).toISOString()),
 );
 

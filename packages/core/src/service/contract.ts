@@ -14,6 +14,10 @@ export const serviceApi = {
     path: '/info',
     summary: 'The operator’s links',
     audience: 'public',
-    output: v.object({ termsUrl: v.nullable(v.string()), messengerUrl: v.nullable(v.string()), demo: v.boolean() }),
+    output: v.object({
+      termsUrl: v.nullable(v.string()),
+      messengerUrl: v.nullable(v.string()),
+      demo: v.boolean(),
+    }),
   }),
 };

@@ -8,7 +8,11 @@ export type Moment = Date | string | number;
 export type Day = string;
 
 // Only the hour is asked for: time zone libraries need the `longOffset` format, which Hermes lacks.
-const localHour = new Intl.DateTimeFormat('en-GB', { timeZone: 'Europe/Bratislava', hour: 'numeric', hour12: false });
+const localHour = new Intl.DateTimeFormat('en-GB', {
+  timeZone: 'Europe/Bratislava',
+  hour: 'numeric',
+  hour12: false,
+});
 
 const offsetByHour = new Map<number, number>();
 

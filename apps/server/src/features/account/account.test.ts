@@ -41,20 +41,27 @@ describe('registering and signing in', () => {
   test('a wrong password and an unknown address get the same answer', async () => {
     const { email } = await server.signUp();
     const wrong = await visitor.attempt(accountApi.signIn, { body: { email, password: 'nesprávne' } });
-    const unknown = await visitor.attempt(accountApi.signIn, { body: { email: 'x@example.com', password: 'x' } });
+    const unknown = await visitor.attempt(accountApi.signIn, {
+      body: { email: 'x@example.com', password: 'x' },
+    });
     expect([wrong.status, wrong.body]).toEqual([401, unknown.body]);
   });
 
   test('neither a password nor a token is stored in the clear', async () => {
     const { token } = await register('hash@example.com');
-    const stored = JSON.stringify([await server.deps.db.select().from(users), await server.deps.db.select().from(sessions)]);
+    const stored = JSON.stringify([
+      await server.deps.db.select().from(users),
+      await server.deps.db.select().from(sessions),
+    ]);
     expect(stored).toContain('$argon2id$');
     expect(stored).not.toMatch(new RegExp(`${token}|tajné-heslo`));
   });
 
   test('signing out ends that session only', async () => {
     const user = await server.signUp();
-    const other = as(await visitor.call(accountApi.signIn, { body: { email: user.email, password: user.password } }));
+    const other = as(
+      await visitor.call(accountApi.signIn, { body: { email: user.email, password: user.password } }),
+    );
     await user.call(accountApi.signOut);
     expect((await user.attempt(accountApi.me)).status).toBe(401);
     expect((await other.attempt(accountApi.me)).status).toBe(200);
@@ -75,18 +82,24 @@ describe('the mailed link', () => {
 
   test('makes the account for a new address, once it has a name and consent', async () => {
     const token = await linkFor('nova@example.com');
-    expect(await visitor.call(accountApi.inspectLink, { body: { token } })).toMatchObject({ makesAccount: true });
+    expect(await visitor.call(accountApi.inspectLink, { body: { token } })).toMatchObject({
+      makesAccount: true,
+    });
     const body = { token, password: 'nové-heslo' };
     const bare = await visitor.attempt(accountApi.confirmLink, { body });
     expect(Object.keys(bare.body.fields)).toEqual(['displayName', 'consent']);
-    const session = await visitor.call(accountApi.confirmLink, { body: { ...body, displayName: 'Nová', consent: true } });
+    const session = await visitor.call(accountApi.confirmLink, {
+      body: { ...body, displayName: 'Nová', consent: true },
+    });
     expect((await as(session).call(accountApi.me)).email).toBe('nova@example.com');
   });
 
   test('ends after a day', async () => {
     const token = await linkFor((await server.signUp()).email);
     server.clock.advance(DAY);
-    expect((await visitor.attempt(accountApi.confirmLink, { body: { token, password: 'nové-heslo' } })).status).toBe(400);
+    expect(
+      (await visitor.attempt(accountApi.confirmLink, { body: { token, password: 'nové-heslo' } })).status,
+    ).toBe(400);
   });
 });
 
@@ -94,7 +107,9 @@ test('making an admin shuts out whoever registered that address without proving 
   const squatter = as(await register('sefka@example.com'));
   const token = new URL(await makeAdmin(server.deps, 'sefka@example.com')).searchParams.get('token');
   expect((await squatter.attempt(accountApi.me)).status).toBe(401);
-  expect((await visitor.attempt(accountApi.signIn, { body: newcomer('sefka@example.com') })).status).toBe(401);
+  expect((await visitor.attempt(accountApi.signIn, { body: newcomer('sefka@example.com') })).status).toBe(
+    401,
+  );
   const owner = as(await visitor.call(accountApi.confirmLink, { body: { token, password: 'nové-heslo' } }));
   expect((await owner.call(accountApi.me)).roles).toEqual(['member', 'admin', 'coach']);
 });

@@ -7,7 +7,8 @@ import { findUserByEmail, makeAccount, replacePassword, setRole } from './users'
 export function makeAdmin(deps: Deps, email: string): Promise<string> {
   return inTransaction(deps, async (tx) => {
     const user =
-      (await findUserByEmail(tx, email)) ?? (await makeAccount(tx, { email, displayName: 'Správca', passwordHash: null }));
+      (await findUserByEmail(tx, email)) ??
+      (await makeAccount(tx, { email, displayName: 'Správca', passwordHash: null }));
     // Anyone can register any address, so an unproved account's password and sessions must not become an admin's.
     if (!user.emailProvedAt) {
       await replacePassword(tx, user.id, null);

@@ -25,7 +25,9 @@ export async function requestLink(deps: Deps, email: string): Promise<void> {
 
 export async function makeLink(deps: Deps, email: string): Promise<string> {
   const { token, tokenHash } = makeToken();
-  await deps.db.insert(mailedLinks).values({ tokenHash, email, expiresAt: new Date(deps.now().getTime() + DAY) });
+  await deps.db
+    .insert(mailedLinks)
+    .values({ tokenHash, email, expiresAt: new Date(deps.now().getTime() + DAY) });
   return `${deps.publicUrl()}/new-password?token=${token}`;
 }
 
@@ -42,11 +44,15 @@ export async function mailLink(deps: Deps, email: string): Promise<void> {
 async function addressOf(deps: Deps, token: string): Promise<string> {
   const isLive = and(eq(mailedLinks.tokenHash, hashToken(token)), gt(mailedLinks.expiresAt, deps.now()));
   const [link] = await deps.db.select().from(mailedLinks).where(isLive).for('update');
-  if (!link) throw fieldRefusal('token', 'Odkaz už bol použitý alebo mu vypršala platnosť. Požiadajte o nový.');
+  if (!link)
+    throw fieldRefusal('token', 'Odkaz už bol použitý alebo mu vypršala platnosť. Požiadajte o nový.');
   return link.email;
 }
 
-export async function inspectLink(deps: Deps, token: string): Promise<{ email: string; makesAccount: boolean }> {
+export async function inspectLink(
+  deps: Deps,
+  token: string,
+): Promise<{ email: string; makesAccount: boolean }> {
   const email = await addressOf(deps, token);
   return { email, makesAccount: !(await findUserByEmail(deps, email)) };
 }
@@ -61,7 +67,11 @@ export async function confirmLink(
     const email = await addressOf(tx, body.token);
     const user =
       (await findUserByEmail(tx, email)) ??
-      (await makeAccount(tx, { email, passwordHash, displayName: checked(newAccountDetails, body).displayName }));
+      (await makeAccount(tx, {
+        email,
+        passwordHash,
+        displayName: checked(newAccountDetails, body).displayName,
+      }));
     await dropLinks(tx, email);
     await replacePassword(tx, user.id, passwordHash);
     await endSessions(tx, user.id);

@@ -18,5 +18,7 @@ export function accountRoutes(api: Api, deps: Deps): void {
   api.on(accountApi.me, ({ viewer }) => describeViewer(deps, viewer));
 
   deps.jobs.work(linkMails, ({ email }) => mailLink(deps, email));
-  deps.jobs.repeat(HOUR, () => Promise.all([clearOldAttempts(deps), clearOldLinks(deps), clearIdleSessions(deps)]));
+  deps.jobs.repeat(HOUR, () =>
+    Promise.all([clearOldAttempts(deps), clearOldLinks(deps), clearIdleSessions(deps)]),
+  );
 }

@@ -41,15 +41,22 @@ export async function startSession(deps: Deps, userId: string): Promise<{ token:
 export async function keepSessionAlive(deps: Deps, { tokenHash }: Viewer): Promise<void> {
   const now = deps.now();
   const notToday = lt(sessions.lastUsedAt, new Date(now.getTime() - DAY));
-  await deps.db.update(sessions).set({ lastUsedAt: now }).where(and(eq(sessions.tokenHash, tokenHash), notToday));
+  await deps.db
+    .update(sessions)
+    .set({ lastUsedAt: now })
+    .where(and(eq(sessions.tokenHash, tokenHash), notToday));
 }
 
 /** Ends the one session given, or else all of the user's. */
 export async function endSessions({ db }: Deps, userId: string, tokenHash?: string): Promise<void> {
-  await db.delete(sessions).where(tokenHash ? eq(sessions.tokenHash, tokenHash) : eq(sessions.userId, userId));
+  await db
+    .delete(sessions)
+    .where(tokenHash ? eq(sessions.tokenHash, tokenHash) : eq(sessions.userId, userId));
   await publish(db, standingChanged, { userId });
 }
 
 export async function clearIdleSessions(deps: Deps): Promise<void> {
-  await deps.db.delete(sessions).where(lt(sessions.lastUsedAt, new Date(deps.now().getTime() - LONGEST_IDLE)));
+  await deps.db
+    .delete(sessions)
+    .where(lt(sessions.lastUsedAt, new Date(deps.now().getTime() - LONGEST_IDLE)));
 }

@@ -17,7 +17,10 @@ export const users = pgTable('users', {
 });
 
 /** A column for rows that go when their user's account does. */
-export const ownedByUser = () => uuid().notNull().references(() => users.id, { onDelete: 'cascade' });
+export const ownedByUser = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
 
 export const sessions = pgTable(
   'sessions',

@@ -14,9 +14,17 @@ export async function findUserByEmail({ db }: Deps, email: string): Promise<User
 
 /** Call it inside a transaction, since other features join in. */
 export async function makeAccount(deps: Deps, { referralCode, ...account }: NewAccount): Promise<User> {
-  const [user] = await deps.db.insert(users).values({ ...account, createdAt: deps.now() }).onConflictDoNothing().returning();
+  const [user] = await deps.db
+    .insert(users)
+    .values({ ...account, createdAt: deps.now() })
+    .onConflictDoNothing()
+    .returning();
   if (!user) {
-    throw fieldRefusal('email', 'Účet s týmto e-mailom už existuje. Prihláste sa alebo si obnovte heslo.', 'conflict');
+    throw fieldRefusal(
+      'email',
+      'Účet s týmto e-mailom už existuje. Prihláste sa alebo si obnovte heslo.',
+      'conflict',
+    );
   }
   await deps.hooks.run(deps, accountMade, { userId: user.id, email: user.email, referralCode });
   return user;
@@ -29,7 +37,10 @@ export async function markAddressProved(deps: Deps, { id, email }: User): Promis
 
 export async function setRole({ db }: Deps, userId: string, role: Role, held: boolean): Promise<void> {
   const others = sql`array_remove(${users.roles}, ${role})`;
-  await db.update(users).set({ roles: held ? sql`array_append(${others}, ${role})` : others }).where(eq(users.id, userId));
+  await db
+    .update(users)
+    .set({ roles: held ? sql`array_append(${others}, ${role})` : others })
+    .where(eq(users.id, userId));
   await publish(db, standingChanged, { userId });
 }
 
@@ -39,6 +50,10 @@ export async function stillHasPassword({ db }: Deps, { id, passwordHash }: User)
   return user?.passwordHash === passwordHash;
 }
 
-export async function replacePassword({ db }: Deps, userId: string, passwordHash: string | null): Promise<void> {
+export async function replacePassword(
+  { db }: Deps,
+  userId: string,
+  passwordHash: string | null,
+): Promise<void> {
   await db.update(users).set({ passwordHash }).where(eq(users.id, userId));
 }
