@@ -45,7 +45,24 @@ CREATE TABLE "memberships" (
 	"auto_renew" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "training_plans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"level" text NOT NULL,
+	"weeks" integer NOT NULL,
+	"days" jsonb NOT NULL,
+	"days_per_week" integer NOT NULL,
+	"content_ids" uuid[] NOT NULL,
+	"status" text NOT NULL,
+	"version" integer NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "mailed_links_email_index" ON "mailed_links" USING btree ("email");--> statement-breakpoint
-CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "training_plans_status_published_at_id_index" ON "training_plans" USING btree ("status","published_at","id");--> statement-breakpoint
+CREATE INDEX "training_plans_updated_at_id_index" ON "training_plans" USING btree ("updated_at","id");
