@@ -1,0 +1,68 @@
+import type { NewId } from './edit-days';
+import type { PlanExercise } from './plan';
+import { PLAN_LIMITS } from './plan-input';
+
+type Prescription = Pick<PlanExercise, 'sets' | 'reps' | 'restSeconds'>;
+
+const USUAL: Prescription = { sets: 3, reps: '10', restSeconds: 60 };
+
+/** Each superset, or exercise done alone, in the order of the day. */
+export function supersetsOf<Row extends Pick<PlanExercise, 'supersetWithNext'>>(rows: Row[]): Row[][] {
+  const groups: Row[][] = [];
+  rows.forEach((row, index) => {
+    if (rows[index - 1]?.supersetWithNext) groups[groups.length - 1]?.push(row);
+    else groups.push([row]);
+  });
+  return groups;
+}
+
+function linked(groups: PlanExercise[][]): PlanExercise[] {
+  return groups.flatMap((group) =>
+    group.map((row, index) => {
+      const supersetWithNext = index < group.length - 1;
+      return row.supersetWithNext === supersetWithNext ? row : { ...row, supersetWithNext };
+    }),
+  );
+}
+
+function swapped<Item>(items: Item[], from: number, to: number): Item[] {
+  const [first, second] = [items[from], items[to]];
+  if (first === undefined || second === undefined) return items;
+  return items.map((item, index) => (index === from ? second : index === to ? first : item));
+}
+
+/** New rows start with the sets, reps and rest of the row above, as a day's exercises mostly share them. */
+export function addExercises(rows: PlanExercise[], contentIds: string[], newId: NewId): PlanExercise[] {
+  const { sets, reps, restSeconds } = rows[rows.length - 1] ?? USUAL;
+  const blank = { sets, reps, restSeconds, note: '', supersetWithNext: false, substituteIds: [] };
+  const added = contentIds.map((contentId) => ({ ...blank, id: newId(), contentId }));
+  return [...linked(supersetsOf(rows)), ...added].slice(0, PLAN_LIMITS.exercisesPerDay);
+}
+
+export function changeExercise(
+  rows: PlanExercise[],
+  id: string,
+  change: Partial<Omit<PlanExercise, 'id'>>,
+): PlanExercise[] {
+  const changed = rows.map((row) => {
+    if (row.id !== id) return row;
+    const next = { ...row, ...change };
+    const others = [...new Set(next.substituteIds)].filter((substitute) => substitute !== next.contentId);
+    return { ...next, substituteIds: others.slice(0, PLAN_LIMITS.substitutes) };
+  });
+  return linked(supersetsOf(changed));
+}
+
+export function removeExercise(rows: PlanExercise[], id: string): PlanExercise[] {
+  return linked(supersetsOf(rows).map((group) => group.filter((row) => row.id !== id)));
+}
+
+/** A move never makes or breaks a superset: at the edge of one, the whole superset moves. */
+export function moveExercise(rows: PlanExercise[], id: string, step: -1 | 1): PlanExercise[] {
+  const groups = supersetsOf(rows);
+  const place = groups.findIndex((group) => group.some((row) => row.id === id));
+  const group = groups[place] ?? [];
+  const index = group.findIndex((row) => row.id === id);
+  if (!group[index + step]) return linked(swapped(groups, place, place + step));
+  return linked(groups.map((each) => (each === group ? swapped(group, index, index + step) : each)));
+}
