@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { thinOut } from './thin-out';
 
 test('a thinned line is short and in order, and keeps its ends and its extremes', () => {
