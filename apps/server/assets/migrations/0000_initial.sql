@@ -60,9 +60,42 @@ CREATE TABLE "training_plans" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "plan_runs" (
+	"user_id" uuid NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"run" integer NOT NULL,
+	"following" boolean NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "plan_runs_pk" PRIMARY KEY("user_id","plan_id")
+);
+--> statement-breakpoint
+CREATE TABLE "workout_logs" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"run" integer NOT NULL,
+	"week" integer NOT NULL,
+	"day" integer NOT NULL,
+	"day_id" uuid NOT NULL,
+	"plan_title" text NOT NULL,
+	"day_title" text NOT NULL,
+	"status" text NOT NULL,
+	"done_at" timestamp (3) with time zone NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	"sets" jsonb NOT NULL,
+	"saved_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "workout_logs_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_runs" ADD CONSTRAINT "plan_runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workout_logs" ADD CONSTRAINT "workout_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "mailed_links_email_index" ON "mailed_links" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "training_plans_status_published_at_id_index" ON "training_plans" USING btree ("status","published_at","id");--> statement-breakpoint
-CREATE INDEX "training_plans_updated_at_id_index" ON "training_plans" USING btree ("updated_at","id");
+CREATE INDEX "training_plans_updated_at_id_index" ON "training_plans" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "plan_runs_plan_id_index" ON "plan_runs" USING btree ("plan_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "workout_logs_slot" ON "workout_logs" USING btree ("plan_id","user_id","run","week","day_id");--> statement-breakpoint
+CREATE INDEX "workout_logs_user_id_done_at_id_index" ON "workout_logs" USING btree ("user_id","done_at","id");--> statement-breakpoint
+CREATE INDEX "workout_logs_user_id_saved_at_id_index" ON "workout_logs" USING btree ("user_id","saved_at","id");
