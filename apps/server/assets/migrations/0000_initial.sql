@@ -36,6 +36,36 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "content_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"category" text NOT NULL,
+	"status" text NOT NULL,
+	"title" text NOT NULL,
+	"folded_title" text NOT NULL,
+	"sort_key" text NOT NULL,
+	"body" text NOT NULL,
+	"members_only" boolean NOT NULL,
+	"video_id" uuid,
+	"file_ids" uuid[] NOT NULL,
+	"muscles" text[] NOT NULL,
+	"equipment" text[] NOT NULL,
+	"level" text,
+	"load" text NOT NULL,
+	"cues" text[] NOT NULL,
+	"mistakes" text[] NOT NULL,
+	"easier_ids" uuid[] NOT NULL,
+	"harder_ids" uuid[] NOT NULL,
+	"listed_at" timestamp (3) with time zone NOT NULL,
+	"ever_published" boolean NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "favourites" (
+	"user_id" uuid NOT NULL,
+	"content_id" uuid NOT NULL,
+	CONSTRAINT "favourites_user_id_content_id_pk" PRIMARY KEY("user_id","content_id")
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"source" text NOT NULL,
@@ -88,11 +118,20 @@ CREATE TABLE "workout_logs" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_content_id_content_items_id_fk" FOREIGN KEY ("content_id") REFERENCES "public"."content_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_runs" ADD CONSTRAINT "plan_runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workout_logs" ADD CONSTRAINT "workout_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "mailed_links_email_index" ON "mailed_links" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "content_items_listed_at_id_index" ON "content_items" USING btree ("listed_at","id");--> statement-breakpoint
+CREATE INDEX "content_items_category_listed_at_id_index" ON "content_items" USING btree ("category","listed_at","id");--> statement-breakpoint
+CREATE INDEX "content_items_category_sort_key_id_index" ON "content_items" USING btree ("category","sort_key","id");--> statement-breakpoint
+CREATE INDEX "content_items_articles_index" ON "content_items" USING btree ("listed_at","id") WHERE "content_items"."category" <> 'exercise';--> statement-breakpoint
+CREATE INDEX "content_items_folded_title_index" ON "content_items" USING btree ("folded_title");--> statement-breakpoint
+CREATE INDEX "content_items_video_id_index" ON "content_items" USING btree ("video_id");--> statement-breakpoint
+CREATE INDEX "favourites_content_id_index" ON "favourites" USING btree ("content_id");--> statement-breakpoint
 CREATE INDEX "training_plans_status_published_at_id_index" ON "training_plans" USING btree ("status","published_at","id");--> statement-breakpoint
 CREATE INDEX "training_plans_updated_at_id_index" ON "training_plans" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "plan_runs_plan_id_index" ON "plan_runs" USING btree ("plan_id");--> statement-breakpoint

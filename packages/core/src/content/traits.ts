@@ -12,9 +12,12 @@ export const EQUIPMENT = [
 ] as const;
 export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export const LOADS = ['weight', 'bodyweight'] as const;
+/** A retired exercise has left the library, but still plays in the plans and history that name it. */
+export const CONTENT_STATUSES = ['draft', 'published', 'retired'] as const;
 
 export type Category = (typeof CATEGORIES)[number];
 export type Muscle = (typeof MUSCLES)[number];
 export type Equipment = (typeof EQUIPMENT)[number];
 export type Level = (typeof LEVELS)[number];
 export type Load = (typeof LOADS)[number];
+export type ContentStatus = (typeof CONTENT_STATUSES)[number];

@@ -1,0 +1,82 @@
+import type { ContentQuery } from '@coaching/core/content/contract';
+import type { ContentSummary } from '@coaching/core/content/item';
+import type { Page } from '@coaching/core/http/paging';
+import { fold } from '@coaching/core/text/fold';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { mapPage, paged } from '../../db/paged';
+import type { Params } from '../../db/prepared';
+import type { Deps } from '../../deps';
+import type { Sendable } from '../../http/api';
+import type { Viewer } from '../account/sessions';
+import { SUMMARY, summaryOf } from './summaries';
+import { contentItems as items, favourites } from './tables';
+
+interface Filters extends Pick<ContentQuery, 'status' | 'category' | 'muscle' | 'equipment' | 'level'> {
+  articles?: true;
+  usable?: true;
+  patterns?: string[];
+  favouredBy?: string;
+}
+
+function matching(db: Db, given: Params<Filters>): SQL | undefined {
+  return and(
+    given.status && eq(items.status, given.status),
+    given.usable && sql`${items.status} <> 'retired'`,
+    given.category && eq(items.category, given.category),
+    given.articles && sql`${items.category} <> 'exercise'`,
+    given.muscle && sql`${given.muscle} = any(${items.muscles})`,
+    given.equipment && sql`${given.equipment} = any(${items.equipment})`,
+    given.level && eq(items.level, given.level),
+    given.patterns && sql`${items.foldedTitle} like all(${given.patterns}::text[])`,
+    given.favouredBy &&
+      inArray(
+        items.id,
+        db
+          .select({ id: favourites.contentId })
+          .from(favourites)
+          .where(eq(favourites.userId, given.favouredBy)),
+      ),
+  );
+}
+
+function listBy(column: 'sortKey' | 'listedAt', order: 'asc' | 'desc') {
+  return paged({
+    order,
+    by: [items[column], items.id],
+    select: (db, given: Params<Filters>, after) =>
+      db
+        .select({ ...SUMMARY, place: items[column] })
+        .from(items)
+        .where(and(matching(db, given), after))
+        .$dynamic(),
+    key: (row) => [row.place, row.id],
+  });
+}
+
+const LISTS = { title: listBy('sortKey', 'asc'), newest: listBy('listedAt', 'desc') };
+
+/** Every word must be somewhere in the title, in any order. */
+function patternsOf(search = ''): string[] | undefined {
+  const words = fold(search).split(' ').filter(Boolean);
+  return words.length > 0 ? words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`) : undefined;
+}
+
+export async function listContent(
+  deps: Deps,
+  viewer: Viewer,
+  query: ContentQuery,
+): Promise<Page<Sendable<ContentSummary>>> {
+  const { category, status, muscle, equipment, level } = query;
+  const list = LISTS[query.sort ?? (category === 'exercise' ? 'title' : 'newest')];
+  const page = await list(deps.db, query, {
+    ...(status === 'usable' ? { usable: true } : { status }),
+    ...(category === 'article' ? { articles: true } : { category }),
+    muscle,
+    equipment,
+    level,
+    patterns: patternsOf(query.q),
+    favouredBy: query.only && viewer.id,
+  });
+  return mapPage(page, (row) => summaryOf(deps, viewer, row));
+}

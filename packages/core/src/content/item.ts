@@ -1,0 +1,82 @@
+import * as v from 'valibot';
+import { anyText, id, instant, listOf, requiredText } from '../http/fields';
+import { CATEGORIES, CONTENT_STATUSES, EQUIPMENT, LEVELS, LOADS, MUSCLES } from './traits';
+
+export const MOST_FILES = 10;
+export const MOST_ALTERNATIVES = 6;
+
+/** All that a locked item shows. */
+export const contentSummary = v.object({
+  id,
+  category: v.picklist(CATEGORIES),
+  title: v.string(),
+  membersOnly: v.boolean(),
+  locked: v.boolean(),
+  status: v.picklist(CONTENT_STATUSES),
+  publishedAt: v.nullable(instant),
+  posterUrl: v.nullable(v.string()),
+  muscles: v.array(v.picklist(MUSCLES)),
+  equipment: v.array(v.picklist(EQUIPMENT)),
+  level: v.nullable(v.picklist(LEVELS)),
+});
+
+export const contentItem = v.object({
+  ...contentSummary.entries,
+  body: v.string(),
+  videoId: v.nullable(id),
+  /** Null with no video, and while the video is being converted. */
+  videoUrl: v.nullable(v.string()),
+  fileUrls: v.array(v.string()),
+  files: v.array(
+    v.object({ id, url: v.string(), name: v.string(), mime: v.string(), sizeBytes: v.number() }),
+  ),
+  load: v.picklist(LOADS),
+  cues: v.array(v.string()),
+  mistakes: v.array(v.string()),
+  easier: v.array(contentSummary),
+  harder: v.array(contentSummary),
+  favourite: v.boolean(),
+  revision: v.number(),
+});
+
+function setOf<Item extends v.GenericSchema>(item: Item, most: number) {
+  return v.optional(
+    v.pipe(
+      listOf(item, most),
+      v.transform((items) => [...new Set(items)]),
+    ),
+    [],
+  );
+}
+
+const lines = v.optional(
+  v.pipe(
+    listOf(anyText(300), 20),
+    v.transform((texts) => texts.filter(Boolean)),
+  ),
+  [],
+);
+
+export const contentInput = v.object({
+  category: v.picklist(CATEGORIES),
+  title: requiredText(120, 'Zadajte názov.'),
+  body: v.optional(anyText(50_000), ''),
+  membersOnly: v.optional(v.boolean(), true),
+  status: v.optional(v.picklist(CONTENT_STATUSES), 'published'),
+  videoId: v.nullish(id, null),
+  fileIds: setOf(id, MOST_FILES),
+  muscles: setOf(v.picklist(MUSCLES), MUSCLES.length),
+  equipment: setOf(v.picklist(EQUIPMENT), EQUIPMENT.length),
+  level: v.nullish(v.picklist(LEVELS), null),
+  load: v.optional(v.picklist(LOADS), 'weight'),
+  cues: lines,
+  mistakes: lines,
+  easierIds: setOf(id, MOST_ALTERNATIVES),
+  harderIds: setOf(id, MOST_ALTERNATIVES),
+});
+
+export type ContentSummary = v.InferOutput<typeof contentSummary>;
+export type ContentItem = v.InferOutput<typeof contentItem>;
+/** As a caller gives it: only the category and the title are required. */
+export type ContentInput = v.InferInput<typeof contentInput>;
+export type ContentFields = v.InferOutput<typeof contentInput>;
