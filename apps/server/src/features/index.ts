@@ -2,11 +2,13 @@ import type { Deps } from '../deps';
 import type { Api } from '../http/api';
 import { accountRoutes } from './account/routes';
 import { contentRoutes } from './content/routes';
+import { realtimeRoutes } from './realtime/routes';
 import { serviceRoutes } from './service/routes';
 
 /** Each binds its endpoints, and its hooks and jobs if it has any. */
 export const FEATURES: ((api: Api, deps: Deps) => void | Promise<void>)[] = [
   serviceRoutes,
   accountRoutes,
+  realtimeRoutes,
   contentRoutes,
 ];

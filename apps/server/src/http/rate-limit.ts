@@ -3,7 +3,7 @@ import { MINUTE } from '@coaching/core/time/calendar';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Settings } from '../settings';
 
-export type Limiter = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
+export type Limiter = (request: FastifyRequest, reply?: FastifyReply) => Promise<void>;
 
 /** Counts by account, or by address before sign-in. Ordinary calls share one count; a `share` gets its own. */
 export function createLimiters(app: FastifyInstance, settings: Settings): (share?: number) => Limiter {
@@ -16,7 +16,7 @@ export function createLimiters(app: FastifyInstance, settings: Settings): (share
     return async (request, reply) => {
       const verdict = await count(request);
       if (verdict.isAllowed || !verdict.isExceeded) return;
-      reply.header('retry-after', verdict.ttlInSeconds);
+      reply?.header('retry-after', verdict.ttlInSeconds);
       throw new Refusal('tooMany', 'Príliš veľa požiadaviek. Skúste neskôr.');
     };
   }

@@ -1,0 +1,71 @@
+import { assertAdmitted, assertMayPost } from '@coaching/core/http/audience';
+import { checked } from '@coaching/core/http/check';
+import { fieldRefusal, Refusal, REFUSAL_STATUS } from '@coaching/core/http/refusal';
+import type { CheckedFrame, ClientFrame, FrameResult } from '@coaching/core/realtime/protocol';
+import type { FastifyRequest } from 'fastify';
+import type { Deps } from '../../deps';
+import type { Sendable } from '../../http/api';
+import { asRefusal } from '../../http/errors';
+import type { Limiter } from '../../http/rate-limit';
+import { declaredPart, encodeFrame, type Peer } from './peer';
+
+export type FrameHandler<F extends ClientFrame> = (
+  peer: Peer,
+  input: CheckedFrame<F>,
+) => Promise<Sendable<FrameResult<F>>> | Sendable<FrameResult<F>>;
+
+export interface Answers {
+  /** Binds a declared frame, enforcing its audience, its rate, and its input and output schemas. */
+  on<F extends ClientFrame>(declared: F, handler: FrameHandler<F>): void;
+  answer(peer: Peer, handshake: FastifyRequest, data: Buffer): Promise<void>;
+}
+
+interface Binding {
+  declared: ClientFrame;
+  limit: Limiter;
+  handler(peer: Peer, input: unknown): unknown;
+}
+
+const LONGEST_ECHOED_ID = 64;
+
+function readFrame(data: Buffer): { type?: unknown; id?: unknown } | undefined {
+  try {
+    return Object(JSON.parse(data.toString()));
+  } catch {
+    return undefined;
+  }
+}
+
+export function createAnswers(deps: Deps, limiterFor: (share?: number) => Limiter): Answers {
+  const bindings = new Map<unknown, Binding>();
+
+  async function run(peer: Peer, handshake: FastifyRequest, frame?: { type?: unknown }): Promise<unknown> {
+    const binding = bindings.get(frame?.type);
+    await (binding?.limit ?? limiterFor())(handshake);
+    if (!frame) throw new Refusal('invalid', 'Správa pre server musí byť vo formáte JSON.');
+    if (!binding) throw fieldRefusal('type', `Typ musí byť jeden z: ${[...bindings.keys()].join(', ')}.`);
+    const { declared, handler } = binding;
+    if (!(await peer.confirm())) throw new Refusal('unauthorized', 'Prihláste sa, prosím, znova.');
+    assertAdmitted(peer.viewer, declared.audience, deps.now());
+    if (declared.posts) assertMayPost(peer.viewer);
+    const result = await handler(peer, checked(declared.input, frame));
+    return declared.output && declaredPart(declared.output, result);
+  }
+
+  return {
+    on(declared, handler) {
+      bindings.set(declared.type, { declared, handler, limit: limiterFor(declared.rateShare) });
+    },
+    async answer(peer, handshake, data) {
+      const frame = readFrame(data);
+      const id = typeof frame?.id === 'string' ? frame.id.slice(0, LONGEST_ECHOED_ID) : undefined;
+      try {
+        peer.send(encodeFrame({ type: 'accepted', id, result: await run(peer, handshake, frame) }));
+      } catch (err) {
+        const { code, message, fields } = asRefusal(err);
+        if (REFUSAL_STATUS[code] >= 500) deps.log.error({ err }, 'socket frame failed');
+        peer.send(encodeFrame({ type: 'error', id, code, message, fields }));
+      }
+    },
+  };
+}

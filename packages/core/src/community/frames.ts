@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import { anyText, id, typedNumber } from '../http/fields';
+import { clientFrame } from '../realtime/protocol';
+import { LONGEST_MESSAGE, message, place, type Place } from './message';
+
+const givenPlace = { roomId: v.nullish(id), conversationId: v.nullish(id) };
+
+const isOnePlace = ({ roomId, conversationId }: Place): boolean => !roomId !== !conversationId;
+const ONE_PLACE = 'Uveďte buď miestnosť (roomId), alebo konverzáciu (conversationId).';
+
+export const communityFrames = {
+  join: clientFrame({ type: 'join', audience: 'member', input: v.object({ roomId: id }) }),
+  leave: clientFrame({ type: 'leave', audience: 'signedIn', input: v.object({ roomId: id }) }),
+  post: clientFrame({
+    type: 'message',
+    audience: 'member',
+    posts: true,
+    rateShare: 0.2,
+    input: v.pipe(
+      v.object({ id, ...givenPlace, text: v.optional(anyText(LONGEST_MESSAGE), ''), imageId: v.nullish(id) }),
+      v.check((post) => isOnePlace(post), ONE_PLACE),
+      v.forward(
+        v.check((post) => Boolean(post.text || post.imageId), 'Napíšte správu alebo priložte obrázok.'),
+        ['text'],
+      ),
+    ),
+    output: v.nullable(message),
+  }),
+  read: clientFrame({
+    type: 'read',
+    audience: 'signedIn',
+    input: v.pipe(
+      v.object({ ...givenPlace, seq: v.optional(typedNumber({ min: 0, max: 2 ** 31 - 1 })) }),
+      v.check((read) => isOnePlace(read), ONE_PLACE),
+    ),
+  }),
+};
+
+export const COMMUNITY_SERVER_FRAMES = [
+  v.object({ type: v.literal('message'), ...message.entries }),
+  v.object({ type: v.literal('removed'), id, ...place }),
+  v.object({ type: v.literal('unread'), ...place, count: v.number() }),
+  /** A block, a deleted account or an edited room changed what this user sees. */
+  v.object({ type: v.literal('refresh') }),
+] as const;

@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+import { COMMUNITY_SERVER_FRAMES } from '../community/frames';
+import { REFUSAL_STATUS, type RefusalCode } from '../http/refusal';
+
+/** The `id` of the frame that is answered, if it had one. */
+const answered = v.optional(v.string());
+
+/** Every frame that the server sends. Only the fields declared here leave it. */
+export const serverFrame = v.variant('type', [
+  v.object({ type: v.literal('accepted'), id: answered, result: v.optional(v.unknown()) }),
+  v.object({
+    type: v.literal('error'),
+    id: answered,
+    code: v.picklist(Object.keys(REFUSAL_STATUS) as RefusalCode[]),
+    message: v.string(),
+    fields: v.optional(v.record(v.string(), v.string())),
+  }),
+  v.object({ type: v.literal('heartbeat') }),
+  /** The user's roles, suspension or membership changed. */
+  v.object({ type: v.literal('standing') }),
+  ...COMMUNITY_SERVER_FRAMES,
+]);
+
+export type ServerFrame = v.InferOutput<typeof serverFrame>;
+
+export type FrameOf<Type extends ServerFrame['type']> = Extract<ServerFrame, { type: Type }>;
