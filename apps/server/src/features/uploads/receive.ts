@@ -1,0 +1,36 @@
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import { Refusal } from '@coaching/core/http/refusal';
+import { FILE_FIELD } from '@coaching/core/uploads/contract';
+import { emptyFile, MB, tooLarge, UPLOAD_RULES, type Purpose } from '@coaching/core/uploads/purposes';
+import type { FastifyRequest } from 'fastify';
+
+/** Room for the multipart headers around the file. */
+const ENVELOPE = 64 * 1024;
+
+const noFile = (): Refusal =>
+  new Refusal('invalid', `V požiadavke chýba súbor. Pošlite ho ako multipart v poli „${FILE_FIELD}“.`);
+
+const cutOff = (): Refusal => new Refusal('invalid', 'Súbor neprišiel celý. Nahrajte ho znova.');
+
+/** Only the system's own errors name a call; the rest are the sender's doing. */
+const isDiskError = (error: unknown): boolean => error instanceof Error && 'syscall' in error;
+
+/** Streams the request's file to `path`, and gives the name that it came under. */
+export async function receiveFile(request: FastifyRequest, purpose: Purpose, path: string): Promise<string> {
+  const { mostBytes } = UPLOAD_RULES[purpose];
+  if (Number(request.headers['content-length']) > mostBytes + ENVELOPE) throw tooLarge(purpose);
+
+  const limits = { fileSize: mostBytes, fields: 10, fieldSize: 1024 };
+  const part = await request.file({ limits, throwFileSizeLimit: false }).catch(() => undefined);
+  if (part?.fieldname !== FILE_FIELD) throw noFile();
+
+  const target = createWriteStream(path, { highWaterMark: MB });
+  part.file.once('limit', () => target.destroy());
+  await pipeline(part.file, target).catch((error: unknown) => {
+    if (!part.file.truncated) throw isDiskError(error) ? error : cutOff();
+  });
+  if (part.file.truncated) throw tooLarge(purpose);
+  if (target.bytesWritten === 0) throw emptyFile();
+  return part.filename;
+}

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { copyFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Refusal } from '@coaching/core/http/refusal';
+import type { Uploaded } from '@coaching/core/uploads/contract';
+import { isShared, type Purpose } from '@coaching/core/uploads/purposes';
+import { and, eq, inArray } from 'drizzle-orm';
+import { prepared, type Params } from '../../db/prepared';
+import type { Deps } from '../../deps';
+import { fileUrl, optionalFileUrl } from './addresses';
+import { keepFile, withWorkDir } from './disk';
+import { uploads, type FileFacts, type Upload } from './tables';
+
+export { fileUrl, optionalFileUrl };
+export { releaseUploads } from './clearing';
+
+export type NewUpload = FileFacts & { purpose: Purpose; ownerId?: string | null; name?: string | null };
+
+/** The file goes first: a crash in between then leaves a stray file to sweep, and never a row without one. */
+export async function storeUpload(deps: Deps, path: string, upload: NewUpload): Promise<Upload> {
+  const id = randomUUID();
+  const sizeBytes = await keepFile(deps, id, path);
+  const [stored] = await deps.db.insert(uploads).values({ ...upload, id, sizeBytes, createdAt: deps.now() }).returning();
+  return stored as Upload;
+}
+
+/** Stores a path's content, or bytes, unchecked and unchanged: for the product's own samples. */
+export function addTrustedFile(deps: Deps, source: string | Uint8Array, upload: NewUpload): Promise<Upload> {
+  return withWorkDir(deps, async (dir) => {
+    const path = join(dir, 'copy');
+    await (typeof source === 'string' ? copyFile(source, path) : writeFile(path, source));
+    return storeUpload(deps, path, upload);
+  });
+}
+
+/**
+ * The rows of uploads that the viewer may attach, once each and in the order given. Call it in the transaction
+ * that stores the references, which then keeps them from being cleared away meanwhile.
+ */
+export async function claimUploads(
+  { db }: Deps,
+  viewer: { id: string },
+  ids: string[],
+  purpose: Purpose,
+): Promise<Upload[]> {
+  if (ids.length === 0) return [];
+  const owned = isShared(purpose) ? undefined : eq(uploads.ownerId, viewer.id);
+  const rows = await db
+    .select()
+    .from(uploads)
+    .where(and(inArray(uploads.id, ids), eq(uploads.purpose, purpose), owned))
+    .for('key share');
+  return [...new Set(ids)].map((id) => {
+    const row = rows.find((candidate) => candidate.id === id);
+    if (!row) throw new Refusal('invalid', 'Priložený súbor sa nenašiel. Nahrajte ho znova.');
+    return row;
+  });
+}
+
+const selectReady = prepared((db, { id }: Params<{ id: string }>) =>
+  db
+    .select({ id: uploads.id, mime: uploads.mime, name: uploads.name })
+    .from(uploads)
+    .where(and(eq(uploads.id, id), eq(uploads.state, 'ready'))),
+);
+
+export async function findReadyUpload({ db }: Deps, id: string): Promise<Pick<Upload, 'id' | 'mime' | 'name'> | undefined> {
+  return (await selectReady(db, { id }))[0];
+}
+
+export function describeUpload(deps: Deps, upload: Upload): Uploaded {
+  return {
+    ...upload,
+    url: fileUrl(deps, upload.id),
+    posterUrl: optionalFileUrl(deps, upload.posterId),
+    busy: upload.workDueAt !== null,
+  };
+}

@@ -1,0 +1,26 @@
+import { FILE_FIELD, uploadsApi, type Uploaded } from '@coaching/core/uploads/contract';
+import type { Purpose } from '@coaching/core/uploads/purposes';
+import { addSampleClip } from '../../../demo/clips';
+import type { Deps } from '../../../deps';
+import type { Client } from '../../../testing/client';
+import { SAMPLE_CLIP, sampleClip, tinyPng } from './files';
+
+/** A real multipart request, with whatever reply it gets. */
+export function attemptUpload(user: Client, purpose: Purpose, bytes: Uint8Array, name = 'subor') {
+  const body = new FormData();
+  body.set(FILE_FIELD, new Blob([new Uint8Array(bytes)]), name);
+  return user.attempt(uploadsApi.send, { query: { purpose }, body });
+}
+
+/** Throws unless the file is taken. Without `bytes` it sends a small picture, or the sample clip as a video. */
+export async function upload(user: Client, purpose: Purpose, bytes?: Uint8Array, name?: string): Promise<Uploaded> {
+  const file = bytes ?? (await (purpose === 'video' ? sampleClip() : tinyPng()));
+  const { status, body } = await attemptUpload(user, purpose, file, name);
+  if (status !== 200) throw new Error(`Upload refused: ${status} ${JSON.stringify(body)}`);
+  return body;
+}
+
+/** A ready video with a poster, stored with no request and no ffmpeg. */
+export const readyVideo = (deps: Deps) => addSampleClip(deps, SAMPLE_CLIP);
+
+export const download = async (url: string) => Buffer.from(await (await fetch(url)).arrayBuffer());

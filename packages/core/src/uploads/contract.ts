@@ -1,0 +1,64 @@
+import * as v from 'valibot';
+import { endpoint } from '../http/endpoint';
+import { byId, id } from '../http/fields';
+import { PURPOSES } from './purposes';
+
+export const UPLOAD_STATES = ['processing', 'ready', 'failed'] as const;
+export type UploadState = (typeof UPLOAD_STATES)[number];
+
+/** The multipart field that carries the file. */
+export const FILE_FIELD = 'file';
+
+export const uploaded = v.object({
+  id,
+  url: v.string(),
+  mime: v.string(),
+  sizeBytes: v.number(),
+  /** Kept only for the coach's files. */
+  name: v.nullable(v.string()),
+  width: v.nullable(v.number()),
+  height: v.nullable(v.number()),
+  /** Anything but a video is always ready. */
+  state: v.picklist(UPLOAD_STATES),
+  /** How much of the conversion is done, from 0 to 1. */
+  progress: v.number(),
+  /** Why the conversion failed, and what to do. */
+  failure: v.nullable(v.string()),
+  durationSeconds: v.nullable(v.number()),
+  posterUrl: v.nullable(v.string()),
+  /** The server is still to convert the video or to make its poster. */
+  busy: v.boolean(),
+});
+
+export type Uploaded = v.InferOutput<typeof uploaded>;
+
+export const uploadsApi = {
+  send: endpoint({
+    method: 'POST',
+    path: '/uploads',
+    summary: 'Store the multipart field `file`. Each purpose has its own audience, kinds and size',
+    audience: 'signedIn',
+    posts: true,
+    rateShare: 0.2,
+    reads: 'multipart',
+    query: v.object({ purpose: v.picklist(PURPOSES) }),
+    output: uploaded,
+  }),
+  video: endpoint({
+    method: 'GET',
+    path: '/videos/:id',
+    summary: 'An uploaded video, with the state of its conversion',
+    audience: 'coach',
+    params: byId,
+    output: uploaded,
+  }),
+  setPoster: endpoint({
+    method: 'PUT',
+    path: '/videos/:id/poster',
+    summary: 'Show an upload of purpose `poster` before the video plays',
+    audience: 'coach',
+    params: byId,
+    body: v.object({ posterId: id }),
+    output: uploaded,
+  }),
+};
