@@ -4,11 +4,13 @@ import { accountRoutes } from './account/routes';
 import { contentRoutes } from './content/routes';
 import { realtimeRoutes } from './realtime/routes';
 import { serviceRoutes } from './service/routes';
+import { uploadRoutes } from './uploads/routes';
 
 /** Each binds its endpoints, and its hooks and jobs if it has any. */
 export const FEATURES: ((api: Api, deps: Deps) => void | Promise<void>)[] = [
   serviceRoutes,
   accountRoutes,
+  uploadRoutes,
   realtimeRoutes,
   contentRoutes,
 ];

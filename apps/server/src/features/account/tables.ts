@@ -1,20 +1,25 @@
 import { ROLES } from '@coaching/core/account/contract';
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
+import { uploads } from '../uploads/tables';
 
-export const users = pgTable('users', {
-  id: randomId(),
-  email: text().notNull().unique(),
-  /** Set once a mailed link has shown that the address is the user's own. */
-  emailProvedAt: instant(),
-  passwordHash: text(),
-  displayName: text().notNull(),
-  avatarId: uuid(),
-  bio: text(),
-  roles: text({ enum: ROLES }).array().notNull().default(['member']),
-  suspended: boolean().notNull().default(false),
-  createdAt: instant().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: randomId(),
+    email: text().notNull().unique(),
+    /** Set once a mailed link has shown that the address is the user's own. */
+    emailProvedAt: instant(),
+    passwordHash: text(),
+    displayName: text().notNull(),
+    avatarId: uuid().references((): AnyPgColumn => uploads.id),
+    bio: text(),
+    roles: text({ enum: ROLES }).array().notNull().default(['member']),
+    suspended: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.avatarId)],
+);
 
 /** A column for rows that go when their user's account does. */
 export const ownedByUser = () =>
