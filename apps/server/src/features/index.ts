@@ -2,6 +2,7 @@ import type { Deps } from '../deps';
 import type { Api } from '../http/api';
 import { accountRoutes } from './account/routes';
 import { contentRoutes } from './content/routes';
+import { plansRoutes } from './plans/routes';
 import { realtimeRoutes } from './realtime/routes';
 import { serviceRoutes } from './service/routes';
 import { uploadRoutes } from './uploads/routes';
@@ -13,4 +14,5 @@ export const FEATURES: ((api: Api, deps: Deps) => void | Promise<void>)[] = [
   uploadRoutes,
   realtimeRoutes,
   contentRoutes,
+  plansRoutes,
 ];

@@ -16,7 +16,8 @@ import {
 import { weekNumbers } from './outline';
 import { daysOfWeek, type PlanDay } from './plan';
 import { planInput, type PlanContent } from './plan-input';
-import { anyPlan, day, newId } from './testing/arbitrary-plan';
+import { anyPlan } from './testing/arbitrary-plan';
+import { day, newId } from './testing/parts';
 
 const SEEDED = { seed: 5 };
 

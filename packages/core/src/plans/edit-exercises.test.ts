@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { addExercises, changeExercise, moveExercise, removeExercise, supersetsOf } from './edit-exercises';
 import type { PlanExercise } from './plan';
 import { PLAN_LIMITS } from './plan-input';
-import { anyRows, CONTENT_IDS, newId, row } from './testing/arbitrary-plan';
+import { anyRows } from './testing/arbitrary-plan';
+import { CONTENT_IDS, newId, row } from './testing/parts';
 
 const SEEDED = { seed: 5 };
 

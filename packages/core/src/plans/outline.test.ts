@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { daysPerWeek, equipmentOf, mainExerciseIds, namedExerciseIds } from './outline';
-import { day, row } from './testing/arbitrary-plan';
+import { day, row } from './testing/parts';
 
 test('days per week are the workouts of the busiest week, without rest days', () => {
   const days = [day(null, 1), day(null, 2, { exercises: [] }), day(2, 1), day(2, 4)];

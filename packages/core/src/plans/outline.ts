@@ -1,5 +1,6 @@
+import type { ExerciseCard } from '../content/exercise-card';
 import { EQUIPMENT, type Equipment } from '../content/traits';
-import { daysOfWeek, type PlanDay } from './plan';
+import { daysOfWeek, type PlanDay, type PlanSummary } from './plan';
 import type { PlanContent } from './plan-input';
 
 type Schedule = Pick<PlanContent, 'weeks' | 'days'>;
@@ -8,20 +9,25 @@ export function weekNumbers(weeks: number): number[] {
   return Array.from({ length: weeks }, (_, index) => index + 1);
 }
 
-/** Repeating days drop out where every week has days of its own. */
-function daysInUse({ weeks, days }: Schedule): PlanDay[] {
-  return [...new Set(weekNumbers(weeks).flatMap((week) => daysOfWeek(days, week)))];
+/** Every workout of one run through the plan, in order. A day without exercises is a rest day. */
+export function workoutsOf({ weeks, days }: Schedule): { week: number; day: PlanDay }[] {
+  return weekNumbers(weeks).flatMap((week) =>
+    daysOfWeek(days, week)
+      .filter((day) => day.exercises.length > 0)
+      .map((day) => ({ week, day })),
+  );
 }
 
-/** Workouts in the busiest week. A day without exercises is a rest day. */
-export function daysPerWeek({ weeks, days }: Schedule): number {
-  const workouts = (week: number) => daysOfWeek(days, week).filter((day) => day.exercises.length > 0);
-  return Math.max(0, ...weekNumbers(weeks).map((week) => workouts(week).length));
+/** Workouts in the busiest week. */
+export function daysPerWeek(plan: Schedule): number {
+  const counts = new Map<number, number>();
+  for (const { week } of workoutsOf(plan)) counts.set(week, (counts.get(week) ?? 0) + 1);
+  return Math.max(0, ...counts.values());
 }
 
 /** What a member does who takes no substitute, in order of first use. */
 export function mainExerciseIds(plan: Schedule): string[] {
-  return [...new Set(daysInUse(plan).flatMap((day) => day.exercises.map((row) => row.contentId)))];
+  return [...new Set(workoutsOf(plan).flatMap(({ day }) => day.exercises.map((row) => row.contentId)))];
 }
 
 export function namedExerciseIds(days: PlanDay[]): string[] {
@@ -40,4 +46,13 @@ export function equipmentOf(exercises: { equipment: Equipment[] }[]): Equipment[
 export function contentOf({ title, description, level, weeks, days }: PlanContent): PlanContent {
   const ordered = [...days].sort((a, b) => (a.week ?? 0) - (b.week ?? 0) || a.day - b.day);
   return { title, description, level, weeks, days: ordered };
+}
+
+/** The poster and the equipment come from the exercises, so they follow the library with no save. */
+export function looksOf(
+  mainIds: string[],
+  cards: Map<string, ExerciseCard>,
+): Pick<PlanSummary, 'posterUrl' | 'equipment'> {
+  const used = mainIds.flatMap((id) => cards.get(id) ?? []);
+  return { posterUrl: used.find((card) => card.posterUrl)?.posterUrl ?? null, equipment: equipmentOf(used) };
 }

@@ -21,6 +21,9 @@ export const PLAN_LIMITS = {
 export const PLAN_STATUSES = ['draft', 'published'] as const;
 export type PlanStatus = (typeof PLAN_STATUSES)[number];
 
+/** The field under which publishing is refused for exercises that are still drafts. */
+export const DRAFT_EXERCISES = 'draftExercises';
+
 const note = v.optional(anyText(PLAN_LIMITS.noteLength), '');
 const week = typedNumber({ min: 1, max: PLAN_LIMITS.weeks });
 

@@ -1,23 +1,8 @@
 import fc from 'fast-check';
 import { DAY_NUMBERS } from '../edit-days';
 import { weekNumbers } from '../outline';
-import type { PlanDay, PlanExercise } from '../plan';
 import type { PlanContent } from '../plan-input';
-
-let made = 0;
-
-export const newId = () => `00000000-0000-4000-8000-${String(++made).padStart(12, '0')}`;
-
-export const CONTENT_IDS = Array.from({ length: 8 }, newId);
-
-export function row(change: Partial<PlanExercise> = {}): PlanExercise {
-  const prescription = { sets: 3, reps: '10', restSeconds: 60, note: '', supersetWithNext: false };
-  return { id: newId(), contentId: CONTENT_IDS[0]!, substituteIds: [], ...prescription, ...change };
-}
-
-export function day(week: number | null, number: number, change: Partial<PlanDay> = {}): PlanDay {
-  return { id: newId(), week, day: number, title: '', note: '', exercises: [row()], ...change };
-}
+import { CONTENT_IDS, day, row } from './parts';
 
 export const anyRows = fc
   .array(fc.record({ contentId: fc.constantFrom(...CONTENT_IDS), supersetWithNext: fc.boolean() }), {

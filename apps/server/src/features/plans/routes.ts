@@ -1,0 +1,14 @@
+import { plansApi } from '@coaching/core/plans/contract';
+import type { Deps } from '../../deps';
+import type { Api } from '../../http/api';
+import { removePlan, savePlan } from './editing';
+import { describePlan, listCoachPlans, listPlans } from './reading';
+
+export function plansRoutes(api: Api, deps: Deps): void {
+  api.on(plansApi.list, ({ viewer, query }) => listPlans(deps, viewer, query));
+  api.on(plansApi.detail, ({ viewer, params }) => describePlan(deps, viewer, params.id));
+  api.on(plansApi.coachList, ({ viewer, query }) => listCoachPlans(deps, viewer, query));
+  api.on(plansApi.coachDetail, ({ viewer, params }) => describePlan(deps, viewer, params.id));
+  api.on(plansApi.save, ({ viewer, params, body }) => savePlan(deps, viewer, params.id, body));
+  api.on(plansApi.remove, ({ params }) => removePlan(deps, params.id));
+}
