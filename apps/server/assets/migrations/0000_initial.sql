@@ -114,6 +114,7 @@ CREATE TABLE "workout_logs" (
 	"changed_at" timestamp (3) with time zone NOT NULL,
 	"sets" jsonb NOT NULL,
 	"saved_at" timestamp (3) with time zone NOT NULL,
+	"revision" integer NOT NULL,
 	CONSTRAINT "workout_logs_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint

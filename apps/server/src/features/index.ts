@@ -5,6 +5,7 @@ import { contentRoutes } from './content/routes';
 import { plansRoutes } from './plans/routes';
 import { realtimeRoutes } from './realtime/routes';
 import { serviceRoutes } from './service/routes';
+import { trainingRoutes } from './training/routes';
 import { uploadRoutes } from './uploads/routes';
 
 /** Each binds its endpoints, and its hooks and jobs if it has any. */
@@ -15,4 +16,5 @@ export const FEATURES: ((api: Api, deps: Deps) => void | Promise<void>)[] = [
   realtimeRoutes,
   contentRoutes,
   plansRoutes,
+  trainingRoutes,
 ];

@@ -27,6 +27,7 @@ const givenSet = v.object({
   reps: v.nullish(setAmounts.reps, null),
   seconds: v.nullish(setAmounts.seconds, null),
   perSide: v.optional(v.boolean(), false),
+  topReps: v.nullish(setAmounts.reps, null),
   doneAt: givenInstant,
   changedAt: givenInstant,
   removed: v.optional(v.boolean(), false),
@@ -43,6 +44,8 @@ const loggedSet = v.object({
   reps: v.nullable(v.number()),
   seconds: v.nullable(v.number()),
   perSide: v.boolean(),
+  /** The top of the range that the plan asked for at the time. */
+  topReps: v.nullable(v.number()),
   doneAt: instant,
   changedAt: instant,
   removed: v.boolean(),

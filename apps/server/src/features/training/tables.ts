@@ -50,6 +50,8 @@ export const workoutLogs = pgTable(
     sets: jsonb().$type<LoggedSet[]>().notNull(),
     /** The server's own time of the last change, which other devices catch up by. */
     savedAt: instant().notNull(),
+    /** Lets a merge notice that another one got there first. */
+    revision: integer().notNull(),
   },
   (table) => [
     primaryKey({ name: 'workout_logs_pk', columns: [table.userId, table.id] }),

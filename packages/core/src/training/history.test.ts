@@ -1,0 +1,86 @@
+import { expect, test } from 'vitest';
+import { historyOf, totalsOf, trainedBetween, weeksOfMonth, workoutsPerWeek } from './history';
+import { historyCsv } from './history-csv';
+import { lastTimeOf, newRecords, performancesOf, recordsOf } from './records';
+import { aLog, aSet, minute, uuid } from './testing/samples';
+
+const SQUAT = uuid(2);
+const workout = (at: number, ...pairs: [number | null, number][]) =>
+  aLog({ sets: pairs.map(([weightKg, reps]) => aSet({ weightKg, reps, doneAt: minute(at) })) });
+
+test('sets at 23:57 and 00:02 are one workout of five minutes, on the day it began', () => {
+  const log = aLog({
+    sets: [aSet({ doneAt: '2026-03-02T22:57:00.000Z' }), aSet({ doneAt: '2026-03-02T23:02:00.000Z' })],
+  });
+  expect(totalsOf(log).seconds).toBe(300);
+  expect(trainedBetween([log], '2026-03-02', '2026-03-03')).toEqual([log]);
+  expect(trainedBetween([log], '2026-03-03', '2026-03-04')).toEqual([]);
+});
+
+test.each(['2026-03-01T23:20:00.000Z', '2026-07-05T22:20:00.000Z'])(
+  '00:20 on a Monday (%s) counts in the new week',
+  (doneAt) => {
+    const today = new Date(Date.parse(doneAt) + 3 * 3_600_000).toISOString().slice(0, 10);
+    expect(workoutsPerWeek([aLog({ doneAt })], today, 2).map(({ count }) => count)).toEqual([0, 1]);
+  },
+);
+
+test('totals count both sides, and leave out removed sets and a night between two sets', () => {
+  const sets = [
+    aSet({ weightKg: 10, perSide: true }),
+    aSet({ removed: true, doneAt: minute(1) }),
+    aSet({ weightKg: null, doneAt: minute(2) }),
+    aSet({ weightKg: 72.5, doneAt: minute(900) }),
+  ];
+  expect(totalsOf(aLog({ sets }))).toEqual({ sets: 3, seconds: 120, volumeKg: 925 });
+});
+
+test('the history has ticks and unfinished workouts, but no skipped or deleted day', () => {
+  const [tick, unfinished] = [aLog({ doneAt: minute(5) }), aLog({ status: 'open', sets: [aSet()] })];
+  const gone = [aLog({ status: 'skipped' }), aLog({ status: 'open', sets: [aSet({ removed: true })] })];
+  expect(historyOf([tick, ...gone, unfinished])).toEqual([unfinished, tick]);
+});
+
+test('records are dated by when they were first reached', () => {
+  const history = [workout(0, [60, 12]), workout(1, [70, 3]), workout(2, [70, 3], [null, 20])];
+  expect(recordsOf(performancesOf(history, SQUAT))).toEqual([
+    { measure: 'weight', value: 70, at: minute(1) },
+    { measure: 'oneRepMax', value: 84, at: minute(0) },
+    { measure: 'reps', value: 20, at: minute(2) },
+  ]);
+});
+
+test('a new record beats earlier workouts only, and a first attempt is none', () => {
+  const history = [workout(0, [60, 8]), workout(1, [60, 10]), workout(2, [65, 5]), workout(3, [65, 5])];
+  expect(history.map((log) => newRecords(log, history))).toMatchObject([
+    [],
+    [{ measure: 'oneRepMax', value: 80, before: 76 }],
+    [{ measure: 'weight', value: 65, before: 60 }],
+    [],
+  ]);
+});
+
+test('last time is the latest workout that has the exercise', () => {
+  const history = [
+    workout(0, [50, 8]),
+    workout(1, [60, 8], [60, 7]),
+    aLog({ sets: [aSet({ removed: true })] }),
+  ];
+  expect(lastTimeOf(history, SQUAT, uuid(99)).map((set) => set.reps)).toEqual([8, 7]);
+});
+
+test('a month starts on Monday and has only its own days', () => {
+  const weeks = weeksOfMonth('2026-03-15');
+  expect(weeks[0]).toEqual([null, null, null, null, null, null, '2026-03-01']);
+  expect(weeks.flat().filter(Boolean)).toHaveLength(31);
+  expect(weeksOfMonth('2027-02-01')).toHaveLength(4);
+});
+
+test('the export has a row for each set and for a bare tick, in Bratislava’s time', () => {
+  const rows = historyCsv([workout(0, [72.5, 8]), aLog({ dayTitle: '=A1' })]).split('\r\n');
+  expect(rows.slice(1)).toEqual([
+    '2.3.2026;18:00;Silový základ;1;1;Nohy;Drep;1;72,5;8;;',
+    `2.3.2026;18:00;Silový základ;1;1;"'=A1";;;;;;`,
+    '',
+  ]);
+});

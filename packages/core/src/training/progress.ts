@@ -1,0 +1,59 @@
+import { daysOfWeek, type PlanDay, type TrainingPlan } from '../plans/plan';
+import type { PlanRun, WorkoutLog } from './contract';
+import { compareText, liveSets, trainedAt } from './log';
+
+export type DayState = 'waiting' | 'begun' | 'done' | 'skipped';
+
+export interface ScheduledDay {
+  week: number;
+  day: PlanDay;
+  state: DayState;
+  log: WorkoutLog | undefined;
+}
+
+export interface Progress {
+  schedule: ScheduledDay[];
+  done: number;
+  skipped: number;
+  /** Undefined once every day is done or skipped. */
+  next: ScheduledDay | undefined;
+}
+
+export function stateOf(log: WorkoutLog | undefined): DayState {
+  if (log && log.status !== 'open') return log.status;
+  return liveSets(log).length > 0 ? 'begun' : 'waiting';
+}
+
+/** The workout under way, or else the first one left from the week last trained in: missed weeks wait until the end. */
+function nextOf(schedule: ScheduledDay[]): ScheduledDay | undefined {
+  const timeOf = ({ log }: ScheduledDay): string => (log ? trainedAt(log) : '');
+  const latest = schedule
+    .filter(({ state }) => state !== 'waiting')
+    .sort((a, b) => compareText(timeOf(a), timeOf(b)))
+    .at(-1);
+  if (latest?.state === 'begun') return latest;
+  const left = schedule.filter(({ state }) => state === 'waiting' || state === 'begun');
+  return left.find(({ week }) => week >= (latest?.week ?? 1)) ?? left[0];
+}
+
+export function progressOf(
+  plan: Pick<TrainingPlan, 'weeks' | 'days'>,
+  logOf: (week: number, dayId: string) => WorkoutLog | undefined,
+): Progress {
+  const schedule = Array.from({ length: plan.weeks }, (_, index) => index + 1).flatMap((week) =>
+    daysOfWeek(plan.days, week).map((day) => {
+      const log = logOf(week, day.id);
+      return { week, day, log, state: stateOf(log) };
+    }),
+  );
+  const count = (wanted: DayState): number => schedule.filter(({ state }) => state === wanted).length;
+  return { schedule, done: count('done'), skipped: count('skipped'), next: nextOf(schedule) };
+}
+
+/** A member follows one plan at a time: the one chosen last, unless she has left it. */
+export function followedRun(runs: PlanRun[]): PlanRun | undefined {
+  const [last] = [...runs].sort(
+    (a, b) => compareText(b.changedAt, a.changedAt) || compareText(a.planId, b.planId),
+  );
+  return last?.following ? last : undefined;
+}
