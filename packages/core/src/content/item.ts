@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { anyText, id, instant, listOf, requiredText } from '../http/fields';
+import { UPLOAD_STATES } from '../uploads/contract';
 import { CATEGORIES, CONTENT_STATUSES, EQUIPMENT, LEVELS, LOADS, MUSCLES } from './traits';
 
 export const MOST_FILES = 10;
@@ -15,6 +16,9 @@ export const contentSummary = v.object({
   status: v.picklist(CONTENT_STATUSES),
   publishedAt: v.nullable(instant),
   posterUrl: v.nullable(v.string()),
+  /** Null with no video. */
+  videoState: v.nullable(v.picklist(UPLOAD_STATES)),
+  durationSeconds: v.nullable(v.number()),
   muscles: v.array(v.picklist(MUSCLES)),
   equipment: v.array(v.picklist(EQUIPMENT)),
   level: v.nullable(v.picklist(LEVELS)),
@@ -26,6 +30,8 @@ export const contentItem = v.object({
   videoId: v.nullable(id),
   /** Null with no video, and while the video is being converted. */
   videoUrl: v.nullable(v.string()),
+  /** Width divided by height. */
+  videoRatio: v.nullable(v.number()),
   fileUrls: v.array(v.string()),
   files: v.array(
     v.object({ id, url: v.string(), name: v.string(), mime: v.string(), sizeBytes: v.number() }),
@@ -80,3 +86,42 @@ export type ContentItem = v.InferOutput<typeof contentItem>;
 /** As a caller gives it: only the category and the title are required. */
 export type ContentInput = v.InferInput<typeof contentInput>;
 export type ContentFields = v.InferOutput<typeof contentInput>;
+
+/** What saves the item again unchanged. */
+export function inputOf(item: ContentItem): ContentFields {
+  const {
+    category,
+    title,
+    body,
+    membersOnly,
+    status,
+    videoId,
+    muscles,
+    equipment,
+    level,
+    load,
+    cues,
+    mistakes,
+  } = item;
+  const idsOf = (things: { id: string }[]): string[] => things.map((thing) => thing.id);
+  const references = {
+    fileIds: idsOf(item.files),
+    easierIds: idsOf(item.easier),
+    harderIds: idsOf(item.harder),
+  };
+  return {
+    category,
+    title,
+    body,
+    membersOnly,
+    status,
+    videoId,
+    muscles,
+    equipment,
+    level,
+    load,
+    cues,
+    mistakes,
+    ...references,
+  };
+}

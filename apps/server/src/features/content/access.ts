@@ -1,11 +1,30 @@
 import { isAdmitted } from '@coaching/core/http/audience';
+import type { UploadState } from '@coaching/core/uploads/contract';
 import type { Deps } from '../../deps';
 import type { Viewer } from '../account/sessions';
+import { fileUrl } from '../uploads/service';
+import type { ContentRow } from './tables';
 
-export function isLocked(deps: Deps, viewer: Viewer, item: { membersOnly: boolean }): boolean {
+type Guarded = Pick<ContentRow, 'membersOnly'>;
+
+export function isLocked(deps: Deps, viewer: Viewer, item: Guarded): boolean {
   return item.membersOnly && !isAdmitted(viewer, 'member', deps.now());
 }
 
 export function isEditor(deps: Deps, viewer: Viewer): boolean {
   return isAdmitted(viewer, 'coach', deps.now());
+}
+
+/** For a viewer who may open the item. An address that rests on paid time ends with it. */
+export function addressOf(deps: Deps, viewer: Viewer, item: Guarded, uploadId: string): string {
+  const restsOnPaidTime = item.membersOnly && !isEditor(deps, viewer);
+  return fileUrl(deps, uploadId, restsOnPaidTime ? (viewer.membership?.expiresAt ?? deps.now()) : null);
+}
+
+export function videoUrlOf(
+  deps: Deps,
+  viewer: Viewer,
+  item: Guarded & { videoId: string | null; videoState: UploadState | null },
+): string | null {
+  return item.videoId && item.videoState === 'ready' ? addressOf(deps, viewer, item, item.videoId) : null;
 }

@@ -1,58 +1,97 @@
-import type { ContentItem } from '@coaching/core/content/item';
+import type { ContentItem, ContentSummary } from '@coaching/core/content/item';
 import { assertAdmitted } from '@coaching/core/http/audience';
 import { found } from '@coaching/core/http/refusal';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { prepared, type Params } from '../../db/prepared';
 import type { Deps } from '../../deps';
 import type { Sendable } from '../../http/api';
 import type { Viewer } from '../account/sessions';
-import { isEditor } from './access';
-import { SUMMARY, summaryOf } from './summaries';
-import { contentItems as items, favourites } from './tables';
+import { uploads } from '../uploads/tables';
+import { addressOf, isEditor, videoUrlOf } from './access';
+import { ITS_VIDEO, selectSummaries, SUMMARY, summaryOf } from './summaries';
+import { contentFiles, contentItems as items, favourites } from './tables';
 
-export const NOT_FOUND = 'Tento obsah už nie je dostupný.';
+export const NOT_FOUND = 'Tento obsah nie je dostupný.';
 
 const selectItem = prepared((db, { id, userId }: Params<{ id: string; userId: string }>) =>
   db
-    .select({ ...getTableColumns(items), favouredBy: favourites.userId })
+    .select({
+      ...getTableColumns(items),
+      ...SUMMARY,
+      width: uploads.width,
+      height: uploads.height,
+      favouredBy: favourites.userId,
+    })
     .from(items)
+    .leftJoin(uploads, ITS_VIDEO)
     .leftJoin(favourites, and(eq(favourites.contentId, items.id), eq(favourites.userId, userId)))
     .where(eq(items.id, id)),
 );
 
-const selectSummaries = prepared((db, { ids }: Params<{ ids: string[] }>) =>
+const selectFiles = prepared((db, { id }: Params<{ id: string }>) =>
   db
-    .select(SUMMARY)
-    .from(items)
-    .where(sql`${items.id} = any(${ids}::uuid[])`),
+    .select({ id: uploads.id, name: uploads.name, mime: uploads.mime, sizeBytes: uploads.sizeBytes })
+    .from(contentFiles)
+    .innerJoin(uploads, eq(uploads.id, contentFiles.uploadId))
+    .where(eq(contentFiles.contentId, id))
+    .orderBy(contentFiles.position),
 );
+
+type ItemRow = Awaited<ReturnType<typeof selectItem>>[number];
+
+const wasReleased = (row: ItemRow): boolean => row.everPublished && row.status !== 'draft';
+
+/** A plan may name an exercise in any status, and its clip has to play there. */
+const mayBeInPlan = (row: ItemRow): boolean => row.category === 'exercise' || wasReleased(row);
+
+async function openItem(
+  deps: Deps,
+  viewer: Viewer,
+  id: string,
+  isShown: (row: ItemRow) => boolean,
+): Promise<ItemRow> {
+  const rows = await selectItem(deps.db, { id, userId: viewer.id });
+  const row = found(isEditor(deps, viewer) ? rows[0] : rows.find(isShown), NOT_FOUND);
+  if (row.membersOnly) assertAdmitted(viewer, 'member', deps.now());
+  return row;
+}
 
 export async function describeContent(
   deps: Deps,
   viewer: Viewer,
   id: string,
 ): Promise<Sendable<ContentItem>> {
-  const editor = isEditor(deps, viewer);
-  const [stored] = await selectItem(deps.db, { id, userId: viewer.id });
-  const row = found(stored?.status === 'draft' && !editor ? undefined : stored, NOT_FOUND);
-  if (row.membersOnly) assertAdmitted(viewer, 'member', deps.now());
-
+  const row = await openItem(deps, viewer, id, wasReleased);
   const ids = [...row.easierIds, ...row.harderIds];
   const related = ids.length > 0 ? await selectSummaries(deps.db, { ids }) : [];
-  const shown = related.filter((other) => editor || other.status === 'published');
-  const alternatives = (wanted: string[]) =>
+  const shown = related.filter((other) => other.status === 'published' || isEditor(deps, viewer));
+  const alternatives = (wanted: string[]): Sendable<ContentSummary>[] =>
     wanted
       .flatMap((one) => shown.filter((other) => other.id === one))
       .map((other) => summaryOf(deps, viewer, other));
+  const files = (await selectFiles(deps.db, { id })).map((file) => ({
+    ...file,
+    name: file.name ?? '',
+    url: addressOf(deps, viewer, row, file.id),
+  }));
 
   return {
     ...row,
     ...summaryOf(deps, viewer, row),
-    videoUrl: null,
-    files: [],
-    fileUrls: [],
+    videoUrl: videoUrlOf(deps, viewer, row),
+    videoRatio: row.width && row.height ? row.width / row.height : null,
+    files,
+    fileUrls: files.map((file) => file.url),
     easier: alternatives(row.easierIds),
     harder: alternatives(row.harderIds),
     favourite: row.favouredBy !== null,
   };
+}
+
+export async function renewVideo(
+  deps: Deps,
+  viewer: Viewer,
+  id: string,
+): Promise<Pick<ContentItem, 'videoUrl'>> {
+  return { videoUrl: videoUrlOf(deps, viewer, await openItem(deps, viewer, id, mayBeInPlan)) };
 }

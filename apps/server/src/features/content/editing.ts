@@ -1,33 +1,105 @@
+import { randomUUID } from 'node:crypto';
 import { contentInput, type ContentFields, type ContentInput } from '@coaching/core/content/item';
 import { checked } from '@coaching/core/http/check';
+import { fieldRefusal, found, Refusal } from '@coaching/core/http/refusal';
 import { fold } from '@coaching/core/text/fold';
 import { sortKey } from '@coaching/core/text/sort-key';
-import { randomUUID } from 'node:crypto';
-import type { Deps } from '../../deps';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { inTransaction, type Deps } from '../../deps';
 import type { Viewer } from '../account/sessions';
-import { contentItems as items } from './tables';
+import { releaseUploads } from '../uploads/service';
+import { NOT_FOUND } from './detail';
+import { assertAlternatives, attachFiles, claimMedia, detachFiles, type Entry } from './references';
+import { contentItems as items, type ContentRow } from './tables';
 
 const ROWS_PER_INSERT = 500;
+const NEXT_REVISION = sql`${items.revision} + 1`;
 
-function columnsOf(fields: ContentFields) {
-  return { ...fields, foldedTitle: fold(fields.title), sortKey: sortKey(fields.title) };
+function columnsOf(entry: Entry, now: Date, before?: ContentRow): typeof items.$inferInsert {
+  const everPublished = entry.status === 'published' || Boolean(before?.everPublished);
+  const listedAt = before && before.everPublished === everPublished ? before.listedAt : now;
+  return { ...entry, foldedTitle: fold(entry.title), sortKey: sortKey(entry.title), everPublished, listedAt };
 }
 
-/** Makes the items and gives their ids in order. One whose `id` is already stored stays as it is. */
+async function lockItem({ db }: Deps, id: string): Promise<ContentRow> {
+  return found((await db.select().from(items).where(eq(items.id, id)).for('no key update'))[0], NOT_FOUND);
+}
+
+/** Makes all of the items or none, and gives their ids in order. One whose `id` is already stored stays as it is. */
 export async function addContent(
   deps: Deps,
-  _author: Viewer,
+  editor: Viewer,
   inputs: (ContentInput & { id?: string })[],
 ): Promise<string[]> {
-  const rows = inputs.map(({ id = randomUUID(), ...input }) => {
-    const fields = checked(contentInput, input);
-    return { ...columnsOf(fields), id, listedAt: deps.now(), everPublished: fields.status === 'published' };
+  const entries = inputs.map(({ id = randomUUID(), ...input }) => ({ ...checked(contentInput, input), id }));
+  await inTransaction(deps, async (tx) => {
+    for (let from = 0; from < entries.length; from += ROWS_PER_INSERT) {
+      const batch = entries.slice(from, from + ROWS_PER_INSERT);
+      await claimMedia(tx, editor, batch);
+      const rows = batch.map((entry) => columnsOf(entry, tx.now()));
+      const made = await tx.db.insert(items).values(rows).onConflictDoNothing().returning({ id: items.id });
+      const madeIds = new Set(made.map(({ id }) => id));
+      await attachFiles(
+        tx,
+        batch.filter(({ id }) => madeIds.has(id)),
+      );
+    }
+    await assertAlternatives(tx, entries);
   });
-  for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
-    await deps.db
-      .insert(items)
-      .values(rows.slice(from, from + ROWS_PER_INSERT))
-      .onConflictDoNothing();
-  }
-  return rows.map((row) => row.id);
+  return entries.map(({ id }) => id);
+}
+
+export function changeContent(
+  deps: Deps,
+  editor: Viewer,
+  id: string,
+  { revision, ...fields }: ContentFields & { revision: number },
+): Promise<void> {
+  const entry = { ...fields, id };
+  return inTransaction(deps, async (tx) => {
+    const before = await lockItem(tx, id);
+    if (before.revision !== revision)
+      throw new Refusal('conflict', 'Túto položku medzitým upravil niekto iný.');
+    if (before.category === 'exercise' && entry.category !== 'exercise') {
+      throw fieldRefusal('category', 'Cvik nemožno zmeniť na iný druh obsahu, lebo ho môžu používať plány.');
+    }
+    await claimMedia(tx, editor, [entry]);
+    await assertAlternatives(tx, [entry]);
+    await tx.db
+      .update(items)
+      .set({ ...columnsOf(entry, tx.now(), before), revision: NEXT_REVISION })
+      .where(eq(items.id, id));
+    const formerFiles = await detachFiles(tx, id);
+    await attachFiles(tx, [entry]);
+    const kept = [entry.videoId, ...entry.fileIds];
+    await releaseUploads(
+      tx,
+      [before.videoId, ...formerFiles].filter((former) => !kept.includes(former)),
+    );
+  });
+}
+
+/** Ids that are no draft are passed over. */
+export async function publishDrafts(deps: Deps, ids: string[]): Promise<void> {
+  const listedAt = sql`case when ${items.everPublished} then ${items.listedAt} else ${deps.now().toISOString()} end`;
+  await deps.db
+    .update(items)
+    .set({ status: 'published', everPublished: true, listedAt, revision: NEXT_REVISION })
+    .where(and(inArray(items.id, ids), eq(items.status, 'draft')));
+}
+
+export function removeContent(deps: Deps, id: string): Promise<void> {
+  return inTransaction(deps, async (tx) => {
+    const { category, videoId } = await lockItem(tx, id);
+    if (category === 'exercise') {
+      const retired = { status: 'retired', revision: NEXT_REVISION } as const;
+      await tx.db
+        .update(items)
+        .set(retired)
+        .where(and(eq(items.id, id), ne(items.status, 'retired')));
+      return;
+    }
+    await releaseUploads(tx, [videoId, ...(await detachFiles(tx, id))]);
+    await tx.db.delete(items).where(eq(items.id, id));
+  });
 }

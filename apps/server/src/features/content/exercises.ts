@@ -4,7 +4,10 @@ import { and, asc, eq, sql } from 'drizzle-orm';
 import { prepared, type Params } from '../../db/prepared';
 import type { Deps } from '../../deps';
 import type { Viewer } from '../account/sessions';
-import { isLocked } from './access';
+import { optionalFileUrl } from '../uploads/service';
+import { uploads } from '../uploads/tables';
+import { isLocked, videoUrlOf } from './access';
+import { ITS_VIDEO } from './summaries';
 import { contentItems as items, type ContentRow } from './tables';
 
 const isExercise = eq(items.category, 'exercise');
@@ -18,8 +21,12 @@ const selectExercises = prepared((db, { ids }: Params<{ ids: string[] }>) =>
       load: items.load,
       equipment: items.equipment,
       cues: items.cues,
+      videoId: items.videoId,
+      videoState: uploads.state,
+      posterId: uploads.posterId,
     })
     .from(items)
+    .leftJoin(uploads, ITS_VIDEO)
     .where(and(isExercise, sql`${items.id} = any(${ids}::uuid[])`)),
 );
 
@@ -29,9 +36,12 @@ const selectExercises = prepared((db, { ids }: Params<{ ids: string[] }>) =>
  */
 export async function exerciseCards(deps: Deps, viewer: Viewer, ids: string[]): Promise<ExerciseCard[]> {
   const rows = await selectExercises(deps.db, { ids });
-  return rows.map(({ membersOnly, cues, ...row }) => {
-    const locked = isLocked(deps, viewer, { membersOnly });
-    return { ...row, posterUrl: null, videoUrl: null, cues: locked ? [] : cues };
+  return rows.map((row) => {
+    const { id, title, load, equipment } = row;
+    const shown = isLocked(deps, viewer, row)
+      ? { videoUrl: null, cues: [] }
+      : { videoUrl: videoUrlOf(deps, viewer, row), cues: row.cues };
+    return { id, title, load, equipment, posterUrl: optionalFileUrl(deps, row.posterId), ...shown };
   });
 }
 

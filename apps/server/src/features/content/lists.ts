@@ -9,7 +9,8 @@ import type { Params } from '../../db/prepared';
 import type { Deps } from '../../deps';
 import type { Sendable } from '../../http/api';
 import type { Viewer } from '../account/sessions';
-import { SUMMARY, summaryOf } from './summaries';
+import { uploads } from '../uploads/tables';
+import { ITS_VIDEO, SUMMARY, summaryOf } from './summaries';
 import { contentItems as items, favourites } from './tables';
 
 interface Filters extends Pick<ContentQuery, 'status' | 'category' | 'muscle' | 'equipment' | 'level'> {
@@ -48,6 +49,7 @@ function listBy(column: 'sortKey' | 'listedAt', order: 'asc' | 'desc') {
       db
         .select({ ...SUMMARY, place: items[column] })
         .from(items)
+        .leftJoin(uploads, ITS_VIDEO)
         .where(and(matching(db, given), after))
         .$dynamic(),
     key: (row) => [row.place, row.id],

@@ -1,35 +1,57 @@
 import type { ContentSummary } from '@coaching/core/content/item';
+import { eq, sql } from 'drizzle-orm';
+import { prepared, type Params } from '../../db/prepared';
 import type { Deps } from '../../deps';
 import type { Sendable } from '../../http/api';
 import type { Viewer } from '../account/sessions';
+import { optionalFileUrl } from '../uploads/service';
+import { uploads } from '../uploads/tables';
 import { isLocked } from './access';
-import { contentItems, type ContentRow } from './tables';
+import { contentItems as items } from './tables';
 
-const { id, category, title, membersOnly, status, listedAt, everPublished, muscles, equipment, level } =
-  contentItems;
+export const ITS_VIDEO = eq(uploads.id, items.videoId);
 
+/** Needs a left join of `uploads` on `ITS_VIDEO`. */
 export const SUMMARY = {
-  id,
-  category,
-  title,
-  membersOnly,
-  status,
-  listedAt,
-  everPublished,
-  muscles,
-  equipment,
-  level,
+  id: items.id,
+  category: items.category,
+  title: items.title,
+  membersOnly: items.membersOnly,
+  status: items.status,
+  listedAt: items.listedAt,
+  everPublished: items.everPublished,
+  muscles: items.muscles,
+  equipment: items.equipment,
+  level: items.level,
+  posterId: uploads.posterId,
+  videoState: uploads.state,
+  durationSeconds: uploads.durationSeconds,
 };
 
-export function summaryOf(
-  deps: Deps,
-  viewer: Viewer,
-  row: Pick<ContentRow, keyof typeof SUMMARY>,
-): Sendable<ContentSummary> {
+export const selectSummaries = prepared((db, { ids }: Params<{ ids: string[] }>) =>
+  db
+    .select(SUMMARY)
+    .from(items)
+    .leftJoin(uploads, ITS_VIDEO)
+    .where(sql`${items.id} = any(${ids}::uuid[])`),
+);
+
+type SummaryRow = Awaited<ReturnType<typeof selectSummaries>>[number];
+
+export function summaryOf(deps: Deps, viewer: Viewer, row: SummaryRow): Sendable<ContentSummary> {
   return {
-    ...row,
+    id: row.id,
+    category: row.category,
+    title: row.title,
+    membersOnly: row.membersOnly,
     locked: isLocked(deps, viewer, row),
+    status: row.status,
     publishedAt: row.everPublished ? row.listedAt : null,
-    posterUrl: null,
+    posterUrl: optionalFileUrl(deps, row.posterId),
+    videoState: row.videoState,
+    durationSeconds: row.durationSeconds,
+    muscles: row.muscles,
+    equipment: row.equipment,
+    level: row.level,
   };
 }

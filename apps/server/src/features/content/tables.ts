@@ -10,6 +10,7 @@ import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
 import { ownedByUser } from '../account/tables';
+import { uploads } from '../uploads/tables';
 
 export const contentItems = pgTable(
   'content_items',
@@ -22,8 +23,7 @@ export const contentItems = pgTable(
     sortKey: text().notNull(),
     body: text().notNull(),
     membersOnly: boolean().notNull(),
-    videoId: uuid(),
-    fileIds: uuid().array().notNull(),
+    videoId: uuid().references(() => uploads.id),
     muscles: text({ enum: MUSCLES }).array().notNull(),
     equipment: text({ enum: EQUIPMENT }).array().notNull(),
     level: text({ enum: LEVELS }),
@@ -49,13 +49,28 @@ export const contentItems = pgTable(
   ],
 );
 
+const ofItem = () =>
+  uuid()
+    .notNull()
+    .references(() => contentItems.id, { onDelete: 'cascade' });
+
+export const contentFiles = pgTable(
+  'content_files',
+  {
+    contentId: ofItem(),
+    position: integer().notNull(),
+    uploadId: uuid()
+      .notNull()
+      .references(() => uploads.id),
+  },
+  (table) => [primaryKey({ columns: [table.contentId, table.position] }), index().on(table.uploadId)],
+);
+
 export const favourites = pgTable(
   'favourites',
   {
     userId: ownedByUser(),
-    contentId: uuid()
-      .notNull()
-      .references(() => contentItems.id, { onDelete: 'cascade' }),
+    contentId: ofItem(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.contentId] }), index().on(table.contentId)],
 );
