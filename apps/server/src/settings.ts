@@ -1,3 +1,4 @@
+import { createPublicKey } from 'node:crypto';
 import { resolve } from 'node:path';
 import { check } from '@coaching/core/http/check';
 import { typedNumber } from '@coaching/core/http/fields';
@@ -18,6 +19,32 @@ function address(schemes: string[], example: string): v.GenericSchema<string> {
 
 const webAddress = address(['https', 'http'], 'https://example.com');
 
+const SECRET_FORM = 'Zadajte whsec_ a za ním aspoň 16 náhodných bajtov v base64 (openssl rand -base64 32).';
+
+const webhookSecret = v.pipe(
+  v.string(),
+  v.transform((value) => value.replace(/^whsec_/, '')),
+  v.base64(SECRET_FORM),
+  v.check((value) => Buffer.byteLength(value, 'base64') >= 16, SECRET_FORM),
+);
+
+function isPublicKeyForEs256(pem: string): boolean {
+  try {
+    return (
+      pem.includes('PUBLIC KEY') && createPublicKey(pem).asymmetricKeyDetails?.namedCurve === 'prime256v1'
+    );
+  } catch {
+    return false;
+  }
+}
+
+const storeKey = v.pipe(
+  v.string(),
+  // Many hosts take a setting only as one line, with its breaks written out.
+  v.transform((value) => value.replaceAll('\\n', '\n')),
+  v.check(isPublicKeyForEs256, 'Zadajte verejný kľúč P-256 (ES256) vo formáte PEM.'),
+);
+
 const schema = v.object({
   HOST: v.optional(v.string(), '127.0.0.1'),
   PORT: v.optional(typedNumber({ min: 0, max: 65_535 }), 3000),
@@ -32,8 +59,8 @@ const schema = v.object({
   ),
   SMTP_URL: v.optional(address(['smtp', 'smtps'], 'smtps://meno:heslo@server')),
   MAIL_FROM: v.optional(v.string()),
-  WEB_WEBHOOK_SECRET: v.optional(v.string()),
-  STORE_PUBLIC_KEY: v.optional(v.string()),
+  WEB_WEBHOOK_SECRET: v.optional(webhookSecret),
+  STORE_PUBLIC_KEY: v.optional(storeKey),
   MESSENGER_URL: v.optional(webAddress),
   TERMS_URL: v.optional(webAddress),
   RATE_LIMIT_PER_MINUTE: v.optional(typedNumber({ min: 1, max: 1e12 }), DEFAULT_RATE_LIMIT),

@@ -72,13 +72,86 @@ CREATE TABLE "favourites" (
 	CONSTRAINT "favourites_user_id_content_id_pk" PRIMARY KEY("user_id","content_id")
 );
 --> statement-breakpoint
+CREATE TABLE "local_store_keys" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"private_key" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "local_store_orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"account_id" uuid,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"months_paid" integer NOT NULL,
+	"renews_at" timestamp (3) with time zone,
+	"events" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "local_store_outcomes" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"next_purchase" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "closed_accounts" (
+	"account_key" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "expiry_reminders" (
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"days_before" integer NOT NULL,
+	CONSTRAINT "expiry_reminders_user_id_expires_at_days_before_pk" PRIMARY KEY("user_id","expires_at","days_before")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"subscription_id" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"kind" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"plan" text,
+	"status" text,
+	"expires_at" timestamp (3) with time zone,
+	"auto_renew" boolean,
+	"payment_id" text,
+	"amount_cents" integer,
+	"currency" text,
+	"reason" text,
+	"admin_id" uuid,
+	CONSTRAINT "ledger_entries_subscription_id_fingerprint_pk" PRIMARY KEY("subscription_id","fingerprint")
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"source" text NOT NULL,
 	"plan" text,
 	"status" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
-	"auto_renew" boolean NOT NULL
+	"auto_renew" boolean NOT NULL,
+	"renews_elsewhere" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"subscription_id" text NOT NULL,
+	"reference" text NOT NULL,
+	"plan" text,
+	"amount_cents" integer NOT NULL,
+	"currency" text NOT NULL,
+	"paid_at" timestamp (3) with time zone NOT NULL,
+	"period_end" timestamp (3) with time zone NOT NULL,
+	"refunded" boolean NOT NULL,
+	CONSTRAINT "payments_subscriptionId_reference_unique" UNIQUE("subscription_id","reference")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"origin" text NOT NULL,
+	"user_id" uuid,
+	"address_key" text,
+	"plan" text,
+	"status" text,
+	"expires_at" timestamp (3) with time zone,
+	"auto_renew" boolean
 );
 --> statement-breakpoint
 CREATE TABLE "training_plans" (
@@ -150,7 +223,14 @@ ALTER TABLE "content_files" ADD CONSTRAINT "content_files_upload_id_uploads_id_f
 ALTER TABLE "content_items" ADD CONSTRAINT "content_items_video_id_uploads_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_content_id_content_items_id_fk" FOREIGN KEY ("content_id") REFERENCES "public"."content_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "local_store_orders" ADD CONSTRAINT "local_store_orders_account_id_users_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "local_store_outcomes" ADD CONSTRAINT "local_store_outcomes_account_id_users_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expiry_reminders" ADD CONSTRAINT "expiry_reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_subscription_id_subscriptions_id_fk" FOREIGN KEY ("subscription_id") REFERENCES "public"."subscriptions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_subscription_id_subscriptions_id_fk" FOREIGN KEY ("subscription_id") REFERENCES "public"."subscriptions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_runs" ADD CONSTRAINT "plan_runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workout_logs" ADD CONSTRAINT "workout_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -166,6 +246,13 @@ CREATE INDEX "content_items_articles_index" ON "content_items" USING btree ("lis
 CREATE INDEX "content_items_folded_title_index" ON "content_items" USING btree ("folded_title");--> statement-breakpoint
 CREATE INDEX "content_items_video_id_index" ON "content_items" USING btree ("video_id");--> statement-breakpoint
 CREATE INDEX "favourites_content_id_index" ON "favourites" USING btree ("content_id");--> statement-breakpoint
+CREATE INDEX "local_store_orders_customer_id_index" ON "local_store_orders" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "local_store_orders_account_id_index" ON "local_store_orders" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "local_store_orders_renews_at_index" ON "local_store_orders" USING btree ("renews_at");--> statement-breakpoint
+CREATE INDEX "ledger_entries_admin_id_index" ON "ledger_entries" USING btree ("admin_id");--> statement-breakpoint
+CREATE INDEX "memberships_expires_at_index" ON "memberships" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_address_key_index" ON "subscriptions" USING btree ("address_key");--> statement-breakpoint
 CREATE INDEX "training_plans_status_published_at_id_index" ON "training_plans" USING btree ("status","published_at","id");--> statement-breakpoint
 CREATE INDEX "training_plans_updated_at_id_index" ON "training_plans" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "plan_runs_plan_id_index" ON "plan_runs" USING btree ("plan_id");--> statement-breakpoint

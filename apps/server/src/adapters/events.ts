@@ -28,6 +28,14 @@ export async function publish<Payload>(db: Db, to: Topic<Payload>, payload: Payl
   await db.execute(sql`select pg_notify(${CHANNEL}, ${JSON.stringify([to.name, payload])})`);
 }
 
+/** Many events in one query. */
+export async function publishEach<Payload>(db: Db, to: Topic<Payload>, payloads: Payload[]): Promise<void> {
+  const messages = JSON.stringify(payloads.map((payload) => JSON.stringify([to.name, payload])));
+  await db.execute(
+    sql`select pg_notify(${CHANNEL}, value) from json_array_elements_text(${messages}::text::json)`,
+  );
+}
+
 export async function openEvents(database: Database, log: Logger): Promise<Events> {
   const emitter = new EventEmitter();
   await database.listen(CHANNEL, {

@@ -2,6 +2,7 @@ import type { Deps } from '../deps';
 import type { Api } from '../http/api';
 import { accountRoutes } from './account/routes';
 import { contentRoutes } from './content/routes';
+import { membershipRoutes } from './membership/routes';
 import { plansRoutes } from './plans/routes';
 import { realtimeRoutes } from './realtime/routes';
 import { serviceRoutes } from './service/routes';
@@ -12,6 +13,7 @@ import { uploadRoutes } from './uploads/routes';
 export const FEATURES: ((api: Api, deps: Deps) => void | Promise<void>)[] = [
   serviceRoutes,
   accountRoutes,
+  membershipRoutes,
   uploadRoutes,
   realtimeRoutes,
   contentRoutes,

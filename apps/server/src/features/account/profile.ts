@@ -1,5 +1,6 @@
 import type { Me } from '@coaching/core/account/contract';
 import { found } from '@coaching/core/http/refusal';
+import { asOf } from '@coaching/core/membership/access';
 import { eq } from 'drizzle-orm';
 import { prepared, type Params } from '../../db/prepared';
 import type { Deps } from '../../deps';
@@ -15,5 +16,10 @@ const selectProfile = prepared((db, { id }: Params<{ id: string }>) =>
 export async function describeViewer(deps: Deps, viewer: Viewer): Promise<Sendable<Me>> {
   await keepSessionAlive(deps, viewer);
   const row = found((await selectProfile(deps.db, { id: viewer.id }))[0]);
-  return { ...row.users, avatarUrl: null, membership: row.memberships, serverTime: deps.now() };
+  return {
+    ...row.users,
+    avatarUrl: null,
+    membership: asOf(row.memberships, deps.now()),
+    serverTime: deps.now(),
+  };
 }

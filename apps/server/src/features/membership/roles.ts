@@ -1,0 +1,39 @@
+import type { Role } from '@coaching/core/account/contract';
+import { found, Refusal } from '@coaching/core/http/refusal';
+import { arrayContains, eq, sql } from 'drizzle-orm';
+import { inTransaction, type Deps } from '../../deps';
+import { users } from '../account/tables';
+import { setRole } from '../account/users';
+
+const ADMINS_LOCK = 7_461_003;
+
+/** Call it in the transaction that takes the role or the account away: its lock makes two such requests take turns. */
+export async function assertNotLastAdmin({ db }: Deps, userId: string): Promise<void> {
+  await db.execute(sql`select pg_advisory_xact_lock(${ADMINS_LOCK})`);
+  const admins = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(arrayContains(users.roles, ['admin']))
+    .limit(2);
+  if (admins.length === 1 && admins[0]?.id === userId) {
+    throw new Refusal('conflict', 'Posledného správcu nemožno odobrať. Najprv určte ďalšieho správcu.');
+  }
+}
+
+export function changeRole(deps: Deps, userId: string, role: Role, held: boolean): Promise<void> {
+  return inTransaction(deps, async (tx) => {
+    if (role === 'admin' && !held) await assertNotLastAdmin(tx, userId);
+    const user = found(
+      (await tx.db.select().from(users).where(eq(users.id, userId)))[0],
+      'Účet sa nenašiel.',
+    );
+    // Anyone can register any address, so until it is proved the account may not be the person the admin has in mind.
+    if (held && !user.emailProvedAt) {
+      throw new Refusal(
+        'conflict',
+        'Rolu môže dostať len účet s overeným e-mailom. Pošlite mu overovací odkaz.',
+      );
+    }
+    await setRole(tx, userId, role, held);
+  });
+}
