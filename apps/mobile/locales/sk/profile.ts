@@ -1,1 +1,27 @@
-export const profile = {} as const;
+export const profile = {
+  appearance: 'Vzhľad',
+  theme: { system: 'Podľa systému', light: 'Svetlý', dark: 'Tmavý' },
+  coachSpace: 'Správa',
+  coach: {
+    publishing: 'Publikovanie',
+    videos: 'Nahrať videá',
+    exercises: 'Cviky',
+    plans: 'Tréningové plány',
+    content: 'Články a materiály',
+    meals: 'Jedálničky',
+    people: 'Ľudia',
+    questions: 'Otázky členov',
+    reports: 'Nahlásenia',
+    members: 'Členovia',
+    rooms: 'Miestnosti',
+    partners: 'Partneri a výplaty',
+  },
+  lawyerSpace: 'Pracovisko právnika',
+  referrals: 'Odporúčací program',
+  blocked: 'Zablokovaní používatelia',
+  signOut: 'Odhlásiť sa',
+  unsent: {
+    title: 'Niečo ešte čaká na odoslanie',
+    text: 'Ak sa odhlásite teraz, neodoslané záznamy sa z tohto zariadenia vymažú.',
+  },
+} as const;

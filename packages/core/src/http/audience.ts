@@ -29,11 +29,15 @@ export function isAdmitted(user: Standing, audience: Audience, now: Date): boole
   return roles.some((role) => user.roles.includes(role)) || (paid && givesAccess(user.membership, now));
 }
 
-export function assertAdmitted(user: Standing, audience: Audience, now: Date): void {
-  if (isAdmitted(user, audience, now)) return;
-  throw ADMISSIONS[audience as keyof typeof ADMISSIONS].paid
+/** What someone who is not admitted is told: a lock where paying would help. */
+export function refusalFor(audience: Audience): Refusal {
+  return audience in ADMISSIONS && ADMISSIONS[audience as keyof typeof ADMISSIONS].paid
     ? new Refusal('locked', 'Táto časť je dostupná len s aktívnym členstvom.')
     : new Refusal('forbidden', 'Na túto akciu nemáte oprávnenie.');
+}
+
+export function assertAdmitted(user: Standing, audience: Audience, now: Date): void {
+  if (!isAdmitted(user, audience, now)) throw refusalFor(audience);
 }
 
 export function assertMayPost(user: { suspended: boolean }): void {

@@ -1,0 +1,36 @@
+import { accountApi } from '@coaching/core/account/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ConsentField, EmailField, NameField, NewPasswordField } from '@/components/account/account-fields';
+import { FormText } from '@/components/form/fields';
+import { FormSubmit } from '@/components/form/form-submit';
+import { Screen } from '@/components/ui/screen';
+import { useCheckedForm } from '@/hooks/use-checked-form';
+import { request } from '@/services/api/client';
+import { beginSession } from '@/services/session/session';
+
+export default function RegisterRoute() {
+  const { t } = useTranslation('account');
+  const { ref = '' } = useLocalSearchParams<{ ref?: string }>();
+  const form = useCheckedForm({
+    schema: accountApi.register.body,
+    defaults: { displayName: '', email: '', password: '', referralCode: ref, consent: false },
+    onSubmit: async (body) => beginSession((await request(accountApi.register, { body })).token),
+  });
+  return (
+    <Screen back title={t('register.title')}>
+      <NameField form={form} name="displayName" />
+      <EmailField form={form} name="email" />
+      <NewPasswordField form={form} name="password" />
+      <FormText
+        form={form}
+        name="referralCode"
+        label={t('register.referralCode')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <ConsentField form={form} name="consent" />
+      <FormSubmit form={form} label={t('register.submit')} />
+    </Screen>
+  );
+}

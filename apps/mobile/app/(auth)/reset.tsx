@@ -1,0 +1,44 @@
+import { accountApi } from '@coaching/core/account/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmailField } from '@/components/account/account-fields';
+import { FormSubmit } from '@/components/form/form-submit';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useCheckedForm } from '@/hooks/use-checked-form';
+import { request } from '@/services/api/client';
+import { signedInUser } from '@/services/session/session';
+
+/** One mailed link both resets a password and, with `?for=web`, joins a website membership. */
+export default function ResetRoute() {
+  const { t } = useTranslation('account');
+  const purpose = useLocalSearchParams<{ for?: string }>().for === 'web' ? 'web' : 'reset';
+  const [sentTo, setSentTo] = useState<string>();
+  const form = useCheckedForm({
+    schema: accountApi.requestLink.body,
+    defaults: { email: signedInUser.peek()?.email ?? '' },
+    async onSubmit(body) {
+      await request(accountApi.requestLink, { body });
+      setSentTo(body.email);
+    },
+  });
+  return (
+    <Screen back title={t(`link.${purpose}Title`)}>
+      {sentTo ? (
+        <Notice
+          icon="mail-outline"
+          title={t('link.sentTitle')}
+          text={t('link.sentText', { email: sentTo })}
+        />
+      ) : (
+        <>
+          <Text tone="secondary">{t(`link.${purpose}Text`)}</Text>
+          <EmailField form={form} name="email" onSubmitEditing={form.submit} />
+          <FormSubmit form={form} label={t('link.submit')} />
+        </>
+      )}
+    </Screen>
+  );
+}

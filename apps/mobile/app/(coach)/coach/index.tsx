@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { LinkRow } from '@/components/profile/link-row';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { Stack } from '@/components/ui/stack';
+
+export default function CoachMenuRoute() {
+  const { t } = useTranslation('profile');
+  return (
+    <Screen back title={t('coachSpace')}>
+      <Section title={t('coach.publishing')}>
+        <Stack gap="sm">
+          <LinkRow icon="cloud-upload-outline" label={t('coach.videos')} href="/coach/videos" />
+          <LinkRow icon="barbell-outline" label={t('coach.exercises')} href="/coach/exercises" />
+          <LinkRow icon="calendar-outline" label={t('coach.plans')} href="/coach/plans" />
+          <LinkRow icon="book-outline" label={t('coach.content')} href="/coach/content" />
+          <LinkRow icon="restaurant-outline" label={t('coach.meals')} href="/coach/meal-plans" />
+        </Stack>
+      </Section>
+      <Section title={t('coach.people')}>
+        <Stack gap="sm">
+          <LinkRow icon="help-circle-outline" label={t('coach.questions')} href="/coach/questions" />
+          <LinkRow icon="flag-outline" label={t('coach.reports')} href="/coach/reports" />
+          <LinkRow icon="people-outline" label={t('coach.members')} href="/coach/members" audience="admin" />
+          <LinkRow icon="chatbubbles-outline" label={t('coach.rooms')} href="/coach/rooms" audience="admin" />
+          <LinkRow icon="gift-outline" label={t('coach.partners')} href="/coach/partners" audience="admin" />
+        </Stack>
+      </Section>
+    </Screen>
+  );
+}

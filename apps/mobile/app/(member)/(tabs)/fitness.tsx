@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/ui/screen';
+
+export default function FitnessRoute() {
+  const { t } = useTranslation();
+  return <Screen title={t('tabs.fitness')} />;
+}

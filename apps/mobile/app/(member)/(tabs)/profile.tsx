@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { ProfileHead } from '@/components/profile/profile-head';
+import { ProfileMenu } from '@/components/profile/profile-menu';
+import { ThemeCard } from '@/components/profile/theme-card';
+import { Screen } from '@/components/ui/screen';
+
+export default function ProfileRoute() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('tabs.profile')}>
+      <ProfileHead />
+      <ThemeCard />
+      <ProfileMenu />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { accountApi } from '@coaching/core/account/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { FormText } from '@/components/form/fields';
+import { FormSubmit } from '@/components/form/form-submit';
+import { Stack } from '@/components/ui/stack';
+import { TextLink } from '@/components/ui/text-link';
+import { useCheckedForm } from '@/hooks/use-checked-form';
+import { request } from '@/services/api/client';
+import { beginSession } from '@/services/session/session';
+import { EmailField } from './account-fields';
+
+export function SignInForm() {
+  const { t } = useTranslation('account');
+  const form = useCheckedForm({
+    schema: accountApi.signIn.body,
+    defaults: { email: '', password: '' },
+    onSubmit: async (body) => beginSession((await request(accountApi.signIn, { body })).token),
+  });
+  return (
+    <Stack>
+      <EmailField form={form} name="email" />
+      <Stack gap="none">
+        <FormText
+          form={form}
+          name="password"
+          label={t('password')}
+          secure
+          autoComplete="current-password"
+          onSubmitEditing={form.submit}
+        />
+        <Stack align="end">
+          <TextLink label={t('signIn.forgot')} onPress={() => router.push('/reset')} />
+        </Stack>
+      </Stack>
+      <FormSubmit form={form} label={t('signIn.submit')} />
+    </Stack>
+  );
+}

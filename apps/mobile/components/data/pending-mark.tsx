@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { FieldError } from '@/components/ui/field-error';
+import { Row, Stack } from '@/components/ui/stack';
+import { outbox } from '@/services/offline/outbox';
+import type { OutboxEntry } from '@/services/offline/outbox-entry';
+
+/** "čaká na odoslanie", or why the server refused the entry, with retry and discard. */
+export function PendingMark({ entry: { id, refusal } }: { entry: Pick<OutboxEntry, 'id' | 'refusal'> }) {
+  const { t } = useTranslation();
+  if (!refusal) {
+    return (
+      <Row>
+        <Badge icon="time-outline" label={t('pending')} tone="warning" />
+      </Row>
+    );
+  }
+  return (
+    <Stack gap="sm">
+      <FieldError error={refusal.message} />
+      <Row wrap gap="sm">
+        <Button size="sm" variant="ghost" label={t('retry')} onPress={() => void outbox.retry(id)} />
+        <Button size="sm" variant="outline" label={t('discard')} onPress={() => void outbox.discard(id)} />
+      </Row>
+    </Stack>
+  );
+}

@@ -1,0 +1,23 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { CheckedForm } from '@/hooks/use-checked-form';
+import { confirm } from '@/services/confirm';
+
+/** Asks before a screen with unsaved typing is left. Put it anywhere inside the form's screen. */
+export function LeaveGuard<Values extends FieldValues>({ form }: { form: CheckedForm<Values> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control: form.control });
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const question = {
+      title: t('unsaved.title'),
+      text: t('unsaved.text'),
+      confirmLabel: t('discard'),
+      danger: true,
+    };
+    if (form.isSaving() || (await confirm(question))) navigation.dispatch(data.action);
+  });
+  return null;
+}

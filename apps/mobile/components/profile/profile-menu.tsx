@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { Stack } from '@/components/ui/stack';
+import { LinkRow } from './link-row';
+import { SignOutRow } from './sign-out-row';
+
+export function ProfileMenu() {
+  const { t } = useTranslation('profile');
+  return (
+    <Stack gap="sm">
+      <LinkRow icon="construct-outline" label={t('coachSpace')} href="/coach" audience="coach" />
+      <LinkRow icon="briefcase-outline" label={t('lawyerSpace')} href="/lawyer" audience="lawyer" />
+      <LinkRow icon="gift-outline" label={t('referrals')} href="/partner" />
+      <LinkRow icon="ban-outline" label={t('blocked')} href="/blocked" />
+      <SignOutRow />
+    </Stack>
+  );
+}

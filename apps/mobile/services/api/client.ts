@@ -1,0 +1,73 @@
+import {
+  API_PREFIX,
+  requestOf,
+  type Endpoint,
+  type InputArgs,
+  type OutputOf,
+  type PlainRequest,
+} from '@coaching/core/http/endpoint';
+import { Refusal, REFUSAL_STATUS, type FieldErrors, type RefusalCode } from '@coaching/core/http/refusal';
+import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { i18n } from '@/locales/i18n';
+import { cell } from '@/utils/cell';
+import { API_ORIGIN } from './origin';
+
+const FILES = `${API_PREFIX}/files/`;
+
+export const bearerToken = cell<string | undefined>(undefined);
+
+/** The newest refusal of a request that carried the current token. */
+export const lastRefusal = cell<Refusal | undefined>(undefined);
+
+/** Files are fetched from the address that reaches the server from here, which may differ from its public one. */
+export function parseReply(text: string): unknown {
+  if (!text.includes(FILES)) return JSON.parse(text);
+  return JSON.parse(text, (key, value: unknown) =>
+    /^url$|Url$/.test(key) && typeof value === 'string' && value.includes(FILES)
+      ? API_ORIGIN + value.slice(value.indexOf(FILES))
+      : value,
+  );
+}
+
+export const http = create({
+  baseURL: API_ORIGIN + API_PREFIX,
+  timeout: 15_000,
+  responseType: 'text',
+  transformResponse: parseReply,
+});
+
+function refusalOf(error: unknown): Refusal {
+  type Reply = { code: RefusalCode; message: string; fields?: FieldErrors };
+  const reply = isAxiosError<Reply | null>(error) ? error.response?.data : undefined;
+  // Anything but our own server's answer, such as a proxy's page, counts as no answer.
+  return reply && reply.code in REFUSAL_STATUS
+    ? new Refusal(reply.code, reply.message, reply.fields)
+    : new Refusal('unavailable', i18n.t('common:tryLater'));
+}
+
+/** Throws only a `Refusal`. `config` is for an upload's progress, cancelling and timeout. */
+export async function send<Reply>(
+  { method, url, body }: PlainRequest,
+  config?: AxiosRequestConfig,
+): Promise<Reply> {
+  const token = bearerToken.peek();
+  try {
+    const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...config?.headers };
+    return (await http.request<Reply>({ method, url, data: body, ...config, headers })).data;
+  } catch (error) {
+    const refusal = refusalOf(error);
+    if (token && token === bearerToken.peek()) lastRefusal.set(refusal);
+    throw refusal;
+  }
+}
+
+export function request<E extends Endpoint>(declared: E, ...[input]: InputArgs<E>): Promise<OutputOf<E>> {
+  return send(requestOf(declared, input));
+}
+
+/** What to tell the user of anything that was thrown. */
+export function messageOf(error: unknown): string {
+  if (error instanceof Refusal) return error.message;
+  console.error(error);
+  return i18n.t('common:crash.title');
+}

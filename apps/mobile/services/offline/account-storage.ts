@@ -1,0 +1,103 @@
+import { Refusal } from '@coaching/core/http/refusal';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { i18n } from '@/locales/i18n';
+import { cell } from '@/utils/cell';
+
+/** Starts every key. A release that changes what is stored raises it, and moves the old keys over on opening. */
+const FORMAT = 'v1';
+
+/** Names under this prefix are copies of what the server has, and give way when room runs out. */
+export const CACHE = 'cache/';
+
+/** Browsers and Android allow five or six megabytes in all, and unsent work must always fit. */
+const CACHE_BUDGET = 1_500_000;
+
+/** One account's corner of the device. Reading is instant; a write is on the device when it resolves. */
+export interface AccountStorage {
+  accountId: string | undefined;
+  read<Value>(name: string): Value | undefined;
+  names(prefix?: string): string[];
+  write(name: string, value: unknown): Promise<void>;
+  remove(names: string[]): Promise<void>;
+  /** From now on late replies are no longer written. */
+  close(): void;
+}
+
+function createStorage(accountId: string | undefined, texts = new Map<string, string>()): AccountStorage {
+  const keyOf = (name: string): string => `${FORMAT}/${accountId}/${name}`;
+  const names = (prefix = ''): string[] => [...texts.keys()].filter((name) => name.startsWith(prefix));
+  let open = accountId !== undefined;
+
+  async function remove(unwanted: string[]): Promise<void> {
+    for (const name of unwanted) texts.delete(name);
+    if (unwanted.length > 0) await AsyncStorage.multiRemove(unwanted.map(keyOf));
+  }
+
+  /** The map is in order of writing, so the oldest copies go first. */
+  function trimCache(budget: number): Promise<void> {
+    let room = budget;
+    return remove(
+      names(CACHE)
+        .reverse()
+        .filter((name) => (room -= texts.get(name)?.length ?? 0) < 0),
+    );
+  }
+
+  return {
+    accountId,
+    names,
+    remove,
+    read(name) {
+      try {
+        return JSON.parse(texts.get(name) ?? 'null') ?? undefined;
+      } catch {
+        // One damaged entry must not keep the rest from opening.
+        return undefined;
+      }
+    },
+    async write(name, value) {
+      if (!open) return;
+      const text = JSON.stringify(value);
+      const save = (): Promise<void> => AsyncStorage.setItem(keyOf(name), text);
+      try {
+        await save().catch(() => trimCache(0).then(save));
+      } catch {
+        throw new Refusal('storageFull', i18n.t('common:deviceFull'));
+      }
+      texts.delete(name);
+      texts.set(name, text);
+      if (name.startsWith(CACHE)) await trimCache(CACHE_BUDGET);
+    },
+    close() {
+      open = false;
+    },
+  };
+}
+
+export const accountStorage = cell(createStorage(undefined));
+
+export async function loadStorage(accountId: string): Promise<AccountStorage> {
+  const prefix = `${FORMAT}/${accountId}/`;
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const pairs = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
+  return createStorage(
+    accountId,
+    new Map(pairs.map(([key, text]) => [key.slice(prefix.length), text ?? 'null'])),
+  );
+}
+
+/** With no argument: the visitor's, which keeps nothing. */
+export function switchStorage(next = createStorage(undefined)): void {
+  accountStorage.peek().close();
+  accountStorage.set(next);
+}
+
+/** State that starts afresh for each signed-in account, so that one account never sees another's. */
+export function perAccount<State>(create: (storage: AccountStorage) => State): () => State {
+  const states = new WeakMap<AccountStorage, State>();
+  return () => {
+    const storage = accountStorage.get();
+    if (!states.has(storage)) states.set(storage, create(storage));
+    return states.get(storage) as State;
+  };
+}

@@ -1,0 +1,47 @@
+import { cell, type Cell } from '@/utils/cell';
+import { perAccount } from './account-storage';
+
+/** A value that the account keeps on the device until it signs out. Read it in a component with `useKept`. */
+export interface Kept<Value> {
+  get(): Value;
+  /** Changes run one after another. Each shows once it is on the device, and throws when it cannot be stored. */
+  update(change: (current: Value) => Value): Promise<void>;
+  set(value: Value): Promise<void>;
+  clear(): Promise<void>;
+}
+
+const shelf = perAccount((storage) => ({
+  storage,
+  slots: new Map<string, { value: Cell<unknown>; lastChange: Promise<unknown> }>(),
+}));
+
+/** Two calls with one name give the same value, so a name may be made on the fly: `draft/${id}`. */
+export function kept<Value>(name: string, initial: Value): Kept<Value> {
+  const key = `kept/${name}`;
+
+  function slot(): { value: Cell<Value>; lastChange: Promise<unknown> } {
+    const { storage, slots } = shelf();
+    if (!slots.has(key))
+      slots.set(key, { value: cell(storage.read(key) ?? initial), lastChange: Promise.resolve() });
+    return slots.get(key) as ReturnType<typeof slot>;
+  }
+
+  function update(change: (current: Value) => Value): Promise<void> {
+    const { storage } = shelf();
+    const own = slot();
+    const done = own.lastChange.then(async () => {
+      const next = change(own.value.peek());
+      await (next === initial ? storage.remove([key]) : storage.write(key, next));
+      own.value.set(next);
+    });
+    own.lastChange = done.catch(() => undefined);
+    return done;
+  }
+
+  return {
+    get: () => slot().value.get(),
+    update,
+    set: (value) => update(() => value),
+    clear: () => update(() => initial),
+  };
+}

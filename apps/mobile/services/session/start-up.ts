@@ -1,0 +1,18 @@
+import { onWake } from '../connection';
+import { outbox } from '../offline/outbox';
+import { refreshShown } from '../offline/shown';
+import { refreshMe } from './session';
+
+function keepInStep(): () => void {
+  void refreshMe();
+  void outbox.flush();
+  return onWake(() => void Promise.all([refreshMe(), outbox.flush(), refreshShown()]));
+}
+
+/** What runs while someone is signed in. Each may give the way to stop it. The outbox's first flush comes last. */
+const SERVICES: (() => (() => void) | void)[] = [keepInStep];
+
+export function startServices(): () => void {
+  const stops = SERVICES.map((start) => start());
+  return () => stops.forEach((stop) => stop?.());
+}

@@ -1,0 +1,38 @@
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { startServer, type TestServer } from '../../apps/server/src/testing/server';
+import { startDemo } from '../../apps/server/src/testing/demo';
+import { PHONE } from './phone';
+
+export { expect };
+export { openAs } from './phone';
+
+type Fixtures = {
+  /** A real server of this test's own, with an empty database. */
+  server: TestServer;
+  /** The same server, filled with the demo's samples; gives the demo accounts, signed in. */
+  demo: Awaited<ReturnType<typeof startDemo>>;
+  /** Another person's phone, or the same person's second one. */
+  newPhone: (options?: BrowserContextOptions) => Promise<Page>;
+};
+
+export const test = base.extend<Fixtures>({
+  server: async ({}, provide) => {
+    const server = await startServer();
+    await provide(server);
+    await server.close();
+  },
+  demo: async ({ server }, provide) => provide(await startDemo(server)),
+  // Depends on the server so that the browser lets go of it first. An uncaught error fails the test.
+  context: async ({ context, server }, provide) => {
+    const errors: string[] = [];
+    context.on('weberror', (failure) => errors.push(failure.error().message));
+    await provide(context);
+    server.api.app.server.closeAllConnections();
+    expect(errors).toEqual([]);
+  },
+  newPhone: async ({ browser }, provide) => {
+    const pages: Page[] = [];
+    await provide(async (options) => pages[pages.push(await browser.newPage({ ...PHONE, ...options })) - 1]);
+    await Promise.all(pages.map((page) => page.close()));
+  },
+});

@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+import { PHONE } from './e2e/testing/phone';
+import { browserOptions } from './scripts/setup/browser.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: { ...PHONE, actionTimeout: 20_000, screenshot: 'only-on-failure', launchOptions: browserOptions() },
+});
