@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { asRemoved, liveSets, mergeLogs, mergeRuns, stampAfter, wasTrained } from './log';
+import { packLog, unpackLog } from './packed-log';
 import { aLog, anyChange, aSet, minute, outcomeOf, uuid } from './testing/samples';
 
 const blank = aLog({ status: 'open', changedAt: minute(-1) });
@@ -56,4 +57,14 @@ test('a phone that missed a repeat cannot take the run back', () => {
   const left = { ...repeated, run: 1, following: false, changedAt: minute(1) };
   expect(mergeRuns(repeated, left)).toEqual({ ...left, run: 2 });
   expect(mergeRuns(left, repeated)).toEqual({ ...left, run: 2 });
+});
+
+test('a log comes back from the phone’s storage as it went in', () => {
+  fc.assert(
+    fc.property(anyChange, (change) => {
+      const log = { ...change, sets: [...change.sets, aSet({ title: 'Doska', perSide: true, seconds: 45 })] };
+      expect(unpackLog(JSON.parse(JSON.stringify(packLog(log))))).toEqual(log);
+    }),
+    { seed: 4 },
+  );
 });

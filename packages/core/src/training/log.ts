@@ -1,10 +1,37 @@
-import type { LoggedSet, PlanRun, WorkoutLog } from './contract';
+import type { PlanDay } from '../plans/plan';
+import type { GivenLog, LoggedSet, PlanRun, WorkoutLog } from './contract';
 
 export type Slot = Pick<WorkoutLog, 'planId' | 'run' | 'week' | 'dayId'>;
 
 /** What makes two logs the same workout, whichever phones made them. */
 export function slotKey({ planId, run, week, dayId }: Slot): string {
-  return `${planId}.${run}.${week}.${dayId}`;
+  return `${planId}_${run}_${week}_${dayId}`;
+}
+
+export function slotOfKey(key: string): Slot {
+  const [planId = '', run, week, dayId = ''] = key.split('_');
+  return { planId, run: Number(run), week: Number(week), dayId };
+}
+
+/** A day of a run, with the titles that its log will keep. */
+export type Place = Slot & Pick<WorkoutLog, 'day' | 'planTitle' | 'dayTitle'>;
+
+export function placeOf(plan: { id: string; title: string }, run: number, week: number, day: PlanDay): Place {
+  return {
+    planId: plan.id,
+    run,
+    week,
+    day: day.day,
+    dayId: day.id,
+    planTitle: plan.title,
+    dayTitle: day.title,
+  };
+}
+
+/** The log as `PUT /workout-logs/:id` takes it. */
+export function asGiven(log: WorkoutLog): GivenLog {
+  const { planId, week, day, status, doneAt, changedAt, sets, run, dayId, planTitle, dayTitle } = log;
+  return { planId, week, day, status, doneAt, changedAt, sets, place: { run, dayId, planTitle, dayTitle } };
 }
 
 /** ISO times in UTC sort as text. Not `localeCompare`, which is slow on a phone. */

@@ -1,4 +1,5 @@
-import { daysOfWeek, type PlanDay, type TrainingPlan } from '../plans/plan';
+import { workoutsOf } from '../plans/outline';
+import type { PlanDay, TrainingPlan } from '../plans/plan';
 import type { PlanRun, WorkoutLog } from './contract';
 import { compareText, liveSets, trainedAt } from './log';
 
@@ -40,12 +41,10 @@ export function progressOf(
   plan: Pick<TrainingPlan, 'weeks' | 'days'>,
   logOf: (week: number, dayId: string) => WorkoutLog | undefined,
 ): Progress {
-  const schedule = Array.from({ length: plan.weeks }, (_, index) => index + 1).flatMap((week) =>
-    daysOfWeek(plan.days, week).map((day) => {
-      const log = logOf(week, day.id);
-      return { week, day, log, state: stateOf(log) };
-    }),
-  );
+  const schedule = workoutsOf(plan).map(({ week, day }) => {
+    const log = logOf(week, day.id);
+    return { week, day, log, state: stateOf(log) };
+  });
   const count = (wanted: DayState): number => schedule.filter(({ state }) => state === wanted).length;
   return { schedule, done: count('done'), skipped: count('skipped'), next: nextOf(schedule) };
 }

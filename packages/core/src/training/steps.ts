@@ -42,9 +42,13 @@ export function stepsOf(
 }
 
 /** What follows a set of this exercise: the rest of its superset, later exercises, then any that were passed over. */
-export function stepAfter(steps: Step[], entryId: string | undefined): Step | undefined {
+export function stepAfter(
+  steps: Step[],
+  entryId: string | undefined,
+  counts: (step: Step) => boolean = () => true,
+): Step | undefined {
   const group = steps.find((step) => step.entry.id === entryId)?.group ?? 0;
-  const left = steps.filter((step) => !step.logged);
+  const left = steps.filter((step) => !step.logged && counts(step));
   return left.find((step) => step.group >= group) ?? left[0];
 }
 

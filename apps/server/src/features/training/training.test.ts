@@ -2,8 +2,8 @@ import { plansApi } from '@coaching/core/plans/contract';
 import { daysOfWeek } from '@coaching/core/plans/plan';
 import { HOUR } from '@coaching/core/time/calendar';
 import { trainingApi, type WorkoutLog } from '@coaching/core/training/contract';
-import { mergeLogs, mergeRuns } from '@coaching/core/training/log';
-import { aLog, anyChange, aSet, bodyOf, minute, outcomeOf } from '@coaching/core/training/testing/samples';
+import { asGiven, mergeLogs, mergeRuns } from '@coaching/core/training/log';
+import { aLog, anyChange, aSet, minute, outcomeOf } from '@coaching/core/training/testing/samples';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
@@ -20,7 +20,7 @@ const tickOf = (fields = {}, id: string = randomUUID()) => ({
   body: { planId: plan.id, week: 1, day: 1, doneAt: minute(0), ...fields },
 });
 const send = (user: Client, log: WorkoutLog) =>
-  user.call(trainingApi.saveLog, { params: { id: log.id }, body: bodyOf(log) });
+  user.call(trainingApi.saveLog, { params: { id: log.id }, body: asGiven(log) });
 const finished = async (user: Client) => (await user.call(trainingApi.logs)).items;
 
 describe('a bare tick', () => {

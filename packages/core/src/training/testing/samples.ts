@@ -32,11 +32,6 @@ export function aLog(fields: Partial<WorkoutLog> = {}): WorkoutLog {
   };
 }
 
-/** The body with which the app sends a log. */
-export function bodyOf({ run, dayId, planTitle, dayTitle, ...rest }: WorkoutLog) {
-  return { ...rest, place: { run, dayId, planTitle, dayTitle } };
-}
-
 // Few ids and times, so that changes collide and tie.
 const anyTime = fc.nat(3).map(minute);
 const anySet = fc
