@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { anyText, id, typedNumber } from '../http/fields';
 import { clientFrame } from '../realtime/protocol';
-import { LONGEST_MESSAGE, message, place, type Place } from './message';
+import { LONGEST_MESSAGE, message, place, preview, type Place } from './message';
 
 const givenPlace = { roomId: v.nullish(id), conversationId: v.nullish(id) };
 
@@ -39,7 +39,7 @@ export const communityFrames = {
 export const COMMUNITY_SERVER_FRAMES = [
   v.object({ type: v.literal('message'), ...message.entries }),
   v.object({ type: v.literal('removed'), id, ...place }),
-  v.object({ type: v.literal('unread'), ...place, count: v.number() }),
+  v.object({ type: v.literal('unread'), ...place, count: v.number(), preview: v.optional(preview) }),
   /** A block, a deleted account or an edited room changed what this user sees. */
   v.object({ type: v.literal('refresh') }),
 ] as const;

@@ -24,7 +24,7 @@ export const message = v.object({
   createdAt: instant,
 });
 
-/** The start of a thread's latest message. An empty text stands for an image. */
+/** A thread's latest message. An empty text stands for an image. */
 export const preview = v.pick(message, ['senderId', 'senderName', 'text', 'createdAt']);
 
 export type Person = v.InferOutput<typeof person>;

@@ -1,0 +1,69 @@
+import type { Conversation, ListedConversation } from '@coaching/core/community/contract';
+import type { Page, PageQuery } from '@coaching/core/http/paging';
+import { found, Refusal } from '@coaching/core/http/refusal';
+import { and, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { mapPage, paged } from '../../db/paged';
+import type { Params } from '../../db/prepared';
+import type { Deps } from '../../deps';
+import type { Sendable } from '../../http/api';
+import { users } from '../account/tables';
+import { latestNews } from './history';
+import { assertMayWriteTo, PERSON, personOf, requireUser } from './people';
+import { threads } from './tables';
+import { NO_CONVERSATION } from './threads';
+import { estrangedFrom, takesPart, unreadCount } from './visibility';
+
+function conversationsOf(db: Db, readerId: SQLWrapper, condition: SQL | undefined) {
+  const otherId = sql`case when ${threads.firstId} = ${readerId} then ${threads.secondId} else ${threads.firstId} end`;
+  const { latest, preview } = latestNews(db, readerId, threads.id);
+  return db
+    .select({
+      id: threads.id,
+      lastMessageAt: threads.lastMessageAt,
+      other: PERSON,
+      closed: sql<boolean>`${users.id} in ${estrangedFrom(readerId)}`,
+      unread: unreadCount(readerId, threads.id),
+      preview,
+    })
+    .from(threads)
+    .innerJoin(users, eq(users.id, otherId))
+    .leftJoinLateral(latest, sql`true`)
+    .where(and(takesPart(readerId), condition));
+}
+
+const selectConversations = paged({
+  order: 'desc',
+  by: [threads.lastMessageAt, threads.id],
+  select: (db, { readerId }: Params<{ readerId: string }>, after) =>
+    conversationsOf(db, readerId, and(gt(threads.lastSeq, 0), after)).$dynamic(),
+  key: (row) => [row.lastMessageAt, row.id],
+});
+
+/** A conversation is listed from its first message on. */
+export async function listConversations(
+  deps: Deps,
+  readerId: string,
+  page: PageQuery,
+): Promise<Page<Sendable<ListedConversation>>> {
+  const rows = await selectConversations(deps.db, page, { readerId });
+  return mapPage(rows, (row) => ({ ...row, other: personOf(deps, row.other) }));
+}
+
+async function describe(deps: Deps, readerId: string, which: SQL | undefined): Promise<Sendable<Conversation>> {
+  const row = found((await conversationsOf(deps.db, sql`${readerId}`, which))[0], NO_CONVERSATION);
+  return { ...row, other: personOf(deps, row.other) };
+}
+
+export function describeConversation(deps: Deps, readerId: string, id: string): Promise<Sendable<Conversation>> {
+  return describe(deps, readerId, eq(threads.id, id));
+}
+
+export async function openConversation(deps: Deps, userId: string, otherId: string): Promise<Sendable<Conversation>> {
+  if (userId === otherId) throw new Refusal('invalid', 'Sebe správu poslať nemôžete.');
+  await requireUser(deps, otherId);
+  await assertMayWriteTo(deps, userId, otherId);
+  const [firstId, secondId] = [userId, otherId].sort();
+  await deps.db.insert(threads).values({ firstId, secondId, lastMessageAt: deps.now() }).onConflictDoNothing();
+  return describe(deps, userId, takesPart(otherId));
+}

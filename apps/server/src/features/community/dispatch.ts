@@ -1,0 +1,55 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { eventsMissed } from '../../adapters/events';
+import type { Deps } from '../../deps';
+import type { Hub } from '../realtime/hub';
+import { happened, type Happening } from './happenings';
+import type { Relay } from './relay';
+
+const LARGEST_BATCH = 50;
+
+/** After a delivery, further messages gather for this many milliseconds and share one write per socket. */
+const GATHERING = 25;
+
+/** Hands happenings to the relay one at a time, in the order of their commits. Gives a function that stops it. */
+export function startDispatch(deps: Deps, hub: Hub, relay: Relay): () => Promise<void> {
+  const waiting: Happening[] = [];
+  let working: Promise<void> | undefined;
+  let stopped = false;
+
+  async function step(): Promise<void> {
+    const ids: string[] = [];
+    for (const next of waiting) {
+      if (next.kind !== 'posted' || ids.push(next.id) === LARGEST_BATCH) break;
+    }
+    const [first] = waiting.splice(0, ids.length || 1);
+    if (first && first.kind !== 'posted') return relay.tell(first);
+    await relay.deliver(ids);
+    if (waiting.length < LARGEST_BATCH) await sleep(GATHERING);
+  }
+
+  /** Nobody is left believing that there was no news. */
+  function startAfresh(err: unknown): void {
+    deps.log.error({ err }, 'chat delivery failed');
+    hub.peers.forEach((peer) => peer.close('catchUp'));
+    waiting.splice(0, Infinity, { kind: 'changed' });
+  }
+
+  async function work(): Promise<void> {
+    while (waiting.length > 0 && !stopped) await step().catch(startAfresh);
+    working = undefined;
+  }
+
+  function take(happening: Happening): void {
+    if (stopped) return;
+    waiting.push(happening);
+    working ??= work();
+  }
+
+  deps.events.subscribe(happened, take);
+  deps.events.subscribe(eventsMissed, () => take({ kind: 'changed' }));
+
+  return async () => {
+    stopped = true;
+    await working;
+  };
+}

@@ -1,0 +1,84 @@
+import type { Message, Place } from '@coaching/core/community/message';
+import type { Page, PageQuery } from '@coaching/core/http/paging';
+import { and, desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { mapPage, paged } from '../../db/paged';
+import { prepared, type Params } from '../../db/prepared';
+import type { Deps } from '../../deps';
+import type { Sendable } from '../../http/api';
+import type { Viewer } from '../account/sessions';
+import { users } from '../account/tables';
+import { optionalFileUrl } from '../uploads/service';
+import { messages, threads } from './tables';
+import { placeOf, requireThread, THREAD_REF, type ThreadRef } from './threads';
+import { estrangedFrom, isNewsTo, isVisibleTo } from './visibility';
+
+const { id, seq, senderId, text, imageId, createdAt } = messages;
+const MESSAGE = { id, seq, senderId, text, imageId, createdAt, senderName: users.displayName, avatarId: users.avatarId };
+
+const selectHistory = paged({
+  order: 'desc',
+  by: [seq],
+  select: (db, { threadId, readerId }: Params<{ threadId: string; readerId: string }>, after) =>
+    db
+      .select(MESSAGE)
+      .from(messages)
+      .innerJoin(users, eq(users.id, senderId))
+      .where(and(eq(messages.threadId, threadId), isVisibleTo(readerId), after))
+      .$dynamic(),
+  key: (row) => [row.seq],
+});
+
+type MessageRow = Awaited<ReturnType<typeof selectHistory>>['items'][number];
+
+export function messageOf(deps: Deps, thread: ThreadRef, row: MessageRow): Sendable<Message> {
+  return {
+    ...row,
+    ...placeOf(thread),
+    senderAvatarUrl: optionalFileUrl(deps, row.avatarId),
+    imageUrl: optionalFileUrl(deps, row.imageId),
+  };
+}
+
+export async function listMessages(
+  deps: Deps,
+  viewer: Viewer,
+  place: Place,
+  page: PageQuery,
+): Promise<Page<Sendable<Message>>> {
+  const thread = await requireThread(deps, viewer, place);
+  const rows = await selectHistory(deps.db, page, { threadId: thread.id, readerId: viewer.id });
+  return mapPage(rows, (row) => messageOf(deps, thread, row));
+}
+
+/** Messages by id, each with its thread and the users who must not get it. */
+export const selectStored = prepared((db, { ids }: Params<{ ids: string[] }>) =>
+  db
+    .select({
+      ...MESSAGE,
+      removed: messages.removed,
+      thread: THREAD_REF,
+      hiddenFrom: sql<string[]>`array${estrangedFrom(senderId)}::text[]`,
+    })
+    .from(messages)
+    .innerJoin(users, eq(users.id, senderId))
+    .innerJoin(threads, eq(threads.id, messages.threadId))
+    .where(sql`${id} = any(${ids}::uuid[])`)
+    .orderBy(seq),
+);
+
+export type StoredMessage = Awaited<ReturnType<typeof selectStored>>[number];
+
+/** The latest message of a thread that is news to the reader: `latest` to join laterally, `preview` to select. */
+export const latestNews = (db: Db, readerId: SQLWrapper, threadId: SQLWrapper) => {
+  const latest = db
+    .select({ senderId, senderName: users.displayName, text, createdAt })
+    .from(messages)
+    .innerJoin(users, eq(users.id, senderId))
+    .where(isNewsTo(readerId, threadId))
+    .orderBy(desc(seq))
+    .limit(1)
+    .as('latest');
+  const preview = { senderId: latest.senderId, senderName: latest.senderName, text: latest.text, createdAt: latest.createdAt };
+  return { latest, preview };
+};

@@ -1,0 +1,88 @@
+import { isAdmitted } from '@coaching/core/http/audience';
+import type { Deps } from '../../deps';
+import type { Hub } from '../realtime/hub';
+import { encodeFrame, type Peer } from '../realtime/peer';
+import type { Happening } from './happenings';
+import { messageOf, selectStored, type StoredMessage } from './history';
+import { participantsOf, placeOf, type ThreadRef } from './threads';
+import { countUnread, createTally, isNewsFor } from './unread';
+
+export type Notice = Exclude<Happening, { kind: 'posted' }>;
+
+/** Turns what happened into frames for this process's sockets. */
+export interface Relay {
+  /** The rooms whose messages a socket gets in full. Of the others it gets the unread count. */
+  roomsOf(peer: Peer): Set<string>;
+  deliver(messageIds: string[]): Promise<void>;
+  tell(notice: Notice): Promise<void>;
+}
+
+const REFRESH = encodeFrame({ type: 'refresh' });
+
+export function createRelay(deps: Deps, hub: Hub): Relay {
+  const joined = new WeakMap<Peer, Set<string>>();
+  const tally = createTally(deps);
+
+  /** Membership is judged at each delivery, so that its end needs no event. */
+  function audience(userIds: string[] | undefined): Peer[] {
+    const now = deps.now();
+    return userIds?.flatMap(hub.peersOf) ?? [...hub.peers].filter(({ viewer }) => isAdmitted(viewer, 'member', now));
+  }
+
+  async function sendCounts(thread: ThreadRef, arrived: StoredMessage[], peers: Peer[]): Promise<void> {
+    const counts = await tally.add(thread, arrived, [...new Set(peers.map(({ viewer }) => viewer.id))]);
+    const frames = new Map<string, Buffer>();
+    for (const peer of peers) {
+      const preview = arrived.findLast((message) => isNewsFor(peer.viewer.id, message));
+      if (!preview) continue;
+      const count = counts.get(peer.viewer.id) ?? 0;
+      const key = `${preview.seq} ${count}`;
+      const frame = frames.get(key) ?? encodeFrame({ type: 'unread', ...placeOf(thread), count, preview });
+      frames.set(key, frame);
+      peer.send(frame);
+    }
+  }
+
+  async function deliverIn(thread: ThreadRef, arrived: StoredMessage[]): Promise<void> {
+    const participants = participantsOf(thread);
+    const peers = audience(participants);
+    const hasJoined = (peer: Peer): boolean => joined.get(peer)?.has(thread.id) === true;
+    const readers = participants ? peers : peers.filter(hasJoined);
+    for (const message of arrived) {
+      const frame = encodeFrame({ type: 'message', ...messageOf(deps, thread, message) });
+      const hiddenFrom = new Set(message.hiddenFrom);
+      for (const peer of readers) if (!hiddenFrom.has(peer.viewer.id)) peer.send(frame);
+    }
+    await sendCounts(thread, arrived, peers.filter((peer) => !hasJoined(peer)));
+  }
+
+  async function frameOf(notice: Notice): Promise<Buffer> {
+    if (notice.kind === 'changed') return REFRESH;
+    const place = placeOf(notice.thread);
+    if (notice.kind === 'removed') return encodeFrame({ type: 'removed', id: notice.id, ...place });
+    const counts = await countUnread(deps, notice.thread.id, [notice.userId]);
+    return encodeFrame({ type: 'unread', ...place, count: counts.get(notice.userId) ?? 0 });
+  }
+
+  return {
+    roomsOf(peer) {
+      const rooms = joined.get(peer) ?? new Set();
+      joined.set(peer, rooms);
+      return rooms;
+    },
+    async deliver(ids) {
+      const stored = (await selectStored(deps.db, { ids })).filter(({ removed }) => !removed);
+      for (const thread of new Map(stored.map(({ thread }) => [thread.id, thread])).values()) {
+        await deliverIn(thread, stored.filter((message) => message.thread.id === thread.id));
+      }
+    },
+    async tell(notice) {
+      const userIds = notice.kind === 'read' ? [notice.userId] : notice.userIds;
+      tally.forget(userIds);
+      const peers = notice.kind === 'changed' && !userIds ? [...hub.peers] : audience(userIds);
+      if (peers.length === 0) return;
+      const frame = await frameOf(notice);
+      for (const peer of peers) peer.send(frame);
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { threadIdOf, type Message, type Place } from '@coaching/core/community/message';
+import { assertAdmitted } from '@coaching/core/http/audience';
+import { found } from '@coaching/core/http/refusal';
+import { eq, sql } from 'drizzle-orm';
+import { prepared, type Params } from '../../db/prepared';
+import type { Deps } from '../../deps';
+import type { Viewer } from '../account/sessions';
+import { announce } from './happenings';
+import { readMarks, threads, type Thread } from './tables';
+
+export const NO_ROOM = 'Táto miestnosť neexistuje.';
+export const NO_CONVERSATION = 'Táto konverzácia neexistuje.';
+
+export const THREAD_REF = { id: threads.id, firstId: threads.firstId, secondId: threads.secondId };
+
+export type ThreadRef = Pick<Thread, keyof typeof THREAD_REF>;
+
+/** Undefined for a room, which is for every member. */
+export function participantsOf({ firstId, secondId }: ThreadRef): string[] | undefined {
+  return firstId && secondId ? [firstId, secondId] : undefined;
+}
+
+export function placeOf(thread: ThreadRef): Pick<Message, keyof Place> {
+  return thread.firstId ? { roomId: null, conversationId: thread.id } : { roomId: thread.id, conversationId: null };
+}
+
+const selectThread = prepared((db, { id }: Params<{ id: string }>) =>
+  db.select().from(threads).where(eq(threads.id, id)),
+);
+
+/** The thread, if the viewer may read it. Other people's conversations do not seem to exist. */
+export async function requireThread(deps: Deps, viewer: Viewer, place: Place): Promise<Thread> {
+  if (place.roomId) assertAdmitted(viewer, 'member', deps.now());
+  const rows = await selectThread(deps.db, { id: threadIdOf(place) });
+  return place.roomId
+    ? found(rows.find((thread) => !participantsOf(thread)), NO_ROOM)
+    : found(rows.find((thread) => participantsOf(thread)?.includes(viewer.id)), NO_CONVERSATION);
+}
+
+/** The mark only moves on, so that a phone which is behind cannot undo another's reading. */
+export async function markRead(deps: Deps, viewer: Viewer, read: Place & { seq?: number }): Promise<void> {
+  const thread = await requireThread(deps, viewer, read);
+  const moved = await deps.db
+    .insert(readMarks)
+    .values({ userId: viewer.id, threadId: thread.id, seq: Math.min(read.seq ?? Infinity, thread.lastSeq) })
+    .onConflictDoUpdate({
+      target: [readMarks.userId, readMarks.threadId],
+      set: { seq: sql`excluded.seq` },
+      setWhere: sql`${readMarks.seq} < excluded.seq`,
+    })
+    .returning();
+  if (moved.length > 0) await announce(deps.db, { kind: 'read', thread, userId: viewer.id });
+}

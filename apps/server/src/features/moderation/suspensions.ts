@@ -1,0 +1,37 @@
+import type { Person } from '@coaching/core/community/message';
+import { isAdmitted } from '@coaching/core/http/audience';
+import type { Page, PageQuery } from '@coaching/core/http/paging';
+import { Refusal } from '@coaching/core/http/refusal';
+import { and, eq, sql } from 'drizzle-orm';
+import { publish } from '../../adapters/events';
+import { mapPage, paged } from '../../db/paged';
+import type { Deps } from '../../deps';
+import { users } from '../account/tables';
+import { standingChanged } from '../account/topics';
+import { PERSON, personOf, requireUser } from '../community/people';
+
+export async function setSuspended({ db }: Deps, userId: string, suspended: boolean): Promise<void> {
+  await db.update(users).set({ suspended }).where(eq(users.id, userId));
+  await publish(db, standingChanged, { userId });
+}
+
+/** Not for a moderator, who could lift it again. */
+export async function suspend(deps: Deps, userId: string): Promise<void> {
+  const { roles } = await requireUser(deps, userId);
+  if (isAdmitted({ roles, membership: null }, 'coach', deps.now())) {
+    throw new Refusal('forbidden', 'Účet trénera ani správcu sa nedá pozastaviť. Najprv mu odoberte rolu.');
+  }
+  await setSuspended(deps, userId, true);
+}
+
+const selectSuspended = paged({
+  order: 'asc',
+  by: [users.displayName, users.id],
+  select: (db, _params, after) =>
+    db.select(PERSON).from(users).where(and(sql`${users.suspended}`, after)).$dynamic(),
+  key: (row) => [row.displayName, row.id],
+});
+
+export async function listSuspended(deps: Deps, page: PageQuery): Promise<Page<Person>> {
+  return mapPage(await selectSuspended(deps.db, page, {}), (row) => personOf(deps, row));
+}
