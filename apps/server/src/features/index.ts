@@ -5,6 +5,8 @@ import { contentRoutes } from './content/routes';
 import { membershipRoutes } from './membership/routes';
 import { plansRoutes } from './plans/routes';
 import { realtimeRoutes } from './realtime/routes';
+import { communityRoutes } from './community/routes';
+import { moderationRoutes } from './moderation/routes';
 import { serviceRoutes } from './service/routes';
 import { trainingRoutes } from './training/routes';
 import { uploadRoutes } from './uploads/routes';
@@ -19,4 +21,6 @@ export const FEATURES: ((api: Api, deps: Deps) => void | Promise<void>)[] = [
   contentRoutes,
   plansRoutes,
   trainingRoutes,
+  communityRoutes,
+  moderationRoutes,
 ];
