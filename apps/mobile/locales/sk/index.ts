@@ -10,6 +10,7 @@ import { meals } from './meals';
 import { membership } from './membership';
 import { moderation } from './moderation';
 import { planning } from './planning';
+import { player } from './player';
 import { profile } from './profile';
 import { referrals } from './referrals';
 import { training } from './training';
@@ -29,6 +30,7 @@ export const sk = {
   membership,
   moderation,
   planning,
+  player,
   profile,
   referrals,
   training,

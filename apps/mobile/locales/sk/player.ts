@@ -1,0 +1,16 @@
+export const player = {
+  label: 'Video: {{title}}',
+  play: 'Prehrať',
+  pause: 'Pozastaviť',
+  sound: 'Zvuk',
+  loop: 'Opakovať dookola',
+  fullScreen: 'Celá obrazovka',
+  speed: 'Rýchlosť prehrávania',
+  position: 'Pozícia vo videu',
+  positionOf: '{{position}} z {{duration}}',
+  offline: 'Video potrebuje pripojenie na internet.',
+  failed: 'Video sa nepodarilo prehrať.',
+  locked: 'Video je dostupné len s aktívnym členstvom.',
+  unlock: 'Odomknúť',
+  missing: 'Video zatiaľ nie je k dispozícii.',
+} as const;
