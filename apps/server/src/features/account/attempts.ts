@@ -6,7 +6,7 @@ import { scaledLimit } from '../../settings';
 import { attempts } from './tables';
 
 const WINDOW = 15 * MINUTE;
-const MOST_ATTEMPTS = { password: 10, link: 5 };
+const MOST_ATTEMPTS = { password: 10, link: 5, upload: 50 };
 
 type Kind = keyof typeof MOST_ATTEMPTS;
 

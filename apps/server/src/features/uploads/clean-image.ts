@@ -4,10 +4,15 @@ import { FILE_TYPES, type FileKind, type Purpose } from '@coaching/core/uploads/
 import sharp, { type ResizeOptions } from 'sharp';
 import type { FileFacts } from './tables';
 
-/** Above the 200 megapixels of the largest phone cameras. */
-const MOST_PIXELS = 210_000_000;
+/** Above a phone's 108 megapixels. Anything larger is over the limit in bytes too. */
+const MOST_PIXELS = 120_000_000;
 
-const within = (side: number): ResizeOptions => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
+const within = (side: number): ResizeOptions => ({
+  width: side,
+  height: side,
+  fit: 'inside',
+  withoutEnlargement: true,
+});
 
 /** Pictures that are only looked at become small JPEGs. A document's picture stays legible, and a PNG stays one. */
 const SHOWN: Partial<Record<Purpose, ResizeOptions>> = {
@@ -30,11 +35,20 @@ function unreadable(error: Error): never {
 }
 
 /** Draws the picture afresh, upright. Only the pixels carry over: no place, camera, author or time. */
-export async function cleanImage(source: string | Buffer, target: string, kind: FileKind, purpose: Purpose): Promise<FileFacts> {
+export async function cleanImage(
+  source: string,
+  target: string,
+  kind: FileKind,
+  purpose: Purpose,
+): Promise<FileFacts> {
   const shown = SHOWN[purpose];
   const staysPng = kind === 'png' && !shown;
-  const picture = sharp(source, { autoOrient: true, failOn: 'error', limitInputPixels: MOST_PIXELS }).resize(shown ?? DOCUMENT);
-  const encoded = staysPng ? picture.png() : picture.flatten({ background: 'white' }).jpeg({ quality: shown ? 82 : 88 });
+  const picture = sharp(source, { autoOrient: true, failOn: 'error', limitInputPixels: MOST_PIXELS }).resize(
+    shown ?? DOCUMENT,
+  );
+  const encoded = staysPng
+    ? picture.png()
+    : picture.flatten({ background: 'white' }).jpeg({ quality: shown ? 82 : 88 });
   const { data, info } = await encoded.toBuffer({ resolveWithObject: true }).catch(unreadable);
   await writeFile(target, data);
   return { mime: staysPng ? FILE_TYPES.png : FILE_TYPES.jpg, width: info.width, height: info.height };

@@ -14,7 +14,10 @@ export const storedName = (id: string): string => `${id.slice(0, 2)}/${id}`;
 export const storedPath = (deps: Deps, id: string): string => join(filesDir(deps), storedName(id));
 
 /** Lends `work` a folder, and removes it however the work ends. */
-export async function withWorkDir<Result>(deps: Deps, work: (dir: string) => Promise<Result>): Promise<Result> {
+export async function withWorkDir<Result>(
+  deps: Deps,
+  work: (dir: string) => Promise<Result>,
+): Promise<Result> {
   const dir = join(incomingDir(deps), randomUUID());
   await mkdir(dir, { recursive: true });
   try {
@@ -47,3 +50,6 @@ export async function keepFile(deps: Deps, id: string, path: string): Promise<nu
 export function removeFile(deps: Deps, id: string): Promise<void> {
   return rm(storedPath(deps, id), { force: true });
 }
+
+/** Only the system's own errors name a call; the rest come from what was sent. */
+export const isDiskError = (error: unknown): boolean => error instanceof Error && 'syscall' in error;

@@ -1,23 +1,24 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@coaching/core/http/refusal';
+import { MINUTE } from '@coaching/core/time/calendar';
 import { FILE_FIELD } from '@coaching/core/uploads/contract';
 import { emptyFile, MB, tooLarge, UPLOAD_RULES, type Purpose } from '@coaching/core/uploads/purposes';
 import type { FastifyRequest } from 'fastify';
+import { isDiskError } from './disk';
 
 /** Room for the multipart headers around the file. */
 const ENVELOPE = 64 * 1024;
+
+/** An upload may take any time, but a phone that has lost its signal never says goodbye. */
+const LONGEST_SILENCE = 2 * MINUTE;
 
 const noFile = (): Refusal =>
   new Refusal('invalid', `V požiadavke chýba súbor. Pošlite ho ako multipart v poli „${FILE_FIELD}“.`);
 
 const cutOff = (): Refusal => new Refusal('invalid', 'Súbor neprišiel celý. Nahrajte ho znova.');
 
-/** Only the system's own errors name a call; the rest are the sender's doing. */
-const isDiskError = (error: unknown): boolean => error instanceof Error && 'syscall' in error;
-
-/** Streams the request's file to `path`, and gives the name that it came under. */
-export async function receiveFile(request: FastifyRequest, purpose: Purpose, path: string): Promise<string> {
+async function streamToDisk(request: FastifyRequest, purpose: Purpose, path: string): Promise<string> {
   const { mostBytes } = UPLOAD_RULES[purpose];
   if (Number(request.headers['content-length']) > mostBytes + ENVELOPE) throw tooLarge(purpose);
 
@@ -32,5 +33,17 @@ export async function receiveFile(request: FastifyRequest, purpose: Purpose, pat
   });
   if (part.file.truncated) throw tooLarge(purpose);
   if (target.bytesWritten === 0) throw emptyFile();
-  return part.filename;
+  return part.filename ?? '';
+}
+
+/** Streams the request's file to `path`, and gives the name that it came under. */
+export async function receiveFile(request: FastifyRequest, purpose: Purpose, path: string): Promise<string> {
+  request.socket.setTimeout(LONGEST_SILENCE);
+  try {
+    return await streamToDisk(request, purpose, path);
+  } finally {
+    request.socket.setTimeout(0);
+    // A browser reads the refusal only once it has sent everything, so the rest is let through to nowhere.
+    request.raw.unpipe().resume();
+  }
 }

@@ -6,15 +6,21 @@ import { accountClosing } from '../account/topics';
 import { acceptUpload } from './accept';
 import { clearUnusedUploads, releasedUploads, releaseUploadsOf, removeIfUnused } from './clearing';
 import { fileRoutes } from './file-routes';
+import { clearStrays } from './strays';
 import { describeVideo, setPoster } from './video/videos';
+import { startVideoWork } from './video/worker';
 
 export function uploadRoutes(api: Api, deps: Deps): void {
   api.on(uploadsApi.send, ({ viewer, query, request }) => acceptUpload(deps, viewer, query.purpose, request));
   api.on(uploadsApi.video, ({ params }) => describeVideo(deps, params.id));
-  api.on(uploadsApi.setPoster, ({ viewer, params, body }) => setPoster(deps, viewer, params.id, body.posterId));
+  api.on(uploadsApi.setPoster, ({ viewer, params, body }) =>
+    setPoster(deps, viewer, params.id, body.posterId),
+  );
   api.app.register((scope) => fileRoutes(scope, deps));
 
   deps.hooks.on(accountClosing, (tx, { userId }) => releaseUploadsOf(tx, userId));
   deps.jobs.work(releasedUploads, ({ ids }) => removeIfUnused(deps, ids));
   deps.jobs.repeat(6 * HOUR, () => clearUnusedUploads(deps));
+  deps.jobs.repeat(HOUR, () => clearStrays(deps));
+  api.app.addHook('onClose', startVideoWork(deps));
 }

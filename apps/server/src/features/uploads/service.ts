@@ -8,7 +8,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { prepared, type Params } from '../../db/prepared';
 import type { Deps } from '../../deps';
 import { fileUrl, optionalFileUrl } from './addresses';
-import { keepFile, withWorkDir } from './disk';
+import { keepFile, removeFile, withWorkDir } from './disk';
 import { uploads, type FileFacts, type Upload } from './tables';
 
 export { fileUrl, optionalFileUrl };
@@ -16,12 +16,16 @@ export { releaseUploads } from './clearing';
 
 export type NewUpload = FileFacts & { purpose: Purpose; ownerId?: string | null; name?: string | null };
 
-/** The file goes first: a crash in between then leaves a stray file to sweep, and never a row without one. */
+/** The file goes first, so that there is never a row without one. */
 export async function storeUpload(deps: Deps, path: string, upload: NewUpload): Promise<Upload> {
   const id = randomUUID();
-  const sizeBytes = await keepFile(deps, id, path);
-  const [stored] = await deps.db.insert(uploads).values({ ...upload, id, sizeBytes, createdAt: deps.now() }).returning();
-  return stored as Upload;
+  try {
+    const row = { ...upload, id, sizeBytes: await keepFile(deps, id, path), createdAt: deps.now() };
+    return (await deps.db.insert(uploads).values(row).returning())[0] as Upload;
+  } catch (error) {
+    await removeFile(deps, id);
+    throw error;
+  }
 }
 
 /** Stores a path's content, or bytes, unchecked and unchanged: for the product's own samples. */
@@ -64,7 +68,10 @@ const selectReady = prepared((db, { id }: Params<{ id: string }>) =>
     .where(and(eq(uploads.id, id), eq(uploads.state, 'ready'))),
 );
 
-export async function findReadyUpload({ db }: Deps, id: string): Promise<Pick<Upload, 'id' | 'mime' | 'name'> | undefined> {
+export async function findReadyUpload(
+  { db }: Deps,
+  id: string,
+): Promise<Pick<Upload, 'id' | 'mime' | 'name'> | undefined> {
   return (await selectReady(db, { id }))[0];
 }
 

@@ -1,7 +1,16 @@
 import { UPLOAD_STATES } from '@coaching/core/uploads/contract';
 import { PURPOSES } from '@coaching/core/uploads/purposes';
 import { isNotNull } from 'drizzle-orm';
-import { bigint, doublePrecision, index, integer, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
 import { users } from '../account/tables';
 
@@ -42,3 +51,6 @@ export type FileFacts = Pick<
   typeof uploads.$inferInsert,
   'mime' | 'width' | 'height' | 'durationSeconds' | 'posterId' | 'state' | 'workDueAt'
 >;
+
+/** A checked and cleaned file, ready to be stored. */
+export type PreparedFile = FileFacts & { path: string };

@@ -1,26 +1,99 @@
 import { Refusal } from '@coaching/core/http/refusal';
 import { FILE_TYPES } from '@coaching/core/uploads/purposes';
-import { FilePathSource, Input, MATROSKA, MP4, QTFF, WEBM } from 'mediabunny';
+import {
+  FilePathSource,
+  Input,
+  Logging,
+  LogLevel,
+  MATROSKA,
+  MP4,
+  QTFF,
+  WEBM,
+  type InputAudioTrack,
+  type InputTrack,
+  type InputVideoTrack,
+} from 'mediabunny';
+import { isDiskError } from '../disk';
 import type { FileFacts } from '../tables';
+import { endsEarly } from './boxes';
+
+// What it would warn of is either converted or refused with the cause.
+Logging.level = LogLevel.Silent;
+
+/** What every phone decodes: Full HD at 60 frames a second. */
+export const LONGEST_SIDE = 1920;
+export const MOST_FRAMES = 60;
+
+/** H.264's Baseline, Main and High profiles, which are all 8-bit 4:2:0. */
+const COMMON_H264 = /^avc[13]\.(42|4d|64)/i;
+
+/** Enough to tell the frame rate. */
+const SAMPLED_FRAMES = 300;
+
+export interface Inspection {
+  facts: FileFacts & { durationSeconds: number };
+  /** What in the file many phones cannot play at all, in words for the coach. */
+  unplayable: string | undefined;
+  /** More pixels or frames than a modest phone keeps up with. */
+  isHeavy: boolean;
+  isHdr: boolean;
+  framesPerSecond: number;
+}
+
+export interface Tracks {
+  video: InputVideoTrack;
+  audio: InputAudioTrack | null;
+}
 
 export function brokenVideo(): Refusal {
   return new Refusal('invalid', 'Video je poškodené alebo neúplné. Uložte ho z telefónu či kamery znova.');
 }
 
-export async function withVideo<Result>(path: string, read: (input: Input) => Promise<Result>): Promise<Result> {
+/** Opens a file's main picture and sound. Whatever goes wrong but the disk means that the file is broken. */
+export async function withTracks<Result>(
+  path: string,
+  read: (tracks: Tracks) => Promise<Result>,
+): Promise<Result> {
   const input = new Input({ source: new FilePathSource(path), formats: [MP4, QTFF, WEBM, MATROSKA] });
   try {
-    return await read(input);
+    const [video, audio] = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()];
+    if (video) return await read({ video, audio });
+    throw audio ? new Refusal('invalid', 'Súbor obsahuje len zvuk, bez obrazu.') : brokenVideo();
+  } catch (error) {
+    throw error instanceof Refusal || isDiskError(error) ? error : brokenVideo();
   } finally {
     input.dispose();
   }
 }
 
-export function inspectVideo(path: string): Promise<{ facts: FileFacts }> {
-  return withVideo(path, async (input) => {
-    const video = await input.getPrimaryVideoTrack();
-    if (!video) throw brokenVideo();
+async function codecName(track: InputTrack): Promise<string> {
+  const codec = await track.getCodec();
+  return codec ? `vo formáte ${codec.toUpperCase()}` : 'v neobvyklom formáte';
+}
+
+async function findUnplayable({ video, audio }: Tracks, isHdr: boolean): Promise<string | undefined> {
+  if ((await video.getCodec()) !== 'avc') return `obraz ${await codecName(video)}`;
+  if (isHdr) return 'obraz v HDR';
+  if (!COMMON_H264.test((await video.getCodecParameterString()) ?? ''))
+    return 'obraz v profesionálnom profile H.264';
+  return audio && (await audio.getCodec()) !== 'aac' ? `zvuk ${await codecName(audio)}` : undefined;
+}
+
+export function inspectVideo(path: string): Promise<Inspection> {
+  return withTracks(path, async (tracks) => {
+    const { video } = tracks;
     const [width, height] = [await video.getDisplayWidth(), await video.getDisplayHeight()];
-    return { facts: { mime: FILE_TYPES.mp4, width, height, durationSeconds: await video.computeDuration() } };
+    const durationSeconds = await video.computeDuration();
+    if (!(durationSeconds > 0 && width > 0 && height > 0) || (await endsEarly(path))) throw brokenVideo();
+    // By its transfer curve alone: the wide gamut of an iPhone's ordinary video is no HDR.
+    const isHdr = /^(pq|hlg)$/.test((await video.getColorSpace()).transfer ?? '');
+    const framesPerSecond = (await video.computePacketStats(SAMPLED_FRAMES)).averagePacketRate;
+    return {
+      facts: { mime: FILE_TYPES.mp4, width, height, durationSeconds },
+      unplayable: await findUnplayable(tracks, isHdr),
+      isHeavy: Math.max(width, height) > LONGEST_SIDE || Math.round(framesPerSecond) > MOST_FRAMES,
+      isHdr,
+      framesPerSecond,
+    };
   });
 }

@@ -1,0 +1,87 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { inflateSync } from 'node:zlib';
+import { Refusal } from '@coaching/core/http/refusal';
+import { UPLOAD_RULES } from '@coaching/core/uploads/purposes';
+import {
+  PDFArray,
+  PDFDict,
+  PDFInvalidObject,
+  PDFName,
+  PDFPageLeaf,
+  PDFRawStream,
+  PDFRef,
+  PDFWriter,
+  type PDFContext,
+  type PDFObject,
+} from 'pdf-lib';
+import { bareJpeg } from './bare-jpeg';
+import { brokenPdf, filtersOf, parsePdf } from './parse';
+
+const OBJECTS_PER_TICK = 100;
+
+/** Wherever they stand: XMP, editors' private data, source paths, embedded files, hidden form data and scripts. */
+const HIDDEN =
+  /^\/(Metadata|PieceInfo|LastModified|SpiderInfo|PTEX\..*|EmbeddedFiles|EF|AF|XFA|JS|DSS|Perms)$/;
+
+/** Who wrote a comment, and when. On a form's field `T` is the field's own name. */
+const COMMENT_TRACES = /^\/(T|M|CreationDate|NM|FS)$/;
+
+function removeTraces(dict: PDFDict): void {
+  const isComment = dict.has(PDFName.of('Rect')) && dict.get(PDFName.of('Subtype')) !== PDFName.of('Widget');
+  // A signature names its signer, and would not hold for the rewritten file anyway.
+  const isSignature = dict.has(PDFName.of('ByteRange'));
+  for (const key of dict.keys()) {
+    const name = key.asString();
+    if (isSignature || HIDDEN.test(name) || (isComment && COMMENT_TRACES.test(name))) dict.delete(key);
+  }
+}
+
+/** A photo saved as a PDF carries its EXIF along, with the place where it was taken. */
+function withBarePhoto(stream: PDFRawStream): PDFRawStream {
+  const filters = filtersOf(stream);
+  if (!/^(\/FlateDecode)?\/DCTDecode$/.test(filters)) return stream;
+  const packed = Buffer.from(stream.contents);
+  const jpeg =
+    filters === '/DCTDecode'
+      ? packed
+      : inflateSync(packed, { maxOutputLength: UPLOAD_RULES.legal.mostBytes });
+  stream.dict.set(PDFName.of('Filter'), PDFName.of('DCTDecode'));
+  if (jpeg !== packed) stream.dict.delete(PDFName.of('DecodeParms'));
+  return PDFRawStream.of(stream.dict, bareJpeg(jpeg));
+}
+
+/** Cleans all that the pages reach, and deletes the rest, which pdf-lib would otherwise keep in the bytes. */
+function keepOnlyPages(context: PDFContext, root: PDFObject): void {
+  const reached = new Set<PDFObject>([root]);
+  for (const object of reached) {
+    if (object instanceof PDFInvalidObject) throw brokenPdf();
+    if (object instanceof PDFRef) {
+      const target = context.lookup(object);
+      if (target instanceof PDFRawStream) context.assign(object, withBarePhoto(target));
+      if (target) reached.add(target instanceof PDFRawStream ? target.dict : target);
+    }
+    if (object instanceof PDFDict) removeTraces(object);
+    const held =
+      object instanceof PDFDict ? object.values() : object instanceof PDFArray ? object.asArray() : [];
+    for (const inner of held) reached.add(inner);
+  }
+  for (const [ref] of context.enumerateIndirectObjects()) if (!reached.has(ref)) context.delete(ref);
+  context.trailerInfo = { Root: root };
+}
+
+async function rewrite(bytes: Buffer): Promise<Uint8Array> {
+  const context = await parsePdf(bytes);
+  const root = context.trailerInfo.Root;
+  if (root) keepOnlyPages(context, root);
+  const hasPages = context.enumerateIndirectObjects().some(([, object]) => object instanceof PDFPageLeaf);
+  if (!root || !hasPages) throw brokenPdf();
+  return PDFWriter.forContext(context, OBJECTS_PER_TICK).serializeToBuffer();
+}
+
+/** Writes the same pages with nothing that tells who made the file, or when. */
+export async function cleanPdf(source: string, target: string): Promise<void> {
+  const cleaned = await rewrite(await readFile(source)).catch((error: unknown) => {
+    throw error instanceof Refusal ? error : brokenPdf();
+  });
+  await writeFile(target, cleaned);
+}

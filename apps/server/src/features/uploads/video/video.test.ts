@@ -1,0 +1,161 @@
+import { uploadsApi } from '@coaching/core/uploads/contract';
+import sharp from 'sharp';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { sharedServer } from '../../../testing/shared-server';
+import { sampleClip, tinyPng } from '../testing/files';
+import { attemptUpload, download, filesOnDisk, upload } from '../testing/uploads';
+import { examine, film, H264, HEVC, settled } from '../testing/videos';
+import { hasFfmpeg } from './ffmpeg';
+
+vi.setConfig({ testTimeout: 120_000 });
+const server = await sharedServer();
+const coach = await server.coach();
+const canFilm = await hasFfmpeg();
+const hideFfmpeg = () => vi.stubEnv('PATH', server.deps.settings.DATA_DIR);
+afterEach(() => vi.unstubAllEnvs());
+
+const FROM_A_PHONE =
+  '-metadata:s:v rotate=90 -movflags use_metadata_tags -metadata location=+48.1486+017.1077/ -metadata model=Telefon15 -metadata creation_time=2026-05-04T10:00:00Z';
+const HDR = `${HEVC} -pix_fmt yuv420p10le -color_primaries bt2020 -color_trc arib-std-b67 -colorspace bt2020nc`;
+
+async function publish(bytes: Buffer) {
+  const sent = await upload(coach, 'video', bytes, 'IMG_0001.MOV');
+  const video = await settled(coach, sent.id);
+  const stored = await download(video.url);
+  return { sent, video, stored, ...(await examine(stored)) };
+}
+
+/** The main colour at the top and at the bottom, as a viewer sees them. */
+async function topAndBottom(picture: Buffer) {
+  const pixels = await sharp(picture).resize(1, 4, { fit: 'fill' }).removeAlpha().raw().toBuffer();
+  return [0, 9].map((at) => (pixels[at]! > pixels[at + 2]! ? 'red' : 'blue'));
+}
+
+async function expectRefused(bytes: Buffer, cause: RegExp) {
+  const before = await filesOnDisk(server.deps);
+  const { status, body } = await attemptUpload(coach, 'video', bytes);
+  expect([status, body.message]).toEqual([400, expect.stringMatching(cause)]);
+  expect(await filesOnDisk(server.deps)).toEqual(before);
+}
+
+describe.skipIf(!canFilm)('with ffmpeg', () => {
+  test.each([
+    ['H.264', H264, 'ready'],
+    ['HEVC', HEVC, 'processing'],
+  ])(
+    "a phone's %s clip starts fast, stands upright, and names no place or device",
+    async (_, codecs, firstState) => {
+      const original = await film({ codecs, wrapping: FROM_A_PHONE });
+      expect(original.toString('latin1')).toMatch(/48\.1486[^]*Telefon15/);
+      const { sent, video, stored, streams, format, frame, complaints } = await publish(original);
+
+      expect(sent.state).toBe(firstState);
+      expect(video).toMatchObject({
+        state: 'ready',
+        width: 72,
+        height: 128,
+        name: 'IMG_0001.mp4',
+        sizeBytes: stored.length,
+      });
+      expect(video.durationSeconds).toBeCloseTo(1, 1);
+      expect(stored.indexOf('moov')).toBeLessThan(stored.indexOf('mdat'));
+      expect(stored.toString('latin1')).not.toMatch(/48\.1486|Telefon15/);
+      expect(format.tags.creation_time).toBeUndefined();
+      expect(streams).toMatchObject([
+        { codec_name: 'h264', nb_frames: '10', start_time: '0.000000' },
+        { codec_name: 'aac' },
+      ]);
+      expect(complaints).toBe('');
+      expect(await topAndBottom(frame)).toEqual(['blue', 'red']);
+      expect(await topAndBottom(await download(video.posterUrl!))).toEqual(['blue', 'red']);
+    },
+  );
+
+  test.each([
+    ['HDR', { codecs: HDR }, { color_transfer: 'bt709' }],
+    ['4K', { size: '3840x2160', frames: 2 }, { width: 1920, height: 1080 }],
+    ['slow motion', { frames: 240 }, { nb_frames: '60' }],
+    ['10-bit H.264', { codecs: `${H264} -pix_fmt yuv422p10le` }, {}],
+    ["a camera's PCM sound", { codecs: `${H264} -c:a pcm_s16le` }, {}],
+    ['WebM', { codecs: '-c:v libvpx -c:a libopus', kind: 'webm' }, {}],
+    [
+      'an old codec with odd sides',
+      { codecs: '-c:v mjpeg -s 127x71 -aspect 127:71 -c:a aac' },
+      { width: 128, height: 72 },
+    ],
+  ])('%s is converted to what every phone plays', async (_, options, picture) => {
+    const { sent, streams, complaints } = await publish(await film(options));
+    expect(sent.state).toBe('processing');
+    expect(streams).toMatchObject([
+      { codec_name: 'h264', pix_fmt: 'yuv420p', ...picture },
+      { codec_name: 'aac' },
+    ]);
+    expect(complaints).toBe('');
+  });
+
+  test.each([
+    ['with no sound', { codecs: `${H264} -an` }],
+    ['of one frame', { frames: 1 }],
+    ['in fragments', { wrapping: '-movflags frag_keyframe+empty_moov', kind: 'mp4' }],
+    ['in MKV', { kind: 'mkv' }],
+    ['trimmed without encoding', { seconds: 4, codecs: `${H264} -g 10`, wrapping: '-output_ts_offset -0.5' }],
+  ])('H.264 %s is ready at once, and gets a poster', async (_, options) => {
+    const { sent, video, complaints } = await publish(await film(options));
+    expect([sent.state, complaints, typeof video.posterUrl]).toEqual(['ready', '', 'string']);
+  });
+
+  test.each([
+    ['H.264 with its index last', {}],
+    ['H.264 with its index first', { wrapping: '-movflags faststart' }],
+    ['HEVC with its index first', { codecs: HEVC, wrapping: '-movflags faststart' }],
+    ['MKV', { kind: 'mkv' }],
+  ])('%s is refused when cut off, and leaves nothing', async (_, options) => {
+    const whole = await film({ ...options, seconds: 6 });
+    for (const share of [0.02, 0.5, 0.75])
+      await expectRefused(whole.subarray(0, whole.length * share), /poškodené/);
+  });
+
+  test('sound alone is refused as such', async () => {
+    await expectRefused(await film({ codecs: '-vn -c:a aac', kind: 'mp4' }), /len zvuk/);
+  });
+
+  test('a conversion that fails says what to do, and keeps no file', async () => {
+    const unknown = await film({ codecs: '-c:v mjpeg -c:a aac' });
+    unknown.write('zzzz', unknown.indexOf('jpeg', unknown.indexOf('stsd')));
+    const video = await settled(coach, (await upload(coach, 'video', unknown)).id);
+    expect(video).toMatchObject({ state: 'failed', failure: expect.stringContaining('H.264') });
+    expect((await fetch(video.url)).status).toBe(404);
+    await expect.poll(() => filesOnDisk(server.deps)).not.toContain(video.id);
+  });
+});
+
+describe('without ffmpeg', () => {
+  test('H.264 works, and the coach picks its poster', async () => {
+    hideFfmpeg();
+    const video = await upload(coach, 'video');
+    expect(video).toMatchObject({ state: 'ready', busy: false, posterUrl: null });
+
+    const poster = await upload(coach, 'poster');
+    const other = await server.coach();
+    const { posterUrl } = await other.call(uploadsApi.setPoster, {
+      params: { id: video.id },
+      body: { posterId: poster.id },
+    });
+    expect(await download(posterUrl!)).toEqual(await download(poster.url));
+  });
+
+  test.skipIf(!canFilm)('4K H.264 is kept as it is, and HEVC is refused with what to do', async () => {
+    const [large, hevc] = [await film({ size: '3840x2160', frames: 2 }), await film({ codecs: HEVC })];
+    hideFfmpeg();
+    expect(await upload(coach, 'video', large)).toMatchObject({ state: 'ready', width: 3840 });
+    await expectRefused(hevc, /HEVC.*Najkompatibilnejšie/);
+  });
+
+  test('a clip with its end or its middle missing, and a picture, are refused', async () => {
+    hideFfmpeg();
+    const clip = await sampleClip();
+    await expectRefused(clip.subarray(0, -1), /poškodené/);
+    await expectRefused(Buffer.from(clip).fill(0, clip.indexOf('mdat') + 4), /poškodené/);
+    await expectRefused(await tinyPng(), /MP4 alebo MOV/);
+  });
+});
