@@ -54,7 +54,7 @@ export async function readWorkbook(
 ): Promise<{ sheet: string; data: unknown[][] }[]> {
   try {
     assertFits(bytes, limits);
-    return await readExcelFile(new Blob([bytes]), { parseNumber: shownNumber });
+    return await readExcelFile(new Blob([bytes as Uint8Array<ArrayBuffer>]), { parseNumber: shownNumber });
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw new Refusal(
