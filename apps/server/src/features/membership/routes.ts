@@ -1,11 +1,15 @@
 import { membershipApi } from '@coaching/core/membership/contract';
+import { MINUTE } from '@coaching/core/time/calendar';
 import type { Deps } from '../../deps';
 import type { Api } from '../../http/api';
 import { accountClosing, addressProved } from '../account/topics';
+import { memberAdminRoutes } from './admin-routes';
 import { joinSubscriptions, releaseSubscriptions } from './holders';
+import { localStoreRoutes } from './local-store/routes';
 import { findMembership } from './merged';
 import { pagePayments } from './payments';
 import { acceptReceipt, acceptStoreEvent } from './receipts';
+import { mailReminder, queueReminders, reminderMails } from './reminders';
 import { receiveWebEvent } from './web-events';
 
 export function membershipRoutes(api: Api, deps: Deps): void {
@@ -18,7 +22,11 @@ export function membershipRoutes(api: Api, deps: Deps): void {
     receiveWebEvent(deps, String(request.body ?? ''), request.headers),
   );
   api.on(membershipApi.payments, ({ viewer, query }) => pagePayments(deps, viewer.id, query));
+  memberAdminRoutes(api, deps);
+  if (deps.demo) localStoreRoutes(api, deps);
 
   deps.hooks.on(addressProved, joinSubscriptions);
   deps.hooks.on(accountClosing, releaseSubscriptions);
+  deps.jobs.work(reminderMails, (reminder) => mailReminder(deps, reminder));
+  deps.jobs.repeat(10 * MINUTE, () => queueReminders(deps));
 }

@@ -23,3 +23,10 @@ export async function proveAddress(server: TestServer, email: string) {
   const session = await server.visitor.call(accountApi.confirmLink, { body: { ...DETAILS, token } });
   return signedIn(server, session.token);
 }
+
+/** Whether a members-only route lets the user in. */
+export async function isLetIn(user: Client) {
+  const { status } = await user.attempt(MEMBERS_ONLY);
+  if (status !== 200 && status !== 403) throw new Error(`Unexpected status ${status}`);
+  return status === 200;
+}

@@ -1,0 +1,20 @@
+import { timingSafeEqual } from 'node:crypto';
+import { Refusal } from '@coaching/core/http/refusal';
+import { DAY } from '@coaching/core/time/calendar';
+import type { Deps } from '../../../deps';
+
+const ticketOf = (deps: Deps, accountId: string, until: number): string =>
+  [accountId, until, deps.sign('store-page', `${accountId}.${until}`)].join('.');
+
+/** The store's page opens in a browser, which has no token of the app's. */
+export function issueTicket(deps: Deps, accountId: string): string {
+  return ticketOf(deps, accountId, +deps.now() + DAY);
+}
+
+export function accountOfTicket(deps: Deps, ticket: string): string {
+  const [accountId = '', until] = ticket.split('.');
+  const [given, expected] = [Buffer.from(ticket), Buffer.from(ticketOf(deps, accountId, Number(until)))];
+  if (given.length === expected.length && timingSafeEqual(given, expected) && Number(until) > +deps.now())
+    return accountId;
+  throw new Refusal('forbidden', 'Odkaz už neplatí. Otvorte správu predplatného znova z aplikácie.');
+}
