@@ -1,7 +1,7 @@
-import { timingSafeEqual } from 'node:crypto';
 import { API_PREFIX } from '@coaching/core/http/endpoint';
 import { Refusal } from '@coaching/core/http/refusal';
 import { HOUR, type Moment } from '@coaching/core/time/calendar';
+import { isSameSignature } from '../../adapters/signatures';
 import type { Deps } from '../../deps';
 
 export const FILES_PATH = `${API_PREFIX}/files`;
@@ -9,7 +9,8 @@ export const FILES_PATH = `${API_PREFIX}/files`;
 /** An address stays the same for one window, so that caches work, and then lasts for one more. */
 const WINDOW = 3 * HOUR;
 
-const signatureOf = (deps: Deps, id: string, expires: number): string => deps.sign('file', `${id}\n${expires}`);
+const signatureOf = (deps: Deps, id: string, expires: number): string =>
+  deps.sign('file', `${id}\n${expires}`);
 
 /** A signed address that needs no header. It never works at or after `until`: the end of the reader's paid time. */
 export function fileUrl(deps: Deps, uploadId: string, until?: Moment | null): string {
@@ -18,16 +19,19 @@ export function fileUrl(deps: Deps, uploadId: string, until?: Moment | null): st
   return `${deps.publicUrl()}${FILES_PATH}/${uploadId}?expires=${expires}&signature=${signatureOf(deps, uploadId, expires)}`;
 }
 
-export function optionalFileUrl(deps: Deps, uploadId: string | null | undefined, until?: Moment | null): string | null {
+export function optionalFileUrl(
+  deps: Deps,
+  uploadId: string | null | undefined,
+  until?: Moment | null,
+): string | null {
   return uploadId ? fileUrl(deps, uploadId, until) : null;
 }
 
 /** The milliseconds that an address has left. Refuses one that is altered or past its time. */
 export function timeLeftOf(deps: Deps, id: string, query: Record<string, unknown>): number {
   const expires = Number(query.expires);
-  const expected = Buffer.from(signatureOf(deps, id, expires));
-  const given = Buffer.from(String(query.signature));
   const timeLeft = expires - deps.now().getTime();
-  if (given.length === expected.length && timingSafeEqual(given, expected) && timeLeft > 0) return timeLeft;
+  if (isSameSignature(String(query.signature), signatureOf(deps, id, expires)) && timeLeft > 0)
+    return timeLeft;
   throw new Refusal('forbidden', 'Odkaz na súbor už neplatí. Otvorte súbor znova v aplikácii.');
 }

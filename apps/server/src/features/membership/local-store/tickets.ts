@@ -1,6 +1,6 @@
-import { timingSafeEqual } from 'node:crypto';
 import { Refusal } from '@coaching/core/http/refusal';
 import { DAY } from '@coaching/core/time/calendar';
+import { isSameSignature } from '../../../adapters/signatures';
 import type { Deps } from '../../../deps';
 
 const ticketOf = (deps: Deps, accountId: string, until: number): string =>
@@ -13,8 +13,7 @@ export function issueTicket(deps: Deps, accountId: string): string {
 
 export function accountOfTicket(deps: Deps, ticket: string): string {
   const [accountId = '', until] = ticket.split('.');
-  const [given, expected] = [Buffer.from(ticket), Buffer.from(ticketOf(deps, accountId, Number(until)))];
-  if (given.length === expected.length && timingSafeEqual(given, expected) && Number(until) > +deps.now())
-    return accountId;
+  const isGenuine = isSameSignature(ticket, ticketOf(deps, accountId, Number(until)));
+  if (isGenuine && Number(until) > +deps.now()) return accountId;
   throw new Refusal('forbidden', 'Odkaz už neplatí. Otvorte správu predplatného znova z aplikácie.');
 }
