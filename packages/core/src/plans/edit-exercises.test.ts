@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addExercises, changeExercise, moveExercise, removeExercise, supersetsOf } from './edit-exercises';
+import { supersetsOf } from '../training/steps';
+import { addExercises, changeExercise, moveExercise, removeExercise } from './edit-exercises';
 import type { PlanExercise } from './plan';
 import { PLAN_LIMITS } from './plan-input';
 import { anyRows } from './testing/arbitrary-plan';

@@ -1,3 +1,4 @@
+import { supersetsOf } from '../training/steps';
 import type { NewId } from './edit-days';
 import type { PlanExercise } from './plan';
 import { PLAN_LIMITS } from './plan-input';
@@ -5,16 +6,6 @@ import { PLAN_LIMITS } from './plan-input';
 type Prescription = Pick<PlanExercise, 'sets' | 'reps' | 'restSeconds'>;
 
 const USUAL: Prescription = { sets: 3, reps: '10', restSeconds: 60 };
-
-/** Each superset, or exercise done alone, in the order of the day. */
-export function supersetsOf<Row extends Pick<PlanExercise, 'supersetWithNext'>>(rows: Row[]): Row[][] {
-  const groups: Row[][] = [];
-  rows.forEach((row, index) => {
-    if (rows[index - 1]?.supersetWithNext) groups[groups.length - 1]?.push(row);
-    else groups.push([row]);
-  });
-  return groups;
-}
 
 function linked(groups: PlanExercise[][]): PlanExercise[] {
   return groups.flatMap((group) =>

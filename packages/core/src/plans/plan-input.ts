@@ -26,6 +26,11 @@ export const DRAFT_EXERCISES = 'draftExercises';
 
 const note = v.optional(anyText(PLAN_LIMITS.noteLength), '');
 const week = typedNumber({ min: 1, max: PLAN_LIMITS.weeks });
+const restSeconds = typedNumber({
+  min: 0,
+  max: PLAN_LIMITS.restSeconds,
+  message: `Zadajte prestávku v sekundách, od 0 do ${formatNumber(PLAN_LIMITS.restSeconds)}.`,
+});
 
 function areDistinct(keys: string[]): boolean {
   return new Set(keys).size === keys.length;
@@ -34,9 +39,13 @@ function areDistinct(keys: string[]): boolean {
 export const planExerciseInput = v.object({
   id,
   contentId: id,
-  sets: typedNumber({ min: 1, max: PLAN_LIMITS.sets }),
+  sets: typedNumber({
+    min: 1,
+    max: PLAN_LIMITS.sets,
+    message: `Zadajte počet sérií od 1 do ${PLAN_LIMITS.sets}.`,
+  }),
   reps: v.optional(anyText(PLAN_LIMITS.repsLength), ''),
-  restSeconds: v.optional(v.nullable(typedNumber({ min: 0, max: PLAN_LIMITS.restSeconds })), null),
+  restSeconds: v.optional(v.nullable(restSeconds), null),
   note,
   supersetWithNext: v.optional(v.boolean(), false),
   substituteIds: v.optional(
