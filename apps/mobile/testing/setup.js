@@ -12,6 +12,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: require('react-native').View }));
+jest.mock('@/services/realtime/transport', () => require('./fake-socket'));
 jest.mock('expo-video', () => require('./fake-video'));
 jest.mock('expo-notifications', () => require('./fake-notifications'));
 

@@ -1,6 +1,7 @@
 import { onWake } from '../connection';
 import { outbox } from '../offline/outbox';
 import { refreshShown } from '../offline/shown';
+import { stayConnected } from '../realtime/stay-connected';
 import { refreshMe } from './session';
 
 function keepInStep(): () => void {
@@ -10,7 +11,7 @@ function keepInStep(): () => void {
 }
 
 /** What runs while someone is signed in. Each may give the way to stop it. The outbox's first flush comes last. */
-const SERVICES: (() => (() => void) | void)[] = [keepInStep];
+const SERVICES: (() => (() => void) | void)[] = [stayConnected, keepInStep];
 
 export function startServices(): () => void {
   const stops = SERVICES.map((start) => start());
