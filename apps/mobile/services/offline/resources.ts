@@ -25,6 +25,8 @@ export interface CachedResource<Data> {
   loadMore(): Promise<void>;
   /** Changes the copy without asking the server. */
   update(change: (data: Data) => Data): void;
+  /** Like `update`, and again on the answer to a fetch that is under way, so `change` must be safe to repeat. */
+  patch(change: (data: Data) => Data): void;
 }
 
 type Input = { params?: unknown; query?: object };
@@ -40,6 +42,7 @@ function createResource<Data>(
   let scrolledTo = 0;
   let running: Promise<void> | undefined;
   let queued: Promise<void> | undefined;
+  let patches: ((data: Data) => Data)[] = [];
 
   function accept(data: Data): void {
     const shown = state.peek();
@@ -78,7 +81,16 @@ function createResource<Data>(
   }
 
   function run(fetch: () => Promise<unknown>): Promise<void> {
-    return (running ??= (fetch() as Promise<Data>).then(accept, reject).finally(() => (running = undefined)));
+    if (!running) patches = [];
+    const patched = (data: unknown): Data => patches.reduce((latest, change) => change(latest), data as Data);
+    return (running ??= fetch()
+      .then((data) => accept(patched(data)), reject)
+      .finally(() => (running = undefined)));
+  }
+
+  function update(change: (data: Data) => Data): void {
+    const { data } = state.peek();
+    if (data !== undefined) accept(change(data));
   }
 
   const load = (): Promise<void> => run(fetchAll);
@@ -92,9 +104,10 @@ function createResource<Data>(
       await running;
       if (state.peek().data) await run(fetchMore);
     },
-    update(change) {
-      const { data } = state.peek();
-      if (data !== undefined) accept(change(data));
+    update,
+    patch(change) {
+      if (running) patches.push(change);
+      update(change);
     },
   };
 }

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { endpoint } from '../http/endpoint';
 import { anyText, byId, id, instant, listOf, requiredText } from '../http/fields';
 import { pageOf, pageQuery } from '../http/paging';
+import { newPost, POSTING } from './frames';
 import { message, person, preview } from './message';
 
 export const MOST_ROOMS = 100;
@@ -124,6 +125,13 @@ export const communityApi = {
     params: byId,
     query: pageQuery,
     output: pageOf(message),
+  }),
+  post: endpoint({
+    method: 'POST',
+    path: '/messages',
+    summary: 'Post in a room or a conversation, as the socket’s `message` frame does',
+    ...POSTING,
+    body: newPost,
   }),
   profile: endpoint({
     method: 'GET',

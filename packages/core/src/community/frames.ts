@@ -8,24 +8,27 @@ const givenPlace = { roomId: v.nullish(id), conversationId: v.nullish(id) };
 const isOnePlace = ({ roomId, conversationId }: Place): boolean => !roomId !== !conversationId;
 const ONE_PLACE = 'Uveďte buď miestnosť (roomId), alebo konverzáciu (conversationId).';
 
+export const newPost = v.pipe(
+  v.object({ id, ...givenPlace, text: v.optional(anyText(LONGEST_MESSAGE), ''), imageId: v.nullish(id) }),
+  v.check((post) => isOnePlace(post), ONE_PLACE),
+  v.forward(
+    v.check((post) => Boolean(post.text || post.imageId), 'Napíšte správu alebo priložte obrázok.'),
+    ['text'],
+  ),
+);
+
+/** Shared by the `message` frame and its HTTP twin. The message is null if it has been removed since it was first sent. */
+export const POSTING = {
+  audience: 'member',
+  posts: true,
+  rateShare: 0.2,
+  output: v.object({ message: v.nullable(message) }),
+} as const;
+
 export const communityFrames = {
   join: clientFrame({ type: 'join', audience: 'member', input: v.object({ roomId: id }) }),
   leave: clientFrame({ type: 'leave', audience: 'signedIn', input: v.object({ roomId: id }) }),
-  post: clientFrame({
-    type: 'message',
-    audience: 'member',
-    posts: true,
-    rateShare: 0.2,
-    input: v.pipe(
-      v.object({ id, ...givenPlace, text: v.optional(anyText(LONGEST_MESSAGE), ''), imageId: v.nullish(id) }),
-      v.check((post) => isOnePlace(post), ONE_PLACE),
-      v.forward(
-        v.check((post) => Boolean(post.text || post.imageId), 'Napíšte správu alebo priložte obrázok.'),
-        ['text'],
-      ),
-    ),
-    output: v.nullable(message),
-  }),
+  post: clientFrame({ type: 'message', ...POSTING, input: newPost }),
   read: clientFrame({
     type: 'read',
     audience: 'signedIn',

@@ -1,4 +1,5 @@
 import { ROLES } from '@coaching/core/account/contract';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
 import { uploads } from '../uploads/tables';
@@ -18,7 +19,12 @@ export const users = pgTable(
     suspended: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.avatarId)],
+  (table) => [
+    index().on(table.avatarId),
+    index('users_suspended_index')
+      .on(table.displayName, table.id)
+      .where(sql`${table.suspended}`),
+  ],
 );
 
 /** A column for rows that go when their user's account does. */

@@ -42,8 +42,12 @@ async function store(deps: Deps, viewer: Viewer, post: Post): Promise<void> {
   });
 }
 
-/** Stores the message once, however often it is sent. Null if it has been removed since. */
-export async function postMessage(deps: Deps, viewer: Viewer, post: Post): Promise<Sendable<Message> | null> {
+/** Stores the message once, however often it is sent. */
+export async function postMessage(
+  deps: Deps,
+  viewer: Viewer,
+  post: Post,
+): Promise<{ message: Sendable<Message> | null }> {
   let stored = await findMessage(deps, post.id);
   if (!stored) {
     await store(deps, viewer, post);
@@ -52,7 +56,7 @@ export async function postMessage(deps: Deps, viewer: Viewer, post: Post): Promi
   if (stored && stored.senderId !== viewer.id) {
     throw new Refusal('conflict', 'Správa s týmto identifikátorom už existuje.');
   }
-  return stored && !stored.removed ? messageOf(deps, stored.thread, stored) : null;
+  return { message: stored && !stored.removed ? messageOf(deps, stored.thread, stored) : null };
 }
 
 /** Call it inside a transaction. */
@@ -61,5 +65,10 @@ export async function removeMessage(tx: Deps, id: string): Promise<void> {
   if (!stored || stored.removed) return;
   await tx.db.update(messages).set({ removed: true, text: '', imageId: null }).where(eq(messages.id, id));
   await releaseUploads(tx, [stored.imageId]);
-  await announce(tx.db, { kind: 'removed', id, thread: stored.thread, userIds: participantsOf(stored.thread) });
+  await announce(tx.db, {
+    kind: 'removed',
+    id,
+    thread: stored.thread,
+    userIds: participantsOf(stored.thread),
+  });
 }

@@ -8,7 +8,16 @@ import { sharedServer } from '../../testing/shared-server';
 import { openSocket } from '../realtime/testing/socket';
 import { tinyJpeg } from '../uploads/testing/files';
 import { download, upload } from '../uploads/testing/uploads';
-import { heard, joinRoom, listedRoom, makeRoom, readTexts, say, tryToSay, writeMessage } from './testing/chat';
+import {
+  heard,
+  joinRoom,
+  listedRoom,
+  makeRoom,
+  readTexts,
+  say,
+  tryToSay,
+  writeMessage,
+} from './testing/chat';
 
 const server = await sharedServer();
 const anna = await server.member({ displayName: 'Anna' });
@@ -30,23 +39,36 @@ describe('a room', () => {
     expect([heard(reader).length, heard(elsewhere), lapsed.received('unread')]).toEqual([1, [], []]);
   });
 
-  it('stores and delivers a repeated post once, also when two sockets send it at once', async () => {
+  it('stores and delivers a repeated post once, also from two sockets at once and over HTTP', async () => {
     const room = await makeRoom(server);
     const sockets = [await joinRoom(server, anna, room), await openSocket(server, anna)] as const;
     const post = { id: randomUUID(), ...room, text: 'Raz' };
-    const results = await Promise.all([...sockets, ...sockets].map((socket) => socket.call(communityFrames.post, post)));
-    expect(new Set(results.map((result) => result?.seq)).size).toBe(1);
+    const results = await Promise.all(
+      [...sockets, ...sockets].map((socket) => socket.call(communityFrames.post, post)),
+    );
+    results.push(await anna.call(communityApi.post, { body: post }));
+    expect(new Set(results.map(({ message }) => message?.seq)).size).toBe(1);
     await sockets[0].next('message', { id: (await say(sockets[0], room, 'Dva')).id });
-    expect([heard(sockets[0]), await readTexts(boris, room)]).toEqual([['Raz', 'Dva'], ['Raz', 'Dva']]);
-    expect(await tryToSay(await openSocket(server, boris), room, 'Cudzia', { id: post.id })).toMatchObject({ code: 'conflict' });
+    expect([heard(sockets[0]), await readTexts(boris, room)]).toEqual([
+      ['Raz', 'Dva'],
+      ['Raz', 'Dva'],
+    ]);
+    expect(await tryToSay(await openSocket(server, boris), room, 'Cudzia', { id: post.id })).toMatchObject({
+      code: 'conflict',
+    });
   });
 
   it('takes 2,000 characters, counting an emoji as one, and no more', async () => {
     const room = await makeRoom(server);
     const socket = await openSocket(server, anna);
     expect(await tryToSay(socket, room, '💪'.repeat(2000))).toMatchObject({ type: 'accepted' });
-    expect(await tryToSay(socket, room, 'a'.repeat(2001))).toMatchObject({ message: expect.stringMatching(/2\s000 znakov/) });
-    expect(await tryToSay(socket, room, ' \n ')).toMatchObject({ code: 'invalid', fields: { text: expect.any(String) } });
+    expect(await tryToSay(socket, room, 'a'.repeat(2001))).toMatchObject({
+      message: expect.stringMatching(/2\s000 znakov/),
+    });
+    expect(await tryToSay(socket, room, ' \n ')).toMatchObject({
+      code: 'invalid',
+      fields: { text: expect.any(String) },
+    });
   });
 
   it('carries the sender’s own image, without its metadata', async () => {
@@ -55,7 +77,9 @@ describe('a room', () => {
     const { imageUrl } = await writeMessage(server, anna, room, '', image.id);
     expect((await download(imageUrl ?? '')).includes('Anna')).toBe(false);
     expect((await fetch(imageUrl ?? '')).headers.get('content-type')).toBe('image/jpeg');
-    expect(await tryToSay(await openSocket(server, boris), room, '', { imageId: image.id })).toMatchObject({ code: 'invalid' });
+    expect(await tryToSay(await openSocket(server, boris), room, '', { imageId: image.id })).toMatchObject({
+      code: 'invalid',
+    });
   });
 
   it('pages its history newest first, and stops counting unread at the limit', async () => {
@@ -64,8 +88,15 @@ describe('a room', () => {
     const params = { id: room.roomId };
     const first = await boris.call(communityApi.roomMessages, { params, query: { limit: 100 } });
     await writeMessage(server, anna, room, 'medzitým');
-    const rest = await boris.call(communityApi.roomMessages, { params, query: { cursor: first.nextCursor ?? '' } });
-    expect([first.items[0]?.text, rest.items.map(({ seq }) => seq), rest.nextCursor]).toEqual(['105', [5, 4, 3, 2, 1], null]);
+    const rest = await boris.call(communityApi.roomMessages, {
+      params,
+      query: { cursor: first.nextCursor ?? '' },
+    });
+    expect([first.items[0]?.text, rest.items.map(({ seq }) => seq), rest.nextCursor]).toEqual([
+      '105',
+      [5, 4, 3, 2, 1],
+      null,
+    ]);
     expect((await listedRoom(boris, room)).unread).toBe(MOST_UNREAD);
   });
 
@@ -74,7 +105,10 @@ describe('a room', () => {
     for (const text of ['1', '2', '3']) await writeMessage(server, anna, room, text);
     await writeMessage(server, boris, room, 'moja');
     const [phone, laptop] = [await openSocket(server, boris), await openSocket(server, boris)];
-    expect(await listedRoom(boris, room)).toMatchObject({ unread: 3, preview: { text: '3', senderName: 'Anna' } });
+    expect(await listedRoom(boris, room)).toMatchObject({
+      unread: 3,
+      preview: { text: '3', senderName: 'Anna' },
+    });
     await phone.call(communityFrames.read, { ...room, seq: 2 });
     await laptop.next('unread', { ...room, count: 1 });
     await laptop.call(communityFrames.read, { ...room, seq: 1 });
@@ -91,14 +125,16 @@ describe('a room', () => {
     server.clock.advance(3 * DAY);
     await staying.next('message', { id: (await say(staying, room, 'Po konci')).id });
     expect(await tryToSay(ending, room, 'Ešte ja')).toMatchObject({ type: 'error', code: 'locked' });
-    for (const type of ['join', 'read']) expect(await ending.attempt({ type, ...room })).toMatchObject({ code: 'locked' });
+    for (const type of ['join', 'read'])
+      expect(await ending.attempt({ type, ...room })).toMatchObject({ code: 'locked' });
     expect(heard(ending)).toEqual([]);
   });
 
   it('is made, renamed, ordered and deleted by an admin', async () => {
     const admin = await server.admin();
     const ids = [randomUUID(), randomUUID()] as const;
-    const save = (id: string, name: string) => admin.call(communityApi.saveRoom, { params: { id }, body: { name } });
+    const save = (id: string, name: string) =>
+      admin.call(communityApi.saveRoom, { params: { id }, body: { name } });
     const names = async () => (await anna.call(communityApi.rooms)).items.map(({ name }) => name);
     await save(ids[0], 'Strva');
     await save(ids[1], 'Beh');

@@ -29,7 +29,9 @@ function bindFrames({ app }: Api, deps: Deps): void {
 export function communityRoutes(api: Api, deps: Deps): void {
   api.on(communityApi.rooms, ({ viewer, query }) => listRooms(deps, viewer.id, query));
   api.on(communityApi.room, ({ params }) => requireRoom(deps, params.id));
-  api.on(communityApi.roomMessages, ({ viewer, params, query }) => listMessages(deps, viewer, { roomId: params.id }, query));
+  api.on(communityApi.roomMessages, ({ viewer, params, query }) =>
+    listMessages(deps, viewer, { roomId: params.id }, query),
+  );
   api.on(communityApi.saveRoom, ({ params, body }) => saveRoom(deps, params.id, body));
   api.on(communityApi.deleteRoom, ({ params }) => deleteRoom(deps, params.id));
   api.on(communityApi.orderRooms, ({ body }) => orderRooms(deps, body.ids));
@@ -37,7 +39,11 @@ export function communityRoutes(api: Api, deps: Deps): void {
   api.on(communityApi.conversations, ({ viewer, query }) => listConversations(deps, viewer.id, query));
   api.on(communityApi.openConversation, ({ viewer, body }) => openConversation(deps, viewer.id, body.userId));
   api.on(communityApi.conversation, ({ viewer, params }) => describeConversation(deps, viewer.id, params.id));
-  api.on(communityApi.conversationMessages, ({ viewer, params, query }) => listMessages(deps, viewer, { conversationId: params.id }, query));
+  api.on(communityApi.conversationMessages, ({ viewer, params, query }) =>
+    listMessages(deps, viewer, { conversationId: params.id }, query),
+  );
+
+  api.on(communityApi.post, ({ viewer, body }) => postMessage(deps, viewer, body));
 
   api.on(communityApi.profile, ({ viewer, params }) => describeProfile(deps, viewer.id, params.userId));
   api.on(communityApi.blocks, ({ viewer, query }) => listBlocked(deps, viewer.id, query));

@@ -4,7 +4,16 @@ import { moderationApi, type Report, type Verdict } from '@coaching/core/moderat
 import { describe, expect, it } from 'vitest';
 import { sharedServer } from '../../testing/shared-server';
 import type { TestUser } from '../../testing/server';
-import { joinRoom, listedRoom, makeConversation, makeRoom, readTexts, say, tryToSay, writeMessage } from '../community/testing/chat';
+import {
+  joinRoom,
+  listedRoom,
+  makeConversation,
+  makeRoom,
+  readTexts,
+  say,
+  tryToSay,
+  writeMessage,
+} from '../community/testing/chat';
 import { upload } from '../uploads/testing/uploads';
 
 const server = await sharedServer();
@@ -13,7 +22,8 @@ const coach = await server.coach();
 const report = (user: TestUser, targetId: string, targetType: Report['targetType'] = 'message') =>
   user.attempt(moderationApi.report, { body: { targetType, targetId, reason: 'spam', note: 'Reklama' } });
 
-const decide = (id: string, verdict: Verdict) => coach.attempt(moderationApi.decide, { params: { id }, body: { verdict } });
+const decide = (id: string, verdict: Verdict) =>
+  coach.attempt(moderationApi.decide, { params: { id }, body: { verdict } });
 
 async function reportsOf(targetId: string, status: Report['status'] = 'open') {
   const { items } = await coach.call(moderationApi.reports, { query: { status, limit: 200 } });
@@ -21,11 +31,23 @@ async function reportsOf(targetId: string, status: Report['status'] = 'open') {
 }
 
 async function reportedMessage() {
-  const [author, reporter, other] = [await server.member({ displayName: 'Autor' }), await server.member(), await server.member()];
+  const [author, reporter, other] = [
+    await server.member({ displayName: 'Autor' }),
+    await server.member(),
+    await server.member(),
+  ];
   const room = await makeRoom(server, 'Strava');
   const message = await writeMessage(server, author, room, 'Kúpte si', (await upload(author, 'chat')).id);
   const socket = await joinRoom(server, reporter, room);
-  return { author, reporter, other, room, message, socket, reportId: (await report(reporter, message.id)).body.id };
+  return {
+    author,
+    reporter,
+    other,
+    room,
+    message,
+    socket,
+    reportId: (await report(reporter, message.id)).body.id,
+  };
 }
 
 describe('a report', () => {
@@ -36,7 +58,13 @@ describe('a report', () => {
     expect(await readTexts(other, room)).toEqual(['Kúpte si']);
     expect((await report(reporter, message.id)).body).toEqual({ id: reportId });
     expect(await reportsOf(message.id)).toMatchObject([
-      { text: 'Kúpte si', roomName: 'Strava', note: 'Reklama', reported: { displayName: 'Autor' }, removable: true },
+      {
+        text: 'Kúpte si',
+        roomName: 'Strava',
+        note: 'Reklama',
+        reported: { displayName: 'Autor' },
+        removable: true,
+      },
     ]);
     await decide(reportId, 'dismiss');
     await report(reporter, message.id);
@@ -49,7 +77,9 @@ describe('a report', () => {
     const socket = await joinRoom(server, author, room);
     await decide(reportId, 'removeMessage');
     await socket.next('removed', { id: message.id });
-    expect(await socket.call(communityFrames.post, { id: message.id, ...room, text: 'Kúpte si' })).toBeNull();
+    expect(await socket.call(communityFrames.post, { id: message.id, ...room, text: 'Kúpte si' })).toEqual({
+      message: null,
+    });
     expect(await readTexts(author, room)).toEqual([]);
     const settled = await reportsOf(message.id, 'actioned');
     expect(settled).toMatchObject(Array(2).fill({ text: 'Kúpte si', removable: false }));
@@ -61,7 +91,9 @@ describe('a report', () => {
     const socket = await joinRoom(server, author, room);
     await decide(reportId, 'suspendUser');
     expect(await tryToSay(socket, room, 'Znova')).toMatchObject({ type: 'error', code: 'suspended' });
-    expect((await author.attempt(communityApi.openConversation, { body: { userId: other.id } })).status).toBe(403);
+    expect((await author.attempt(communityApi.openConversation, { body: { userId: other.id } })).status).toBe(
+      403,
+    );
     await socket.next('standing');
     await socket.next('message', { id: (await writeMessage(server, other, room, 'Čítajte')).id });
     expect((await coach.call(moderationApi.suspensions)).items).toMatchObject([{ id: author.id }]);
@@ -80,7 +112,9 @@ describe('a report', () => {
   it('of a user opens again after a dismissal, and cannot suspend a moderator', async () => {
     const [reporter, admin] = [await server.member(), await server.admin()];
     const { id } = (await report(reporter, admin.id, 'user')).body;
-    expect([(await decide(id, 'removeMessage')).status, (await decide(id, 'suspendUser')).status]).toEqual([400, 403]);
+    expect([(await decide(id, 'removeMessage')).status, (await decide(id, 'suspendUser')).status]).toEqual([
+      400, 403,
+    ]);
     await decide(id, 'dismiss');
     expect(await reportsOf(admin.id, 'dismissed')).toHaveLength(1);
     await report(reporter, admin.id, 'user');

@@ -15,7 +15,9 @@ export async function makeRoom({ deps }: { deps: Deps }, name = 'Skúšobná mie
 }
 
 export async function makeConversation(user: TestUser, other: { id: string }) {
-  return { conversationId: (await user.call(communityApi.openConversation, { body: { userId: other.id } })).id };
+  return {
+    conversationId: (await user.call(communityApi.openConversation, { body: { userId: other.id } })).id,
+  };
 }
 
 /** A stored message, with no socket. */
@@ -26,7 +28,7 @@ export async function writeMessage(
   text: string,
   imageId?: string,
 ) {
-  return found(await postMessage(deps, viewer, { id: randomUUID(), ...place, text, imageId }));
+  return found((await postMessage(deps, viewer, { id: randomUUID(), ...place, text, imageId })).message);
 }
 
 export async function joinRoom(server: { url: string }, user: { token: string }, room: { roomId: string }) {
@@ -39,7 +41,7 @@ export const tryToSay = (socket: TestSocket, place: Place, text: string, more = 
   socket.attempt({ type: 'message', id: randomUUID(), ...place, text, ...more });
 
 export async function say(socket: TestSocket, place: Place, text: string) {
-  return found(await socket.call(communityFrames.post, { id: randomUUID(), ...place, text }));
+  return found((await socket.call(communityFrames.post, { id: randomUUID(), ...place, text })).message);
 }
 
 export const heard = (socket: TestSocket) => socket.received('message').map(({ text }) => text);
@@ -47,7 +49,10 @@ export const heard = (socket: TestSocket) => socket.received('message').map(({ t
 /** The texts that the user can read, oldest first. */
 export async function readTexts(user: TestUser, { roomId, conversationId }: Place) {
   const history = roomId ? communityApi.roomMessages : communityApi.conversationMessages;
-  const { items } = await user.call(history, { params: { id: roomId ?? conversationId ?? '' }, query: { limit: 200 } });
+  const { items } = await user.call(history, {
+    params: { id: roomId ?? conversationId ?? '' },
+    query: { limit: 200 },
+  });
   return items.map(({ text }) => text).reverse();
 }
 
