@@ -8,6 +8,8 @@ import { Row, Stack } from './stack';
 import { Text } from './text';
 
 export type ScreenHeaderProps = {
+  /** A line above the title. */
+  eyebrow?: string;
   title?: string;
   subtitle?: string;
   /** Makes it a centred sub-header with a back button. A function replaces the usual way back. */
@@ -21,7 +23,7 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export function ScreenHeader({ title, subtitle, back, action }: ScreenHeaderProps) {
+export function ScreenHeader({ eyebrow, title, subtitle, back, action }: ScreenHeaderProps) {
   const { t } = useTranslation();
   if (!title && !back && !action) return null;
   const center = Boolean(back);
@@ -31,6 +33,11 @@ export function ScreenHeader({ title, subtitle, back, action }: ScreenHeaderProp
         <IconButton icon="chevron-back" label={t('back')} onPress={back === true ? goBack : back} />
       ) : null}
       <Stack gap="none" grow>
+        {eyebrow ? (
+          <Text variant="meta" center={center} numberOfLines={1}>
+            {eyebrow}
+          </Text>
+        ) : null}
         {title ? (
           <Text variant={back ? 'heading' : 'title'} aria-level={1} center={center} numberOfLines={2}>
             {title}

@@ -39,5 +39,9 @@ export const exercises = {
   mistakes: 'Časté chyby',
   easier: 'Ľahšie obmeny',
   harder: 'Ťažšie obmeny',
-  picker: { title: 'Vyberte cvik', more: 'Ďalšie cviky nájdete spresnením hľadania.' },
+  picker: {
+    title: 'Vyberte cvik',
+    more: 'Zobraziť ďalšie',
+    noMatch: 'Skúste iné slovo alebo cvik najprv pridajte do knižnice.',
+  },
 } as const;

@@ -1,7 +1,13 @@
-import { useTranslation } from 'react-i18next';
+import { ContentHome } from '@/components/content/content-home';
 import { Screen } from '@/components/ui/screen';
+import { useGreeting } from '@/hooks/content/use-greeting';
+import { useTranslation } from 'react-i18next';
 
 export default function ContentRoute() {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.content')} />;
+  const { t } = useTranslation('content');
+  return (
+    <Screen eyebrow={useGreeting()} title={t('headline')} scroll={false}>
+      <ContentHome />
+    </Screen>
+  );
 }

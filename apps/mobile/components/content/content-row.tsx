@@ -1,0 +1,63 @@
+import type { ContentSummary } from '@coaching/core/content/item';
+import { formatClock } from '@coaching/core/time/clock-face';
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BadgeProps } from '@/components/ui/badge';
+import { MediaRow } from '@/components/ui/media-row';
+import { useAdmitted } from '@/hooks/use-admitted';
+
+const ICONS = {
+  mindset: 'bulb-outline',
+  development: 'trending-up-outline',
+  material: 'document-text-outline',
+  exercise: 'barbell-outline',
+} as const;
+
+export function contentHref({ id, category }: Pick<ContentSummary, 'id' | 'category'>): Href {
+  return category === 'exercise' ? `/exercises/${id}` : `/content/${id}`;
+}
+
+type Props = {
+  item: ContentSummary;
+  /** In place of opening the item. */
+  onPress?: () => void;
+  badges?: BadgeProps[];
+  trailing?: ReactNode;
+};
+
+export function ContentRow({ item, onPress, badges = [], trailing }: Props) {
+  const { t } = useTranslation(['content', 'exercises']);
+  // Not `item.locked`, which is as old as the cached list.
+  const admitted = useAdmitted('member');
+  const locked = item.membersOnly && !admitted;
+
+  const facts =
+    item.category === 'exercise'
+      ? [
+          item.muscles.map((muscle) => t(`exercises:muscle.${muscle}`)).join(', '),
+          item.equipment.map((piece) => t(`exercises:equipment.${piece}`)).join(', '),
+        ]
+      : [
+          t(`category.${item.category}`),
+          item.durationSeconds && t('video', { length: formatClock(Math.round(item.durationSeconds)) }),
+        ];
+  const shownBadges = [...badges];
+  if (item.status !== 'published')
+    shownBadges.unshift({ label: t(`status.${item.status}`), tone: 'warning' });
+  if (item.level) shownBadges.push({ label: t(`exercises:level.${item.level}`) });
+  if (!item.membersOnly) shownBadges.push({ label: t('free'), tone: 'success' });
+
+  return (
+    <MediaRow
+      imageUrl={item.posterUrl}
+      icon={ICONS[item.category]}
+      title={item.title}
+      meta={facts.filter(Boolean).join(' · ')}
+      badges={shownBadges}
+      locked={locked}
+      trailing={trailing}
+      onPress={onPress ?? (() => router.push(locked ? '/paywall' : contentHref(item)))}
+    />
+  );
+}

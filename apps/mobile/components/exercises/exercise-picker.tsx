@@ -1,0 +1,68 @@
+import type { ContentSummary } from '@coaching/core/content/item';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { ContentRow } from '@/components/content/content-row';
+import { Loaded } from '@/components/data/loaded';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { SearchField } from '@/components/ui/search-field';
+import { Sheet } from '@/components/ui/sheet';
+import { Stack } from '@/components/ui/stack';
+import { useContentList } from '@/hooks/content/use-content-list';
+
+type ChoicesProps = {
+  onPick: (exercise: ContentSummary) => void;
+  initialSearch?: string;
+  /** Exercises that are not offered. */
+  exceptIds?: readonly string[];
+};
+
+type Props = ChoicesProps & { open: boolean; onClose: () => void; title?: string };
+
+function Choices({ onPick, initialSearch = '', exceptIds = [] }: ChoicesProps) {
+  const { t } = useTranslation(['exercises', 'common']);
+  const [q, setQ] = useState(initialSearch.slice(0, 120));
+  const list = useContentList({ category: 'exercise', status: 'usable', q });
+  // A sheet is as tall as its content, and the search field must not move with each letter.
+  const minHeight = useWindowDimensions().height * 0.85;
+  return (
+    <Stack gap="sm" style={{ minHeight }}>
+      <SearchField label={t('search')} value={q} onChangeText={setQ} maxLength={120} />
+      <Loaded resource={list}>
+        {({ items, nextCursor }) => {
+          const offered = items.filter(({ id }) => !exceptIds.includes(id));
+          return (
+            <>
+              {offered.map((item) => (
+                <ContentRow key={item.id} item={item} onPress={() => onPick(item)} />
+              ))}
+              {offered.length === 0 && (
+                <Notice icon="search" title={t('common:noResults')} text={t('picker.noMatch')} />
+              )}
+              {nextCursor && (
+                <Button variant="ghost" label={t('picker.more')} onPress={() => void list.loadMore()} />
+              )}
+            </>
+          );
+        }}
+      </Loaded>
+    </Stack>
+  );
+}
+
+/** For the coach: searches the library, drafts included. A pick closes the sheet. */
+export function ExercisePicker({ open, onClose, title, onPick, ...choices }: Props) {
+  const { t } = useTranslation('exercises');
+  return (
+    <Sheet open={open} onClose={onClose} title={title ?? t('picker.title')}>
+      <Choices
+        {...choices}
+        onPick={(exercise) => {
+          onPick(exercise);
+          onClose();
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { contentApi } from '@coaching/core/content/contract';
+import type { ContentItem } from '@coaching/core/content/item';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/icon-button';
+import { usePending } from '@/hooks/use-pending';
+import { messageOf } from '@/services/api/client';
+import { outbox } from '@/services/offline/outbox';
+import { showToast } from '@/services/toast';
+
+const REFRESHES = [contentApi.detail, contentApi.list];
+
+export function FavouriteButton({ exercise: { id, favourite: stored } }: { exercise: ContentItem }) {
+  const { t } = useTranslation('exercises');
+  const waiting = usePending(contentApi.setFavourite).filter(({ input }) => input.params.id === id);
+  const favourite = waiting.at(-1)?.input.body.favourite ?? stored;
+
+  function toggle(): void {
+    outbox
+      .add(
+        contentApi.setFavourite,
+        { params: { id }, body: { favourite: !favourite } },
+        { refreshes: REFRESHES },
+      )
+      .catch((error: unknown) => showToast({ text: messageOf(error), tone: 'error' }));
+  }
+
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={favourite}
+      label={t('favourite')}
+      icon={favourite ? 'heart' : 'heart-outline'}
+      tone={favourite ? 'error' : 'default'}
+      onPress={toggle}
+    />
+  );
+}

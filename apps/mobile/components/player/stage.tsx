@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Picture } from '@/components/ui/picture';
+import { radius, spacing } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+import type { Video } from './player-slot';
+
+const WIDE = 16 / 9;
+
+type Props = {
+  video: Video;
+  compact: boolean;
+  covered: boolean;
+  busy: boolean;
+  children?: ReactNode;
+  overlay?: ReactNode;
+};
+
+/** The frame of the picture. An upright video gets a taller one, but never the whole screen. */
+export function Stage({ video, compact, covered, busy, children, overlay }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const maxHeight = useWindowDimensions().height * (compact ? 0.28 : 0.55);
+  const ground = { backgroundColor: colors.fill };
+  return (
+    <View style={[styles.stage, ground, { maxHeight }]}>
+      <View style={{ aspectRatio: Math.min(video.videoRatio ?? WIDE, WIDE) }} />
+      {children}
+      {covered && video.posterUrl ? (
+        <Picture url={video.posterUrl} contentFit="contain" style={[StyleSheet.absoluteFill, ground]} />
+      ) : null}
+      {overlay}
+      {busy && (
+        <View style={[styles.spinner, { backgroundColor: colors.card }]}>
+          <ActivityIndicator aria-label={t('loading')} color={colors.primary} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { overflow: 'hidden' },
+  spinner: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    padding: 6,
+    borderRadius: radius.pill,
+    pointerEvents: 'none',
+  },
+});
