@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
-import { messageOf } from '@/services/api/client';
+import { showFailure } from '@/services/failure';
 import { refreshShown } from '@/services/offline/shown';
-import { showToast } from '@/services/toast';
 
 export interface RunningAction<Args extends unknown[]> {
   run(...args: Args): Promise<void>;
@@ -23,7 +22,7 @@ export function useAction<Args extends unknown[] = []>(
       await action(...args);
       await refreshShown();
     } catch (error) {
-      showToast({ text: messageOf(error), tone: 'error' });
+      showFailure(error);
     } finally {
       running.current = false;
       setBusy(false);

@@ -1,11 +1,9 @@
 import { refusalFor, type Audience } from '@coaching/core/http/audience';
 import type { Endpoint, InputArgs, InputOf, OutputOf } from '@coaching/core/http/endpoint';
 import { useSelector } from '@legendapp/state/react';
-import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect } from 'react';
 import { resourceOf, type CachedResource, type ResourceState } from '@/services/offline/resources';
-import { show } from '@/services/offline/shown';
 import { useAdmitted } from './use-admitted';
+import { useFreshWhileShown } from './use-fresh-while-shown';
 
 export type Resource<Data> = ResourceState<Data> &
   Pick<CachedResource<Data>, 'refresh' | 'loadMore' | 'update'>;
@@ -32,18 +30,7 @@ export function useResource<E extends Endpoint>(
   const audience = (state.data !== undefined && options?.audience?.(state.data)) || declared.audience;
   const admitted = useAdmitted(audience);
   const active = useAdmitted(declared.audience) && options?.enabled !== false;
-  const navigation = useContext(NavigationContext);
-
-  useEffect(() => {
-    if (!active) return;
-    void resource.load();
-    const stopListening = navigation?.addListener('focus', () => void resource.load());
-    const hide = show({ resource, isFocused: () => navigation?.isFocused() ?? true });
-    return () => {
-      stopListening?.();
-      hide();
-    };
-  }, [resource, active, navigation]);
+  useFreshWhileShown(resource, active);
 
   const { refresh, loadMore, update } = resource;
   return { ...(admitted ? state : { error: refusalFor(audience) }), refresh, loadMore, update };

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { endpoint } from '../http/endpoint';
 import { anyText, byId, givenInstant, id, instant, listOf, typedNumber } from '../http/fields';
 import { pageOf, pageQuery, paging } from '../http/paging';
+import { MOST_REPS } from './reps';
 
 /** `open` is a workout under way, an undone tick or, once its sets are removed, a deleted workout. */
 export const LOG_STATUSES = ['open', 'done', 'skipped'] as const;
@@ -11,7 +12,7 @@ export const MOST_SETS = 1000;
 
 export const setAmounts = {
   weightKg: typedNumber({ min: 0, max: 1000, decimals: 2, message: 'Zadajte záťaž od 0 do 1 000 kg.' }),
-  reps: typedNumber({ min: 1, max: 1000, message: 'Zadajte počet opakovaní od 1 do 1 000.' }),
+  reps: typedNumber({ min: 1, max: MOST_REPS, message: 'Zadajte počet opakovaní od 1 do 1 000.' }),
   seconds: typedNumber({ min: 1, max: 36_000, message: 'Zadajte čas od 1 do 36 000 sekúnd.' }),
 };
 

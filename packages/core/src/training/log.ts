@@ -29,7 +29,7 @@ export function placeOf(plan: { id: string; title: string }, run: number, week: 
 }
 
 /** The log as `PUT /workout-logs/:id` takes it. */
-export function asGiven(log: WorkoutLog): GivenLog {
+export function asGiven(log: WorkoutLog): Required<GivenLog> {
   const { planId, week, day, status, doneAt, changedAt, sets, run, dayId, planTitle, dayTitle } = log;
   return { planId, week, day, status, doneAt, changedAt, sets, place: { run, dayId, planTitle, dayTitle } };
 }

@@ -1,5 +1,7 @@
 import { fold } from '../text/fold';
 
+export const MOST_REPS = 1000;
+
 /** What one set asks for. Both ends are null for `max`, and for text that is only shown as written. */
 export interface Target {
   unit: 'reps' | 'seconds';
@@ -48,4 +50,9 @@ export function parseReps(written: string, setIndex = 0): Target {
   if (!ends.every(Number.isInteger)) return open;
   if (suffix === '+') return { ...open, low };
   return REPS.test(suffix) ? { ...open, low, high } : open;
+}
+
+/** What a logged set remembers of its range. A number that no set could have, such as `5000` steps, is none. */
+export function topRepsOf({ unit, high }: Target): number | null {
+  return unit === 'reps' && high && high <= MOST_REPS ? high : null;
 }

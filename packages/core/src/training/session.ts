@@ -23,7 +23,7 @@ export interface Session {
   place: Place;
   day: PlanDay;
   library: ExerciseCard[];
-  openedAt: number;
+  changedAt: number;
   /** The exercise that the member went to out of turn. */
   focus: string | null;
   countdown: Countdown | null;
@@ -40,7 +40,7 @@ export function newSession(place: Place, day: PlanDay, cards: ExerciseCard[], no
     place,
     day,
     library,
-    openedAt: now,
+    changedAt: now,
     focus: null,
     countdown: null,
     swaps: {},

@@ -1,0 +1,41 @@
+import type { Countdown } from '@coaching/core/training/session';
+import { secondsLeft } from '@coaching/core/training/steps';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { setCountdownAlert } from '@/services/training/countdown-alert';
+
+const TICK_MS = 250;
+
+/** An end that is noticed later than this came while the phone slept, and the notification has told of it. */
+const LATE_MS = 2000;
+
+/** The seconds left, read from the wall clock, so that time in a pocket counts. */
+export function useCountdown({ kind, endsAt }: Countdown, nextTitle: string, onEnd: () => void): number {
+  const { t } = useTranslation('workout');
+  const [, setShown] = useState(0);
+  const title = t(kind === 'rest' ? 'timer.restOver' : 'timer.holdOver');
+  const body = kind === 'rest' ? t('timer.next', { title: nextTitle }) : nextTitle;
+
+  const tick = useEffectEvent(() => {
+    const late = Date.now() - endsAt;
+    if (late < 0) return setShown(secondsLeft(endsAt, Date.now()));
+    if (late < LATE_MS) {
+      void notificationAsync(NotificationFeedbackType.Success);
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+    onEnd();
+  });
+
+  useEffect(() => {
+    tick();
+    const timer = setInterval(tick, TICK_MS);
+    return () => clearInterval(timer);
+  }, [endsAt]);
+
+  // Leaving the screen does not call it off: the rest goes on.
+  useEffect(() => setCountdownAlert({ at: endsAt, title, body }), [endsAt, title, body]);
+
+  return secondsLeft(endsAt, Date.now());
+}

@@ -1,0 +1,66 @@
+import type { LoggedSet } from '@coaching/core/training/contract';
+import { liveSets, slotKey } from '@coaching/core/training/log';
+import type { Amounts } from '@coaching/core/training/prefill';
+import { topRepsOf } from '@coaching/core/training/reps';
+import {
+  afterSet,
+  afterUndo,
+  standpointOf,
+  type Session,
+  type Standpoint,
+} from '@coaching/core/training/session';
+import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+import { useMemo, useRef } from 'react';
+import { now } from '@/services/clock';
+import { showFailure } from '@/services/failure';
+import { addSet, removeSet } from '@/services/training/logging';
+import { openWorkout } from '@/services/training/open-workout';
+import { useLogbook } from './use-logbook';
+
+export interface GuidedWorkout extends Standpoint {
+  session: Session;
+  sets: LoggedSet[];
+  update(change: (session: Session) => Session): void;
+  logSet(amounts: Amounts): void;
+  undoSet(set: LoggedSet): void;
+}
+
+/** Undefined when the day has no exercise to show. */
+export function useGuidedWorkout(session: Session): GuidedWorkout | undefined {
+  const book = useLogbook();
+  const { place } = session;
+  const log = book.logOf(slotKey(place));
+  const earlier = useMemo(() => book.history().filter((other) => other !== log), [book, log]);
+  const isLogging = useRef(false);
+  const sets = liveSets(log);
+  const standpoint = standpointOf(session, sets, earlier);
+  if (!standpoint) return undefined;
+  const { steps, step, entry, card, target } = standpoint;
+
+  const update = (change: (session: Session) => Session): void => {
+    // The stored one may be newer than this render's, by a keystroke made while a set was being stored.
+    const stored = openWorkout().get();
+    openWorkout().set(change(stored?.place === place ? stored : session));
+  };
+
+  function logSet(amounts: Amounts): void {
+    if (!step || isLogging.current) return;
+    isLogging.current = true;
+    const exercise = { entryId: entry.id, contentId: card.id, title: card.title, perSide: target.perSide };
+    addSet(
+      place,
+      { ...exercise, ...amounts, topReps: topRepsOf(target), doneAt: now().toISOString() },
+      () => {
+        update((current) => afterSet(current, steps, step, Date.now()));
+        void impactAsync(ImpactFeedbackStyle.Medium);
+      },
+    )
+      .catch(showFailure)
+      .finally(() => (isLogging.current = false));
+  }
+
+  const undoSet = (set: LoggedSet): void =>
+    void removeSet(place, set, () => update((current) => afterUndo(current, set))).catch(showFailure);
+
+  return { ...standpoint, session, sets, update, logSet, undoSet };
+}

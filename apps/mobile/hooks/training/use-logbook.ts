@@ -1,0 +1,15 @@
+import { useSelector } from '@legendapp/state/react';
+import { catchUp, type CatchUpState } from '@/services/training/catch-up';
+import { logStore, type Logbook } from '@/services/training/logbook';
+import { useFreshWhileShown } from '../use-fresh-while-shown';
+
+export function useLogbook(): Logbook {
+  return useSelector(() => logStore().book.get());
+}
+
+/** For a screen that should also show what was done on other phones. */
+export function useCatchUp(): CatchUpState & { refresh(): Promise<void> } {
+  const resource = catchUp();
+  useFreshWhileShown(resource);
+  return { ...useSelector(resource.state.get), refresh: resource.refresh };
+}

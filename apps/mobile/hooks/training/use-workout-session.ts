@@ -1,0 +1,34 @@
+import { Refusal } from '@coaching/core/http/refusal';
+import { workoutsOf } from '@coaching/core/plans/outline';
+import type { TrainingPlan } from '@coaching/core/plans/plan';
+import { placeOf, slotKey, slotOfKey } from '@coaching/core/training/log';
+import { newSession, type Session } from '@coaching/core/training/session';
+import { useSelector } from '@legendapp/state/react';
+import { useMemo } from 'react';
+import { i18n } from '@/locales/i18n';
+import { isUnderWay, openWorkout } from '@/services/training/open-workout';
+import type { Resource } from '../use-resource';
+import { usePlan } from './use-plan';
+
+export function useSessionUnderWay(): Session | undefined {
+  const session = useSelector(() => openWorkout().get());
+  return session && isUnderWay(session) ? session : undefined;
+}
+
+function sessionFromPlan(plan: TrainingPlan, key: string): Session | undefined {
+  const { run, week, dayId } = slotOfKey(key);
+  const day = workoutsOf(plan).find((workout) => workout.week === week && workout.day.id === dayId)?.day;
+  return day && run >= 1 ? newSession(placeOf(plan, run, week, day), day, plan.library, 0) : undefined;
+}
+
+/** A workout under way needs neither the plan nor the membership. Merely looking at another does not replace it. */
+export function useWorkoutSession(key: string): Pick<Resource<Session>, 'data' | 'error' | 'refresh'> {
+  const underWay = useSessionUnderWay();
+  const { data: plan, error, refresh } = usePlan(slotOfKey(key).planId);
+  const fresh = useMemo(() => plan && sessionFromPlan(plan, key), [plan, key]);
+  return {
+    data: underWay && slotKey(underWay.place) === key ? underWay : fresh,
+    error: plan && !fresh ? new Refusal('notFound', i18n.t('workout:missing')) : error,
+    refresh,
+  };
+}

@@ -1,0 +1,22 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+import type { CachedResource } from '@/services/offline/resources';
+import { show } from '@/services/offline/shown';
+
+/** Fetches on mounting, on focus, on reconnecting and after a save. */
+export function useFreshWhileShown(
+  resource: Pick<CachedResource<unknown>, 'path' | 'load' | 'refresh'>,
+  active = true,
+): void {
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    if (!active) return;
+    void resource.load();
+    const stopListening = navigation?.addListener('focus', () => void resource.load());
+    const hide = show({ resource, isFocused: () => navigation?.isFocused() ?? true });
+    return () => {
+      stopListening?.();
+      hide();
+    };
+  }, [resource, active, navigation]);
+}

@@ -1,0 +1,25 @@
+import type { TrainingPlan } from '@coaching/core/plans/plan';
+import { Image } from 'expo-image';
+import { pictureSource } from '@/utils/picture-source';
+import { kept } from '../offline/kept';
+
+/** The cache gives way when room runs out, so the plan in use has a copy of its own. */
+export const followedPlan = kept<TrainingPlan | null>('training/plan', null);
+
+const fetchedPosters = new Set<string>();
+
+/** Not `Image.prefetch`, which would file a poster under its signed address and not under its cache key. */
+async function fetchPoster(url: string): Promise<void> {
+  const source = pictureSource(url);
+  if (fetchedPosters.has(source.cacheKey)) return;
+  (await Image.loadAsync(source)).release();
+  fetchedPosters.add(source.cacheKey);
+}
+
+/** Never fails: whatever is missing is tried again when the plan is next shown. */
+export async function keepForOffline(plan: TrainingPlan): Promise<void> {
+  if (followedPlan.get() === plan) return;
+  await followedPlan.set(plan).catch(() => undefined);
+  for (const { posterUrl } of plan.library)
+    if (posterUrl) await fetchPoster(posterUrl).catch(() => undefined);
+}
