@@ -112,6 +112,16 @@ CREATE TABLE "favourites" (
 	CONSTRAINT "favourites_user_id_content_id_pk" PRIMARY KEY("user_id","content_id")
 );
 --> statement-breakpoint
+CREATE TABLE "member_imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"state" text NOT NULL,
+	"members" jsonb NOT NULL,
+	"total" integer NOT NULL,
+	"done" integer DEFAULT 0 NOT NULL,
+	"counts" jsonb,
+	"touched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "local_store_keys" (
 	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"private_key" text NOT NULL

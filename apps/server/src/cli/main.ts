@@ -25,6 +25,33 @@ program
   .description('vytvorí správcu a vypíše odkaz na nastavenie hesla')
   .action(async (email: string) => (await import('./admin')).createAdmin(email));
 
+const plans = program.command('plans').description('tréningové plány');
+
+function importCommand(parent: Command, description: string): Command {
+  return parent
+    .command('import <file>')
+    .description(description)
+    .option('--dry-run', 'iba vypíše, čo prečítal, a nič neuloží')
+    .option('--json', 'výstup vo formáte JSON');
+}
+
+importCommand(plans, 'uloží plán z tabuľky CSV alebo XLSX ako koncept').action(async (file: string, flags) =>
+  (await import('./import-plan')).runPlanImport(file, flags),
+);
+
+plans
+  .command('template')
+  .description('vypíše šablónu plánu vo formáte CSV')
+  .action(async () => (await import('./import-plan')).printPlanTemplate());
+
+importCommand(
+  program.command('members').description('členovia'),
+  'načíta členov webu z tabuľky CSV alebo XLSX',
+)
+  .option('--date-order <order>', 'ako čítať 1/2/2027: dmy (deň prvý) alebo mdy (mesiac prvý)')
+  .option('--period <months>', 'pre zoznam platieb bez konca členstva: 1, 6, 12 alebo item (z názvu položky)')
+  .action(async (file: string, flags) => (await import('./import-members')).runMemberImport(file, flags));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -2,6 +2,7 @@ import type { Deps } from '../deps';
 import type { Api } from '../http/api';
 import { accountRoutes } from './account/routes';
 import { contentRoutes } from './content/routes';
+import { importRoutes } from './imports/routes';
 import { membershipRoutes } from './membership/routes';
 import { plansRoutes } from './plans/routes';
 import { realtimeRoutes } from './realtime/routes';
@@ -20,6 +21,7 @@ export const FEATURES: ((api: Api, deps: Deps) => void | Promise<void>)[] = [
   realtimeRoutes,
   contentRoutes,
   plansRoutes,
+  importRoutes,
   trainingRoutes,
   communityRoutes,
   moderationRoutes,

@@ -1,7 +1,14 @@
 import { join } from 'node:path';
 import { assertAdmitted } from '@coaching/core/http/audience';
 import type { Uploaded } from '@coaching/core/uploads/contract';
-import { FILE_TYPES, isShared, UPLOAD_RULES, wrongKind, type Purpose } from '@coaching/core/uploads/purposes';
+import {
+  FILE_TYPES,
+  isShared,
+  tooLarge,
+  UPLOAD_RULES,
+  wrongKind,
+  type Purpose,
+} from '@coaching/core/uploads/purposes';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromFile } from 'file-type';
 import { publish } from '../../adapters/events';
@@ -47,7 +54,8 @@ export async function acceptUpload(
   if (!isShared(purpose)) await countAttempt(deps, 'upload', viewer.id);
   const upload = await withWorkDir(deps, async (dir) => {
     const received = join(dir, 'received');
-    const givenName = await receiveFile(request, purpose, received);
+    const limit = { mostBytes: UPLOAD_RULES[purpose].mostBytes, tooLarge: () => tooLarge(purpose) };
+    const givenName = await receiveFile(request, limit, received);
     const { path, ...facts } = await prepare(deps, purpose, received, join(dir, 'cleaned'));
     const name = isShared(purpose) ? keptName(givenName, facts.mime) : null;
     return storeUpload(deps, path, { ...facts, purpose, name, ownerId: viewer.id });
