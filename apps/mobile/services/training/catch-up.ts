@@ -41,8 +41,11 @@ export const catchUp = perAccount((storage) => {
   async function fetchChanges(): Promise<void> {
     const since = store.since();
     const [changes] = await Promise.all([
-      takePages((cursor) => request(trainingApi.changes, { query: { since, limit, cursor } }), store.receive),
-      takePages((cursor) => request(trainingApi.runs, { query: { limit, cursor } }), receiveRuns),
+      takePages(
+        (cursor?: string) => request(trainingApi.changes, { query: { since, limit, cursor } }),
+        store.receive,
+      ),
+      takePages((cursor?: string) => request(trainingApi.runs, { query: { limit, cursor } }), receiveRuns),
     ]);
     if (changes) await store.caughtUp(changes.nextSince);
     if (!state.peek().isKnown || state.peek().error) state.set({ isKnown: true });
