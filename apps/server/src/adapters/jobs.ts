@@ -1,6 +1,7 @@
+import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
-import type { Database, Db } from '../db/database';
+import { rowsOf, type Database, type Db } from '../db/database';
 import { publish, topic, type Events, type Topic } from './events';
 
 export interface Queue<Payload> extends Topic<Payload> {
@@ -24,10 +25,21 @@ export interface Jobs {
 
 const jobAdded = topic<string>('job-added');
 
+/** Jobs that have not been done yet, in the form that `enqueue` takes, for a backup. */
+export function waitingJobs(
+  db: Db,
+): Promise<(Omit<Queue<never>, 'batchSize'> & { data: Record<string, unknown> })[]> {
+  return rowsOf(
+    db,
+    sql`select name, data, retry_limit as "retryLimit", extract(epoch from expire_in)::int as "expireInSeconds"
+        from pgboss.job where state < 'completed' order by created_on`,
+  );
+}
+
 function within(db: Db): PgBoss.Db {
   return {
-    executeSql: (sql, params) =>
-      db._.session.prepareQuery({ sql, params }, undefined, undefined, false).execute() as Promise<{
+    executeSql: (text, params) =>
+      db._.session.prepareQuery({ sql: text, params }, undefined, undefined, false).execute() as Promise<{
         rows: [];
       }>,
   };

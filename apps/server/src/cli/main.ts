@@ -1,6 +1,4 @@
-import { Refusal } from '@coaching/core/http/refusal';
 import { Command } from 'commander';
-import { rootCause } from '../log';
 
 // Each command is loaded when it is run, so that a quick one does not wait for the server's libraries.
 const program = new Command('coaching')
@@ -52,10 +50,19 @@ importCommand(
   .option('--period <months>', 'pre zoznam platieb bez konca členstva: 1, 6, 12 alebo item (z názvu položky)')
   .action(async (file: string, flags) => (await import('./import-members')).runMemberImport(file, flags));
 
+program
+  .command('backup <priečinok>')
+  .description('uloží databázu a súbory do nového priečinka; server môže bežať')
+  .action(async (dir: string) => (await import('./backup')).runBackup(dir));
+
+program
+  .command('restore <priečinok>')
+  .description('obnoví zálohu do prázdnej inštalácie')
+  .action(async (dir: string) => (await import('./backup')).runRestore(dir));
+
 try {
   await program.parseAsync();
 } catch (error) {
-  const { message, code } = rootCause(error);
-  console.error(error instanceof Refusal ? message : `Príkaz zlyhal: ${message || code}`);
+  console.error((await import('./failure')).describeFailure(error));
   process.exit(1);
 }

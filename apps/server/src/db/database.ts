@@ -1,3 +1,4 @@
+import type { SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 /** The database or a transaction. Inside a transaction always pass it down: the embedded database has one connection. */
@@ -15,4 +16,9 @@ export interface Database {
   executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
   listen(channel: string, listener: Listener): Promise<void>;
   close(): Promise<void>;
+}
+
+/** The rows of hand-written SQL, which both drivers give in the same form. */
+export async function rowsOf<Row>(db: Db, query: SQL): Promise<Row[]> {
+  return ((await db.execute(query)) as { rows: Row[] }).rows;
 }

@@ -3,28 +3,31 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { MIGRATIONS_DIR } from '../paths';
 import type { Database, Listener } from './database';
 
 const MIGRATION_LOCK = 7_461_001;
 
-async function migrateAlone(pool: pg.Pool): Promise<void> {
+async function migrateAlone(pool: pg.Pool, migrationsFolder: string): Promise<void> {
   const client = await pool.connect();
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+    await migrate(drizzle(client), { migrationsFolder });
   } finally {
     client.release(true);
   }
 }
 
-export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
+export async function openPostgres(
+  connectionString: string,
+  migrationsFolder: string,
+  log: Logger,
+): Promise<Database> {
   const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
   const pool = new pg.Pool(config);
   const report = (err: Error): void => log.warn({ err }, 'database connection lost');
   // A client in use reports a break to itself, an idle one also to the pool; unheard, either ends the process.
   pool.on('connect', (client) => client.on('error', report)).on('error', () => undefined);
-  await migrateAlone(pool);
+  await migrateAlone(pool, migrationsFolder);
 
   let listening: pg.Client | undefined;
   let closed = false;

@@ -3,7 +3,7 @@ import { mkdir, open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Deps } from '../../deps';
 
-export const filesDir = ({ settings }: Deps): string => join(settings.DATA_DIR, 'files');
+export const filesDir = ({ settings }: Pick<Deps, 'settings'>): string => join(settings.DATA_DIR, 'files');
 
 /** Beside the files, so that a finished one moves in by a rename. A backup has no need of it. */
 export const incomingDir = ({ settings }: Deps): string => join(settings.DATA_DIR, 'incoming');

@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { createServer, request, type IncomingMessage } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
+import { Refusal } from '@coaching/core/http/refusal';
+import { backUp } from '../backup/backup';
+import { DatabaseInUse } from '../db/folder-lock';
+import type { Deps } from '../deps';
+import { makeAdmin } from '../features/account/first-admin';
+import { hashToken } from '../features/account/tokens';
+import { readSettings, type Settings } from '../settings';
+import { describeFailure } from './failure';
+import { withApp } from './with-app';
+
+/** What a command can have the running server do, since only one process may hold the embedded database. */
+const TASKS = { backUp, makeAdmin };
+
+type Task = keyof typeof TASKS;
+type Result<Name extends Task> = Awaited<ReturnType<(typeof TASKS)[Name]>>;
+
+/** Names a loopback port and its key. Only someone who could read the database itself can read it. */
+const contactFile = (settings: Settings): string => join(settings.DATA_DIR, 'server.json');
+
+/** Gives the way to stop. */
+export async function takeTasks(deps: Deps): Promise<() => Promise<void>> {
+  if (deps.settings.DATABASE_URL) return async () => undefined;
+  const key = randomUUID();
+  const server = createServer(async (incoming, reply) => {
+    if (hashToken(incoming.headers.authorization ?? '') !== hashToken(key))
+      return void reply.writeHead(403).end();
+    const outcome = await (json(incoming) as Promise<[Task, string]>)
+      .then(async ([name, argument]) => ({ result: await TASKS[name](deps, argument) }))
+      .catch((error: unknown) => ({ failure: describeFailure(error) }));
+    reply.end(JSON.stringify(outcome));
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.address() as AddressInfo;
+  await writeFile(contactFile(deps.settings), JSON.stringify({ port, key }), { mode: 0o600 });
+  return async () => {
+    await rm(contactFile(deps.settings), { force: true });
+    await once(server.close(), 'close');
+  };
+}
+
+async function askServer(name: Task, argument: string): Promise<{ result?: unknown; failure?: string }> {
+  const { port, key } = JSON.parse(await readFile(contactFile(readSettings(process.env)), 'utf8')) as {
+    port: number;
+    key: string;
+  };
+  // Not `fetch`, which gives up on a reply after five minutes; a large backup takes longer.
+  const asking = request({
+    host: '127.0.0.1',
+    port,
+    method: 'POST',
+    headers: { authorization: key },
+    agent: false,
+  });
+  const [reply] = (await once(asking.end(JSON.stringify([name, argument])), 'response')) as [IncomingMessage];
+  return json(reply) as ReturnType<typeof askServer>;
+}
+
+export async function runTask<Name extends Task>(name: Name, argument: string): Promise<Result<Name>> {
+  try {
+    return (await withApp<unknown>((deps) => TASKS[name](deps, argument))) as Result<Name>;
+  } catch (error) {
+    if (!(error instanceof DatabaseInUse)) throw error;
+    const { result, failure } = await askServer(name, argument).catch(() => Promise.reject(error));
+    if (failure) throw new Refusal('failed', failure);
+    return result as Result<Name>;
+  }
+}
