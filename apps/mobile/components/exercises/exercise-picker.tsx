@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
-import { Stack } from '@/components/ui/stack';
+import { Row, Stack } from '@/components/ui/stack';
 import { useContentList } from '@/hooks/content/use-content-list';
 
 type ChoicesProps = {
@@ -16,11 +16,19 @@ type ChoicesProps = {
   initialSearch?: string;
   /** Exercises that are not offered. */
   exceptIds?: readonly string[];
+  /** For picking several: the sheet stays open, and marks these. */
+  tickedIds?: readonly string[];
 };
 
 type Props = ChoicesProps & { open: boolean; onClose: () => void; title?: string };
 
-function Choices({ onPick, initialSearch = '', exceptIds = [] }: ChoicesProps) {
+function Choices({
+  onPick,
+  initialSearch = '',
+  exceptIds = [],
+  tickedIds,
+  onDone,
+}: ChoicesProps & { onDone: () => void }) {
   const { t } = useTranslation(['exercises', 'common']);
   const [q, setQ] = useState(initialSearch.slice(0, 120));
   const list = useContentList({ category: 'exercise', status: 'usable', q });
@@ -28,14 +36,28 @@ function Choices({ onPick, initialSearch = '', exceptIds = [] }: ChoicesProps) {
   const minHeight = useWindowDimensions().height * 0.85;
   return (
     <Stack gap="sm" style={{ minHeight }}>
-      <SearchField label={t('search')} value={q} onChangeText={setQ} maxLength={120} />
+      <Row>
+        <Stack grow>
+          <SearchField label={t('search')} value={q} onChangeText={setQ} maxLength={120} />
+        </Stack>
+        {tickedIds && <Button label={t('common:done')} onPress={onDone} />}
+      </Row>
       <Loaded resource={list}>
         {({ items, nextCursor }) => {
           const offered = items.filter(({ id }) => !exceptIds.includes(id));
           return (
             <>
               {offered.map((item) => (
-                <ContentRow key={item.id} item={item} onPress={() => onPick(item)} />
+                <ContentRow
+                  key={item.id}
+                  item={item}
+                  badges={
+                    tickedIds?.includes(item.id)
+                      ? [{ label: t('picker.ticked'), tone: 'primary', icon: 'checkmark' }]
+                      : []
+                  }
+                  onPress={() => onPick(item)}
+                />
               ))}
               {offered.length === 0 && (
                 <Notice icon="search" title={t('common:noResults')} text={t('picker.noMatch')} />
@@ -58,9 +80,10 @@ export function ExercisePicker({ open, onClose, title, onPick, ...choices }: Pro
     <Sheet open={open} onClose={onClose} title={title ?? t('picker.title')}>
       <Choices
         {...choices}
+        onDone={onClose}
         onPick={(exercise) => {
           onPick(exercise);
-          onClose();
+          if (!choices.tickedIds) onClose();
         }}
       />
     </Sheet>

@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radius, sizes, spacing } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { spacing } from '@/constants/theme';
 import { Badge, type BadgeProps } from './badge';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
-import { Picture } from './picture';
 import { Row, Stack } from './stack';
 import { Text } from './text';
+import { Thumbnail } from './thumbnail';
 import { Touchable } from './touchable';
 
 type Props = {
   imageUrl?: string | null;
-  /** Shown until the picture has loaded, and where there is none. */
   icon?: IconName;
   title: string;
   meta?: string;
@@ -35,15 +33,11 @@ export function MediaRow({
   onPress,
 }: Props) {
   const { t } = useTranslation();
-  const colors = useColors();
   const Body = onPress ? Touchable : View;
   return (
     <Card style={styles.card}>
       <Body onPress={onPress} style={styles.body}>
-        <View style={[styles.picture, { backgroundColor: colors.primaryTint }]}>
-          <Icon name={icon} size={32} tone="primary" />
-          {imageUrl ? <Picture url={imageUrl} style={StyleSheet.absoluteFill} /> : null}
-        </View>
+        <Thumbnail url={imageUrl} icon={icon} />
         <Stack gap="xs" grow>
           <Text variant="cardTitle" numberOfLines={3}>
             {title}
@@ -71,13 +65,5 @@ export function MediaRow({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: 0, gap: 0 },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
-  picture: {
-    width: sizes.picture,
-    height: sizes.picture,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    overflow: 'hidden',
-  },
   trailing: { paddingRight: spacing.sm },
 });

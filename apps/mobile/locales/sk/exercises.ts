@@ -41,6 +41,7 @@ export const exercises = {
   harder: 'Ťažšie obmeny',
   picker: {
     title: 'Vyberte cvik',
+    ticked: 'Pridaný',
     more: 'Zobraziť ďalšie',
     noMatch: 'Skúste iné slovo alebo cvik najprv pridajte do knižnice.',
   },

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, sizes } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+import { Icon, type IconName } from './icon';
+import { Picture } from './picture';
+
+type Props = { url: string | null | undefined; icon: IconName; small?: boolean };
+
+/** The icon shows until the picture has loaded, and where there is none. */
+export function Thumbnail({ url, icon, small }: Props) {
+  return (
+    <View style={[styles.frame, small && styles.small, { backgroundColor: useColors().primaryTint }]}>
+      <Icon name={icon} size={small ? 24 : 32} tone="primary" />
+      {url ? <Picture url={url} style={StyleSheet.absoluteFill} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: sizes.picture,
+    height: sizes.picture,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
+  small: { width: sizes.control, height: sizes.control, borderRadius: radius.sm },
+});
