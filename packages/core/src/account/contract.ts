@@ -6,6 +6,8 @@ import { membership } from '../membership/contract';
 export const ROLES = ['member', 'coach', 'lawyer', 'partner', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
+export const BIO_LIMIT = 300;
+
 const displayName = requiredText(60, 'Zadajte meno.');
 const termsConsent = consent('Bez súhlasu s podmienkami nemôžeme účet vytvoriť.');
 const anyPassword = v.pipe(v.string(), v.maxLength(200, 'Heslo môže mať najviac 200 znakov.'));
@@ -97,5 +99,20 @@ export const accountApi = {
     summary: 'The signed-in user',
     audience: 'signedIn',
     output: me,
+  }),
+  editProfile: endpoint({
+    method: 'PUT',
+    path: '/me',
+    summary: 'Change the name and bio that others see, and the avatar when `avatarId` is given',
+    audience: 'signedIn',
+    posts: true,
+    body: v.object({ displayName, bio: v.optional(anyText(BIO_LIMIT), ''), avatarId: v.nullish(id) }),
+    output: me,
+  }),
+  close: endpoint({
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete the account and all that is personal in it',
+    audience: 'signedIn',
   }),
 };

@@ -3,8 +3,9 @@ import { HOUR } from '@coaching/core/time/calendar';
 import type { Deps } from '../../deps';
 import type { Api } from '../../http/api';
 import { clearOldAttempts } from './attempts';
+import { closeAccount } from './closing';
 import { clearOldLinks, confirmLink, inspectLink, linkMails, mailLink, requestLink } from './mailed-links';
-import { describeViewer } from './profile';
+import { describeViewer, editProfile } from './profile';
 import { clearIdleSessions, endSessions } from './sessions';
 import { register, signIn } from './sign-in';
 
@@ -16,6 +17,8 @@ export function accountRoutes(api: Api, deps: Deps): void {
   api.on(accountApi.inspectLink, ({ body }) => inspectLink(deps, body.token));
   api.on(accountApi.confirmLink, ({ body }) => confirmLink(deps, body));
   api.on(accountApi.me, ({ viewer }) => describeViewer(deps, viewer));
+  api.on(accountApi.editProfile, ({ viewer, body }) => editProfile(deps, viewer, body));
+  api.on(accountApi.close, ({ viewer }) => closeAccount(deps, viewer.id));
 
   deps.jobs.work(linkMails, ({ email }) => mailLink(deps, email));
   deps.jobs.repeat(HOUR, () =>

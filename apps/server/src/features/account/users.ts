@@ -1,5 +1,5 @@
 import type { Role } from '@coaching/core/account/contract';
-import { fieldRefusal } from '@coaching/core/http/refusal';
+import { fieldRefusal, found } from '@coaching/core/http/refusal';
 import { eq, sql } from 'drizzle-orm';
 import { publish } from '../../adapters/events';
 import type { Deps } from '../../deps';
@@ -56,4 +56,9 @@ export async function replacePassword(
   passwordHash: string | null,
 ): Promise<void> {
   await db.update(users).set({ passwordHash }).where(eq(users.id, userId));
+}
+
+/** Until the transaction ends, nothing new can come to refer to the user. */
+export async function lockUser({ db }: Deps, userId: string): Promise<User> {
+  return found((await db.select().from(users).where(eq(users.id, userId)).for('update'))[0]);
 }
