@@ -2,6 +2,7 @@ import { assertAdmitted, assertMayPost } from '@coaching/core/http/audience';
 import { checked } from '@coaching/core/http/check';
 import { API_PREFIX, type Checked, type Endpoint, type OutputOf } from '@coaching/core/http/endpoint';
 import { Refusal } from '@coaching/core/http/refusal';
+import { BARE_FILE } from '@coaching/core/uploads/contract';
 import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Deps } from '../deps';
@@ -64,7 +65,10 @@ export function createApi(app: FastifyInstance, deps: Deps): Api {
     on(declared, handler) {
       endpoints.push(declared);
       app.register(async (scope) => {
-        if (declared.reads === 'multipart') await scope.register(multipart);
+        if (declared.reads === 'multipart') {
+          await scope.register(multipart);
+          scope.addContentTypeParser(BARE_FILE, (_request, _unread, done) => done(null));
+        }
         if (declared.reads === 'text') {
           scope.removeAllContentTypeParsers();
           scope.addContentTypeParser('*', { parseAs: 'string' }, (_request, text, done) => done(null, text));

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { endpoint } from '../http/endpoint';
-import { byId, id } from '../http/fields';
+import { anyText, byId, id } from '../http/fields';
 import { PURPOSES } from './purposes';
 
 export const UPLOAD_STATES = ['processing', 'ready', 'failed'] as const;
@@ -8,6 +8,9 @@ export type UploadState = (typeof UPLOAD_STATES)[number];
 
 /** The multipart field that carries the file. */
 export const FILE_FIELD = 'file';
+
+/** The type of a request whose whole body is the file. A phone can stream only such a one from its disk. */
+export const BARE_FILE = 'application/octet-stream';
 
 export const uploaded = v.object({
   id,
@@ -36,12 +39,17 @@ export const uploadsApi = {
   send: endpoint({
     method: 'POST',
     path: '/uploads',
-    summary: 'Store the multipart field `file`. Each purpose has its own audience, kinds and size',
+    summary:
+      'Store the multipart field `file`, or a bare application/octet-stream body. Each purpose has its own audience, kinds and size',
     audience: 'signedIn',
     posts: true,
     rateShare: 0.2,
     reads: 'multipart',
-    query: v.object({ purpose: v.picklist(PURPOSES) }),
+    query: v.object({
+      purpose: v.picklist(PURPOSES),
+      /** The file's name, where the body does not carry it or carries it encoded. */
+      name: v.optional(anyText(255)),
+    }),
     output: uploaded,
   }),
   video: endpoint({

@@ -47,7 +47,7 @@ async function prepare(
 export async function acceptUpload(
   deps: Deps,
   viewer: Viewer,
-  purpose: Purpose,
+  { purpose, name: statedName }: { purpose: Purpose; name?: string },
   request: FastifyRequest,
 ): Promise<Uploaded> {
   assertAdmitted(viewer, UPLOAD_RULES[purpose].audience, deps.now());
@@ -57,7 +57,7 @@ export async function acceptUpload(
     const limit = { mostBytes: UPLOAD_RULES[purpose].mostBytes, tooLarge: () => tooLarge(purpose) };
     const givenName = await receiveFile(request, limit, received);
     const { path, ...facts } = await prepare(deps, purpose, received, join(dir, 'cleaned'));
-    const name = isShared(purpose) ? keptName(givenName, facts.mime) : null;
+    const name = isShared(purpose) ? keptName(statedName ?? givenName, facts.mime) : null;
     return storeUpload(deps, path, { ...facts, purpose, name, ownerId: viewer.id });
   });
   if (upload.workDueAt) await publish(deps.db, videoWaiting, null);

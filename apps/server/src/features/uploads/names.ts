@@ -1,10 +1,6 @@
+import { safeFileName } from '@coaching/core/uploads/file-name';
 import { FILE_TYPES } from '@coaching/core/uploads/purposes';
 import type { Upload } from './tables';
-
-const LONGEST_NAME = 150;
-
-/** Control characters, halves of a pair, marks that turn text around, and what no file system takes. */
-const UNFIT = /[\p{Cc}\p{Cs}\p{Cf}<>:"/\\|?*]/gu;
 
 function extensionOf(mime: string): string | undefined {
   return Object.entries(FILE_TYPES).find(([, type]) => type === mime)?.[0];
@@ -12,8 +8,7 @@ function extensionOf(mime: string): string | undefined {
 
 /** The name as given, fit to save anywhere, with the extension that its bytes call for. */
 export function keptName(given: string, mime: string): string {
-  const stem = given.normalize().replace(/\.[a-z\d]{2,4}$/i, '').replace(UNFIT, ' ');
-  return `${[...stem.trim()].slice(0, LONGEST_NAME).join('') || 'subor'}.${extensionOf(mime)}`;
+  return safeFileName(given, extensionOf(mime));
 }
 
 /** Only pictures and videos show in place; a document is saved, so that nothing in it runs as the app. */

@@ -1,8 +1,9 @@
 import { createWriteStream } from 'node:fs';
+import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@coaching/core/http/refusal';
 import { MINUTE } from '@coaching/core/time/calendar';
-import { FILE_FIELD } from '@coaching/core/uploads/contract';
+import { BARE_FILE, FILE_FIELD } from '@coaching/core/uploads/contract';
 import { emptyFile, MB } from '@coaching/core/uploads/purposes';
 import type { FastifyRequest } from 'fastify';
 import { isDiskError } from './disk';
@@ -23,22 +24,35 @@ const noFile = (): Refusal =>
 
 const cutOff = (): Refusal => new Refusal('invalid', 'Súbor neprišiel celý. Nahrajte ho znova.');
 
-async function streamToDisk(request: FastifyRequest, limit: SizeLimit, path: string): Promise<string> {
-  const { mostBytes, tooLarge } = limit;
-  if (Number(request.headers['content-length']) > mostBytes + ENVELOPE) throw tooLarge();
-
-  const limits = { fileSize: mostBytes, fields: 10, fieldSize: 1024 };
-  const part = await request.file({ limits, throwFileSizeLimit: false }).catch(() => undefined);
+async function openFile(request: FastifyRequest): Promise<{ file: Readable; filename?: string }> {
+  if (request.headers['content-type'] === BARE_FILE) return { file: request.raw };
+  const limits = { fileSize: Infinity, fields: 10, fieldSize: 1024 };
+  const part = await request.file({ limits }).catch(() => undefined);
   if (part?.fieldname !== FILE_FIELD) throw noFile();
+  return part;
+}
 
-  const target = createWriteStream(path, { highWaterMark: MB });
-  part.file.once('limit', () => target.destroy());
-  await pipeline(part.file, target).catch((error: unknown) => {
-    if (!part.file.truncated) throw isDiskError(error) ? error : cutOff();
+async function streamToDisk(
+  request: FastifyRequest,
+  { mostBytes, tooLarge }: SizeLimit,
+  path: string,
+): Promise<string> {
+  if (Number(request.headers['content-length']) > mostBytes + ENVELOPE) throw tooLarge();
+  const { file, filename = '' } = await openFile(request);
+
+  let size = 0;
+  async function* withinLimit(): AsyncGenerator<Buffer> {
+    // Destroying the request would take the connection with it, and the refusal could not be sent.
+    for await (const chunk of file.iterator({ destroyOnReturn: false })) {
+      if ((size += chunk.length) > mostBytes) throw tooLarge();
+      yield chunk;
+    }
+  }
+  await pipeline(withinLimit, createWriteStream(path, { highWaterMark: MB })).catch((error: unknown) => {
+    throw error instanceof Refusal || isDiskError(error) ? error : cutOff();
   });
-  if (part.file.truncated) throw tooLarge();
-  if (target.bytesWritten === 0) throw emptyFile();
-  return part.filename ?? '';
+  if (size === 0) throw emptyFile();
+  return filename;
 }
 
 /** Streams the request's file to `path`, and gives the name that it came under. */

@@ -11,7 +11,7 @@ import { describeVideo, setPoster } from './video/videos';
 import { startVideoWork } from './video/worker';
 
 export function uploadRoutes(api: Api, deps: Deps): void {
-  api.on(uploadsApi.send, ({ viewer, query, request }) => acceptUpload(deps, viewer, query.purpose, request));
+  api.on(uploadsApi.send, ({ viewer, query, request }) => acceptUpload(deps, viewer, query, request));
   api.on(uploadsApi.video, ({ params }) => describeVideo(deps, params.id));
   api.on(uploadsApi.setPoster, ({ viewer, params, body }) =>
     setPoster(deps, viewer, params.id, body.posterId),

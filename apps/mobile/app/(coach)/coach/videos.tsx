@@ -1,0 +1,5 @@
+import { ClipsScreen } from '@/components/uploads/clips-screen';
+
+export default function CoachVideosRoute() {
+  return <ClipsScreen />;
+}

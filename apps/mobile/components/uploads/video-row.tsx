@@ -1,0 +1,69 @@
+import { formatBytes } from '@coaching/core/uploads/purposes';
+import { uploadsApi } from '@coaching/core/uploads/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { FieldError } from '@/components/ui/field-error';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Row } from '@/components/ui/stack';
+import { useAction } from '@/hooks/use-action';
+import { useAttachments } from '@/hooks/use-attachments';
+import { useUploadedVideo } from '@/hooks/use-uploaded-video';
+import { request } from '@/services/api/client';
+import { AttachmentList } from './attachment-list';
+import { FileRow } from './file-row';
+
+type Props = {
+  id: string;
+  /** The file's name unless given. */
+  title?: string;
+  note?: string;
+  trailing?: ReactNode;
+  /** `missing` offers a poster only for a video that has none. */
+  posterChoice: 'always' | 'missing';
+};
+
+/** A video that the server has: its poster, its conversion, and why that failed. */
+export function VideoRow({ id, title, note, trailing, posterChoice }: Props) {
+  const { t } = useTranslation(['uploads', 'common']);
+  const { data: video, error } = useUploadedVideo(id);
+  const setPoster = useAction((posterId: string) =>
+    request(uploadsApi.setPoster, { params: { id }, body: { posterId } }),
+  );
+  const poster = useAttachments('poster', { onUploaded: (picture) => void setPoster.run(picture.id) });
+
+  const status = video && t(`video.${video.state}`, { percent: Math.round(video.progress * 100) });
+  const size = video?.state === 'ready' && formatBytes(video.sizeBytes);
+  const offersPoster =
+    video?.state === 'ready' && (posterChoice === 'always' || !(video.posterUrl || video.busy));
+  return (
+    <FileRow
+      name={title ?? video?.name ?? t('video.label')}
+      meta={
+        video ? [note ?? size, status].filter(Boolean).join(' · ') : error ? undefined : t('common:loading')
+      }
+      icon="videocam-outline"
+      imageUrl={video?.posterUrl}
+      failed={video?.state === 'failed'}
+      trailing={trailing}
+    >
+      {video?.state === 'processing' && (
+        <ProgressBar value={video.progress} label={t('video.converting')} tone="accent" />
+      )}
+      <FieldError error={video ? (video.failure ?? undefined) : error?.message} />
+      <AttachmentList attachments={poster} />
+      {offersPoster && (
+        <Row>
+          <Button
+            size="sm"
+            variant="ghost"
+            icon="image-outline"
+            label={t(video.posterUrl ? 'video.changePoster' : 'video.pickPoster')}
+            busy={setPoster.busy}
+            onPress={poster.pickFromGallery}
+          />
+        </Row>
+      )}
+    </FileRow>
+  );
+}

@@ -1,0 +1,9 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+/** A phone that locks itself may stop sending. Gives the way to let it. */
+export function stayAwake(tag: string): () => void {
+  const activated = activateKeepAwakeAsync(tag);
+  // Android refuses both while the app is in the background, where there is no screen to keep on.
+  activated.catch(() => undefined);
+  return () => void activated.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
+}

@@ -1,0 +1,6 @@
+/** Has the browser ask before the page is closed. Gives the way to stop. */
+export function stayAwake(_tag: string): () => void {
+  const ask = (event: Event): void => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}
