@@ -1,10 +1,61 @@
-let correction = 0;
+import { cell } from '@/utils/cell';
+import { perAccount } from './offline/account-storage';
 
-/** The time that access and new entries go by. */
+const NAME = 'clock';
+const SAVE_EVERY = 30_000;
+/** The two clocks of a device drift apart a little without anyone touching them. */
+const DRIFT = 1000;
+
+interface Reading {
+  time: number;
+  /** What to add to the device's clock to get `time`. */
+  correction: number;
+}
+
+/** Counts the server's corrections, which are the only way for the time to go back. */
+export const corrections = cell(0);
+
+const clock = perAccount((storage) => {
+  let { time, correction } = storage.read<Reading>(NAME) ?? { time: 0, correction: 0 };
+  let uptime = performance.now();
+  let savedAt = time;
+
+  function save(): void {
+    savedAt = time;
+    // With no room, the time still holds for as long as the app runs.
+    storage.write(NAME, { time, correction }).catch(() => undefined);
+  }
+
+  function set(next: number): void {
+    [time, correction, uptime] = [next, next - Date.now(), performance.now()];
+    save();
+  }
+
+  /** Uptime cannot be set back but stands still while a phone sleeps; the device's clock is the other way round. */
+  function read(): number {
+    const atLeast = Math.floor(time + performance.now() - uptime);
+    const byDevice = Date.now() + correction;
+    if (byDevice < atLeast - DRIFT) set(atLeast);
+    else [time, uptime] = [Math.max(time, byDevice), performance.now()];
+    if (time - savedAt >= SAVE_EVERY) save();
+    return time;
+  }
+
+  return { read, set, save };
+});
+
+/** The time that access and new entries go by: the server's, carried on by the device, and never set back by it. */
 export function now(): Date {
-  return new Date(Date.now() + correction);
+  return new Date(clock().read());
 }
 
 export function correctClock(serverTime: string): void {
-  correction = Date.parse(serverTime) - Date.now();
+  clock().set(Date.parse(serverTime));
+  corrections.set(corrections.peek() + 1);
+}
+
+/** Makes sure that the app, whenever it next starts, knows that this moment has passed. */
+export function rememberTime(): void {
+  clock().read();
+  clock().save();
 }

@@ -2,6 +2,7 @@ import type { Category } from '@coaching/core/content/traits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/data/paged-list';
+import { ExpiryBanner } from '@/components/membership/expiry-banner';
 import { Banner } from '@/components/ui/banner';
 import { Choice } from '@/components/ui/choice';
 import { Notice } from '@/components/ui/notice';
@@ -27,6 +28,7 @@ export function ContentHome({ children }: { children?: ReactNode }) {
           <SearchField label={t('search')} value={q} onChangeText={setQ} maxLength={120} />
           {!searching && (
             <>
+              <ExpiryBanner />
               {children}
               <Banner text={t('common:disclaimer')} />
               <Choice

@@ -1,4 +1,6 @@
+import { watchPurchases } from '../billing/purchases';
 import { onWake } from '../connection';
+import { watchAccess } from '../membership/access-watch';
 import { outbox } from '../offline/outbox';
 import { refreshShown } from '../offline/shown';
 import { stayConnected } from '../realtime/stay-connected';
@@ -11,7 +13,7 @@ function keepInStep(): () => void {
 }
 
 /** What runs while someone is signed in. Each may give the way to stop it. The outbox's first flush comes last. */
-const SERVICES: (() => (() => void) | void)[] = [stayConnected, keepInStep];
+const SERVICES: (() => (() => void) | void)[] = [watchAccess, watchPurchases, stayConnected, keepInStep];
 
 export function startServices(): () => void {
   const stops = SERVICES.map((start) => start());

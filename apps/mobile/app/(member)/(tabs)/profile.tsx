@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { MembershipCard } from '@/components/membership/membership-card';
 import { ProfileHead } from '@/components/profile/profile-head';
 import { ProfileMenu } from '@/components/profile/profile-menu';
 import { ThemeCard } from '@/components/profile/theme-card';
@@ -9,6 +10,7 @@ export default function ProfileRoute() {
   return (
     <Screen title={t('tabs.profile')}>
       <ProfileHead />
+      <MembershipCard />
       <ThemeCard />
       <ProfileMenu />
     </Screen>

@@ -1,0 +1,41 @@
+import { check } from '@coaching/core/http/check';
+import { email } from '@coaching/core/http/fields';
+import { memberAdminApi } from '@coaching/core/membership/admin-contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedList } from '@/components/data/paged-list';
+import { AccountRow, openMember } from '@/components/membership/admin/account-row';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { useResource } from '@/hooks/use-resource';
+import { useSettled } from '@/hooks/use-settled';
+
+export default function MembersRoute() {
+  const { t } = useTranslation(['membership', 'common']);
+  const [typed, setTyped] = useState('');
+  const q = useSettled(typed.trim());
+  const accounts = useResource(memberAdminApi.find, { query: { q: q || undefined } });
+  const address = check(email, q).value;
+  return (
+    <Screen back scroll={false} title={t('admin.title')}>
+      <SearchField label={t('admin.search')} value={typed} onChangeText={setTyped} maxLength={254} />
+      <PagedList
+        list={accounts}
+        row={(account) => <AccountRow account={account} onPress={() => openMember(account.email)} />}
+        empty={
+          address ? (
+            <Notice
+              icon="mail-outline"
+              title={t('admin.noAccount')}
+              text={t('admin.addressText')}
+              action={{ label: t('admin.openAddress'), onPress: () => openMember(address) }}
+            />
+          ) : (
+            <Notice icon="search" title={t('common:noResults')} text={t('admin.emptyText')} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { Refusal } from '@coaching/core/http/refusal';
+import { useCallback, useEffect, useState } from 'react';
+import { i18n } from '@/locales/i18n';
+import { billing } from '@/services/billing/billing';
+import type { Offer } from '@/services/billing/billing-service';
+import type { Resource } from '../use-resource';
+
+type Offers = Pick<Resource<Offer[]>, 'data' | 'error' | 'refresh'>;
+
+/** Never cached: the price shown must be the one that the store will charge. */
+export function useOffers(): Offers {
+  const [state, setState] = useState<Omit<Offers, 'refresh'>>({});
+  const refresh = useCallback(
+    () =>
+      billing.getPlans().then(
+        (data) => setState({ data }),
+        () => setState({ error: new Refusal('unavailable', i18n.t('membership:store.unreachable')) }),
+      ),
+    [],
+  );
+  useEffect(() => void refresh(), [refresh]);
+  return { ...state, refresh };
+}

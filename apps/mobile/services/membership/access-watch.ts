@@ -1,0 +1,60 @@
+import { givesAccess } from '@coaching/core/membership/access';
+import { cell } from '@/utils/cell';
+import { corrections, now, rememberTime } from '../clock';
+import { online, onWake } from '../connection';
+import { refreshMe, signedInUser } from '../session/session';
+
+/** A timer knows nothing of a changed clock or of a phone's sleep, so none is trusted for longer than this. */
+const LONGEST_NAP = 5000;
+/** How long the lock waits for the server to tell of a renewal. */
+const PATIENCE = 3000;
+
+const looks = cell(0);
+/** The last moment of paid time, while the server is being asked whether there is more. */
+const heldAt = cell<Date | undefined>(undefined);
+
+/** The time to judge access by. A selector that reads it runs again when the end comes. */
+export function accessTime(): Date {
+  looks.get();
+  return heldAt.get() ?? now();
+}
+
+function askForRenewal(): Promise<unknown> {
+  let timer: ReturnType<typeof setTimeout>;
+  const tooLong = new Promise((resolve) => (timer = setTimeout(resolve, PATIENCE)));
+  return Promise.race([refreshMe(), tooLong]).finally(() => clearTimeout(timer));
+}
+
+/** Locks the open app at the end of paid time, after one try to learn of a renewal. Gives the way to stop. */
+export function watchAccess(): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let wasRunning = false;
+
+  function reachEnd(expiresAt: string): void {
+    rememberTime();
+    if (!online.peek()) return;
+    heldAt.set(new Date(Date.parse(expiresAt) - 1));
+    void askForRenewal().then(() => heldAt.set(undefined));
+  }
+
+  function look(): void {
+    clearTimeout(timer);
+    const membership = signedInUser.peek()?.membership ?? null;
+    const time = now();
+    const isRunning = givesAccess(membership, time);
+    if (wasRunning && !isRunning && membership && membership.status !== 'expired')
+      reachEnd(membership.expiresAt);
+    wasRunning = isRunning;
+    looks.set(looks.peek() + 1);
+    if (membership && isRunning)
+      timer = setTimeout(look, Math.min(LONGEST_NAP, Date.parse(membership.expiresAt) - +time));
+  }
+
+  look();
+  const stops = [signedInUser.onChange(look), corrections.onChange(look), onWake(look)];
+  return () => {
+    clearTimeout(timer);
+    stops.forEach((stop) => stop());
+    heldAt.set(undefined);
+  };
+}
