@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { ArticleText } from './article-text';
+import { ContentFiles } from './content-files';
 import { ContentVideo } from './content-video';
 
 export function Article({ item }: { item: ContentItem }) {
@@ -19,6 +20,7 @@ export function Article({ item }: { item: ContentItem }) {
         <ContentVideo item={item} />
         <ArticleText body={item.body} />
       </Stack>
+      <ContentFiles item={item} />
       <Banner text={t('disclaimer')} />
     </Stack>
   );

@@ -2,6 +2,7 @@ import type { ContentItem } from '@coaching/core/content/item';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArticleText } from '@/components/content/article-text';
+import { ContentFiles } from '@/components/content/content-files';
 import { ContentRow } from '@/components/content/content-row';
 import { ContentVideo } from '@/components/content/content-video';
 import { MarkedLine } from '@/components/content/marked-line';
@@ -52,6 +53,7 @@ export function ExerciseGuide({ exercise, children }: Props) {
           </Card>
         </Section>
       )}
+      <ContentFiles item={exercise} />
       {children}
       {(['easier', 'harder'] as const).map(
         (kind) =>

@@ -27,6 +27,7 @@ export function Timeline({ playback: { player, loaded, playing }, onProgress, on
     if (!playing) return;
     const ticker = setInterval(() => read(), TICK);
     return () => clearInterval(ticker);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the rule predates effect events
   }, [loaded, playing]);
 
   function seek(position: number): void {

@@ -85,6 +85,7 @@ export function usePlayback({
       player.addListener('playToEnd', () => player.loop || adopt({ paused: true })),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the rule predates effect events
   }, [player]);
 
   useEffect(() => applySettings(player, { muted, loop, speed }), [player, muted, loop, speed]);

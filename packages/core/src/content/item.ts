@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { anyText, id, instant, listOf, requiredText } from '../http/fields';
 import { UPLOAD_STATES } from '../uploads/contract';
+import { stepsOf } from './article-text';
 import { CATEGORIES, CONTENT_STATUSES, EQUIPMENT, LEVELS, LOADS, MUSCLES } from './traits';
 
 export const MOST_FILES = 10;
@@ -55,10 +56,17 @@ function setOf<Item extends v.GenericSchema>(item: Item, most: number) {
   );
 }
 
+const step = anyText(300);
+
 const lines = v.optional(
   v.pipe(
-    listOf(anyText(300), 20),
-    v.transform((texts) => texts.filter(Boolean)),
+    v.array(v.string()),
+    v.transform((texts) => stepsOf(texts.join('\n'))),
+    v.maxLength(20, 'Zoznam môže mať najviac 20 riadkov.'),
+    v.check(
+      (steps) => steps.every((text) => v.is(step, text)),
+      'Riadok môže mať najviac 300 bežných znakov.',
+    ),
   ),
   [],
 );
@@ -83,6 +91,7 @@ export const contentInput = v.object({
 
 export type ContentSummary = v.InferOutput<typeof contentSummary>;
 export type ContentItem = v.InferOutput<typeof contentItem>;
+export type ContentFile = ContentItem['files'][number];
 /** As a caller gives it: only the category and the title are required. */
 export type ContentInput = v.InferInput<typeof contentInput>;
 export type ContentFields = v.InferOutput<typeof contentInput>;
@@ -124,4 +133,8 @@ export function inputOf(item: ContentItem): ContentFields {
     mistakes,
     ...references,
   };
+}
+
+export function blankInput(category: ContentFields['category']): ContentFields {
+  return { ...v.parse(v.omit(contentInput, ['title']), { category }), title: '' };
 }

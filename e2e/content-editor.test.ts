@@ -1,0 +1,162 @@
+import { readFile } from 'node:fs/promises';
+import { contentApi } from '@coaching/core/content/contract';
+import { inputOf } from '@coaching/core/content/item';
+import type { Locator, Page } from '@playwright/test';
+import { makeArticle, makeExercise } from '../apps/server/src/features/content/testing/builders';
+import { SAMPLE_CLIP_PATH, tinyPdf } from '../apps/server/src/features/uploads/testing/files';
+import { readyVideo } from '../apps/server/src/features/uploads/testing/uploads';
+import { expect, openAs, test } from './testing/fixtures';
+import { button, expectSoundScreen, field, text } from './testing/screen';
+import { expectPlaying } from './testing/video';
+
+const option = (page: Page, role: 'radio' | 'checkbox' | 'tab', name: string) =>
+  page.getByRole(role, { name, exact: true });
+const inSheet = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true });
+
+async function pick(opener: Locator, file) {
+  const [chooser] = await Promise.all([opener.page().waitForEvent('filechooser'), opener.click()]);
+  await chooser.setFiles(file);
+}
+
+async function onlyItem(coach, q: string) {
+  const { items } = await coach.call(contentApi.managed, { query: { q } });
+  expect(items).toHaveLength(1);
+  return coach.call(contentApi.detail, { params: items[0] });
+}
+
+test('the coach publishes an exercise with all its parts, and a member plays it', async ({
+  page,
+  server,
+  newPhone,
+}) => {
+  const coach = await server.coach();
+  await makeExercise(coach, { title: 'Doska na kolenách' });
+  await openAs(page, server, coach, '/coach/exercises');
+  await button(page, 'Pridať cvik').click();
+  await button(page, 'Zverejniť').click();
+  await expect(text(page, 'Zadajte názov.')).toBeVisible();
+
+  await field(page, 'Názov').fill('Doska na lakťoch');
+  await pick(button(page, 'Vybrať video'), SAMPLE_CLIP_PATH);
+  await expect(button(page, 'Odobrať video')).toBeVisible();
+  await expectSoundScreen(page, 'exercise-editor');
+  await option(page, 'checkbox', 'Stred tela').click();
+  await option(page, 'checkbox', 'Bez pomôcok').click();
+  await option(page, 'radio', 'Začiatočník').click();
+  await option(page, 'radio', 'S vlastnou váhou').click();
+  await field(page, 'Postup').fill('1. Oprite sa o lakte.\n\n2. Spevnite brucho.\n');
+  await field(page, 'Časté chyby').fill('- Prehnuté kríže.');
+  await button(page, 'Pridať ľahšiu obmenu').click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('kolenach');
+  await expectSoundScreen(page, 'exercise-picker');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Doska na kolenách/ })
+    .click();
+  await option(page, 'radio', 'Zadarmo pre všetkých').click();
+  await expectSoundScreen(page, 'exercise-editor-foot');
+  await button(page, 'Zverejniť').click();
+  await expect(button(page, /^Doska na lakťoch/)).toBeVisible();
+  await expectSoundScreen(page, 'coach-exercises');
+
+  const made = await onlyItem(coach, 'laktoch');
+  expect(made).toMatchObject({
+    ...{ status: 'published', membersOnly: false, muscles: ['core'], equipment: ['none'], level: 'beginner' },
+    ...{
+      load: 'bodyweight',
+      cues: ['Oprite sa o lakte.', 'Spevnite brucho.'],
+      mistakes: ['Prehnuté kríže.'],
+    },
+    easier: [{ title: 'Doska na kolenách' }],
+  });
+  const phone = await newPhone();
+  await openAs(phone, server, await server.lapsed(), `/exercises/${made.id}`);
+  await expectPlaying(phone);
+});
+
+test('the coach replaces a video, retires the exercise and brings it back', async ({ page, server }) => {
+  const coach = await server.coach();
+  const squat = await makeExercise(coach, { videoId: (await readyVideo(server.deps)).id });
+  await openAs(page, server, coach, '/coach/exercises');
+  await button(page, /^Drep/).click();
+  const uploaded = page.waitForResponse(/uploads/);
+  await pick(button(page, 'Nahradiť video'), SAMPLE_CLIP_PATH);
+  const { id: videoId } = await (await uploaded).json();
+  await button(page, 'Uložiť').click();
+  await button(page, /^Drep/).click();
+  expect(await onlyItem(coach, 'drep')).toMatchObject({ videoId, cues: squat.cues });
+
+  await button(page, 'Vyradiť z knižnice').click();
+  await inSheet(page, 'Vyradiť z knižnice').click();
+  await expect(text(page, 'Prvú položku pridáte')).toBeVisible();
+  await option(page, 'tab', 'Vyradené').click();
+  await button(page, /^Drep/).click();
+  await button(page, 'Zverejniť').click();
+  await expect.poll(() => onlyItem(coach, 'drep')).toMatchObject({ status: 'published' });
+});
+
+test('a draft with a file is published, downloaded and removed', async ({ page, server }) => {
+  const [coach, buffer] = [await server.coach(), await tinyPdf()];
+  await openAs(page, server, coach, '/coach/content');
+  await button(page, 'Pridať obsah').click();
+  await field(page, 'Názov').fill('Pracovný zošit');
+  await option(page, 'radio', 'Tréningové materiály').click();
+  await field(page, 'Text').fill('# Úvod\nVytlačte si ho.');
+  await pick(button(page, 'Pridať súbor'), { name: 'Zošit č. 1.pdf', mimeType: 'application/pdf', buffer });
+  await expect(button(page, /^Odobrať.*Zošit/)).toBeVisible();
+  await expectSoundScreen(page, 'article-editor');
+  await button(page, 'Uložiť koncept').click();
+
+  await option(page, 'tab', 'Koncepty').click();
+  await button(page, 'Zverejniť zobrazené (1)').click();
+  await inSheet(page, 'Zverejniť').click();
+  await expect(text(page, 'Koncepty členovia nevidia')).toBeVisible();
+  await option(page, 'tab', 'Aktuálne').click();
+  await button(page, /^Pracovný zošit/).click();
+  await button(page, 'Náhľad uloženej verzie').click();
+  await expectSoundScreen(page, 'article-with-file');
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, /^Stiahnuť/).click()]);
+  expect(await readFile(await download.path())).toEqual(buffer);
+
+  await button(page, 'Späť').click();
+  await button(page, 'Odstrániť').click();
+  await inSheet(page, 'Odstrániť').click();
+  await expect(text(page, 'Prvú položku pridáte')).toBeVisible();
+});
+
+test("typing is not lost to the back button, nor another editor's change to a save", async ({
+  page,
+  server,
+}) => {
+  const coach = await server.coach();
+  const article = await makeArticle(coach);
+  await openAs(page, server, coach, '/coach/content');
+  await button(page, /^Malé kroky/).click();
+  await field(page, 'Text').fill('Moja verzia');
+  await button(page, 'Späť').click();
+  await inSheet(page, 'Zrušiť').click();
+
+  await coach.call(contentApi.update, {
+    params: article,
+    body: { ...inputOf(article), body: 'Cudzia', revision: 1 },
+  });
+  await button(page, 'Uložiť').click();
+  await inSheet(page, 'Zrušiť').click();
+  expect(await onlyItem(coach, 'kroky')).toMatchObject({ body: 'Cudzia' });
+  await button(page, 'Uložiť').click();
+  await inSheet(page, 'Prepísať').click();
+  await expect.poll(() => onlyItem(coach, 'kroky')).toMatchObject({ body: 'Moja verzia' });
+});
+
+test('a save whose reply is lost makes one item, with the latest text', async ({ page, server }) => {
+  const coach = await server.coach();
+  await openAs(page, server, coach, '/coach/content/new');
+  await page.route('**/v1/content', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await field(page, 'Názov').fill('Prvý názov');
+  await button(page, 'Zverejniť').click();
+  await expect(text(page, 'Skúste neskôr')).toBeVisible();
+  await field(page, 'Názov').fill('Druhý názov');
+  await button(page, 'Zverejniť').click();
+  await expect.poll(() => onlyItem(coach, 'nazov')).toMatchObject({ title: 'Druhý názov' });
+});

@@ -1,0 +1,43 @@
+import { expect, openAs, test } from './testing/fixtures';
+import { button, expectSoundScreen, goOffline, text } from './testing/screen';
+import { expectPlaying } from './testing/video';
+
+test('a member browses by category, searches, and reads offline what she opened', async ({
+  page,
+  server,
+  demo,
+}) => {
+  await openAs(page, server, demo.member);
+  await expect(text(page, /Nenahrádzajú lekársku diagnózu/)).toBeVisible();
+  await expect(button(page, /^Prečo nečakať/)).toBeVisible();
+  await expectSoundScreen(page, 'content-tab');
+
+  await page.getByRole('radio', { name: 'Tréningové materiály' }).click();
+  await expect(button(page, /^Prečo nečakať/)).toBeHidden();
+  await button(page, /^Technika drepu/).click();
+  await expect(page.getByRole('heading', { name: 'Na čo sa pozerať' })).toBeVisible();
+  await expectSoundScreen(page, 'article');
+  await button(page, 'Prehrať').click();
+  await expectPlaying(page);
+
+  await button(page, 'Späť').click();
+  await page.getByRole('searchbox').fill('drep');
+  await expect(button(page, /^Goblet drep/)).toBeVisible();
+  await expect(button(page, /^Technika drepu/)).toBeVisible();
+
+  await goOffline(page);
+  await page.reload();
+  await button(page, /^Technika drepu/).click();
+  await expect(text(page, 'Celé chodidlá zostávajú na zemi.')).toBeVisible();
+});
+
+test('a lapsed member reads what is free, and a lock opens the Paywall', async ({ page, server, demo }) => {
+  await openAs(page, server, demo.lapsed);
+  await button(page, /^Prečo nečakať/).click();
+  await expect(page.getByRole('heading', { name: 'Pravidlo piatich minút' })).toBeVisible();
+  await button(page, 'Späť').click();
+  const locked = button(page, /^Technika drepu/);
+  await expect(locked.getByRole('img', { name: 'Len pre členov' })).toBeVisible();
+  await locked.click();
+  await expect(page).toHaveURL(/paywall/);
+});

@@ -1,0 +1,84 @@
+import type { Page } from '@playwright/test';
+import { contentApi } from '@coaching/core/content/contract';
+import { makeExercise } from '../apps/server/src/features/content/testing/builders';
+import { expect, openAs, test } from './testing/fixtures';
+import { button, expectSoundScreen, goOffline, tab, text } from './testing/screen';
+import { expectPlaying } from './testing/video';
+
+const row = (page: Page, title: string) => button(page, new RegExp(`^${title}`));
+const choose = async (page: Page, filter: string, option: string) => {
+  await button(page, new RegExp(`^${filter}:`)).click();
+  await page.getByRole('radio', { name: option, exact: true }).click();
+};
+
+async function openLibrary(page: Page, server, user) {
+  await openAs(page, server, user, '/fitness');
+  await tab(page, 'Cviky').click();
+}
+
+test('a member finds an exercise, watches it and reads its technique', async ({ page, server, demo }) => {
+  await openLibrary(page, server, demo.member);
+  await expect(row(page, 'Bicepsový')).toBeVisible();
+  await expectSoundScreen(page, 'library');
+
+  await page.getByRole('searchbox').fill('MRTVY tah');
+  await expect(row(page, 'Bicepsový')).toBeHidden();
+  await row(page, 'Mŕtvy ťah').first().click();
+  await expectPlaying(page);
+  for (const name of ['Postup', 'Časté chyby', 'Ľahšie obmeny'])
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+  await expectSoundScreen(page, 'exercise');
+});
+
+test('filters narrow the library together, and an empty result offers a way back', async ({
+  page,
+  server,
+}) => {
+  const coach = await server.coach();
+  await makeExercise(coach, {
+    title: 'Zhyb',
+    muscles: ['back'],
+    equipment: ['pullUpBar'],
+    level: 'advanced',
+  });
+  await makeExercise(coach, {
+    title: 'Príťah',
+    muscles: ['back'],
+    equipment: ['dumbbell'],
+    level: 'beginner',
+  });
+  await makeExercise(coach, { title: 'Drep', muscles: ['legs'] });
+  await openLibrary(page, server, await server.member());
+
+  await choose(page, 'Partia', 'Chrbát');
+  await expect(row(page, '(Zhyb|Príťah|Drep)')).toHaveText([/Príťah/, /Zhyb/]);
+  await choose(page, 'Pomôcky', 'Hrazda');
+  await expect(row(page, '(Zhyb|Príťah|Drep)')).toHaveText([/Zhyb/]);
+  await choose(page, 'Úroveň', 'Začiatočník');
+  await expect(text(page, 'Nič sme nenašli')).toBeVisible();
+  await expectSoundScreen(page, 'library-no-match');
+  await button(page, 'Zrušiť filtre').click();
+  await expect(row(page, '(Zhyb|Príťah|Drep)')).toHaveCount(3);
+});
+
+test('a favourite that is marked offline reaches the server and the filter', async ({ page, server }) => {
+  const [coach, member] = [await server.coach(), await server.member()];
+  const squat = await makeExercise(coach);
+  await makeExercise(coach, { title: 'Zhyb' });
+  await openLibrary(page, server, member);
+  await row(page, 'Drep').click();
+  const heart = page.getByRole('checkbox', { name: 'Obľúbený cvik' });
+  await expect(heart).not.toBeChecked();
+
+  const goOnline = await goOffline(page);
+  await heart.click();
+  await expect(heart).toBeChecked();
+  await goOnline();
+  await expect
+    .poll(async () => (await member.call(contentApi.detail, { params: squat })).favourite)
+    .toBe(true);
+
+  await button(page, 'Späť').click();
+  await page.getByRole('checkbox', { name: 'Obľúbené' }).click();
+  await expect(row(page, '(Drep|Zhyb)')).toHaveText([/Drep/]);
+});

@@ -1,0 +1,135 @@
+import { contentApi } from '@coaching/core/content/contract';
+import { DAY, MINUTE } from '@coaching/core/time/calendar';
+import type { Page } from '@playwright/test';
+import { makeArticle, makeExercise } from '../apps/server/src/features/content/testing/builders';
+import { longVideo } from '../apps/server/src/features/content/testing/long-video';
+import { readyVideo } from '../apps/server/src/features/uploads/testing/uploads';
+import { expect, openAs, test } from './testing/fixtures';
+import { button, expectSoundScreen, goOffline, text } from './testing/screen';
+import { expectPlaying, shownVideo, videoState } from './testing/video';
+
+const FILES = '**/v1/files/**';
+const stateOf = (page: Page) => expect.poll(() => videoState(shownVideo(page)));
+
+async function publishSquat(server) {
+  const coach = await server.coach();
+  const easier = await makeExercise(coach, { title: 'Sed pri stene' });
+  const squat = await makeExercise(coach, {
+    videoId: (await readyVideo(server.deps)).id,
+    easierIds: [easier.id],
+  });
+  return { squat, member: await server.member(), path: `/exercises/${squat.id}` };
+}
+
+test('a clip starts muted and looping, and follows every control', async ({ page, server }) => {
+  const { member, path } = await publishSquat(server);
+  await openAs(page, server, member, path);
+  await expectPlaying(page);
+  await stateOf(page).toMatchObject({ muted: true, loop: true, playbackRate: 1 });
+
+  await page.getByRole('radio', { name: '0,75×' }).click();
+  await page.getByRole('switch', { name: 'Zvuk' }).click();
+  await button(page, 'Pozastaviť').click();
+  await page.getByRole('switch', { name: 'Opakovať dookola' }).click();
+  await stateOf(page).toMatchObject({ muted: false, loop: false, playbackRate: 0.75, paused: true });
+
+  await page.getByRole('slider').click();
+  const share = () =>
+    shownVideo(page).evaluate((video: HTMLVideoElement) => video.currentTime / video.duration);
+  await expect.poll(share).toBeCloseTo(0.5, 1);
+  await page.getByRole('slider').press('ArrowLeft');
+  await expect.poll(share).toBeCloseTo(0.45, 1);
+
+  await button(page, 'Celá obrazovka').click();
+  await expect.poll(() => page.evaluate(() => document.fullscreenElement?.tagName)).toBe('VIDEO');
+  await expect(shownVideo(page)).toHaveAttribute('controls');
+});
+
+test('it pauses when left, and a new signature on return does not restart it', async ({ page, server }) => {
+  const { member, path } = await publishSquat(server);
+  await openAs(page, server, member, path);
+  await expectPlaying(page);
+  const { src } = await videoState(shownVideo(page));
+  await button(page, /^Sed pri stene/).click();
+  await expect.poll(() => videoState(page.locator('video'))).toMatchObject({ paused: true });
+
+  server.clock.advance(DAY / 8);
+  const refreshed = page.waitForResponse(/\/v1\/content\/[^/]+$/);
+  await button(page, 'Späť').click();
+  await refreshed;
+  await expectPlaying(page);
+  await stateOf(page).toMatchObject({ src });
+});
+
+test('an address that the server refuses is renewed with no tap', async ({ page, server }) => {
+  const { squat, member, path } = await publishSquat(server);
+  const stale = await member.call(contentApi.detail, { params: squat });
+  await page.route(`**/v1/content/${squat.id}`, (route) => {
+    server.clock.advance(DAY);
+    return route.fulfill({ json: stale });
+  });
+  await openAs(page, server, member, path);
+  await expectPlaying(page);
+  expect((await videoState(shownVideo(page))).src).not.toBe(stale.videoUrl);
+});
+
+test('a video that keeps failing says so and offers a retry', async ({ page, server }) => {
+  const { member, path } = await publishSquat(server);
+  await page.route(FILES, (route) => route.abort());
+  await openAs(page, server, member, path);
+  await expect(text(page, 'Video sa nepodarilo prehrať.')).toBeVisible();
+  await expectSoundScreen(page, 'player-failed');
+  await page.unroute(FILES);
+  await page.getByText('Skúsiť znova').click();
+  await expectPlaying(page);
+});
+
+test('offline it shows the cues and says why, and plays when the signal is back', async ({
+  page,
+  server,
+}) => {
+  const { member, path, squat } = await publishSquat(server);
+  await openAs(page, server, member, path);
+  await expectPlaying(page);
+  const goOnline = await goOffline(page);
+  await page.reload();
+  await expect(text(page, 'Video potrebuje pripojenie na internet.')).toBeVisible();
+  await expect(text(page, squat.cues[0])).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Video: Drep' }).locator('img')).toHaveCount(1);
+  await expectSoundScreen(page, 'player-offline');
+  await goOnline();
+  await expectPlaying(page);
+});
+
+test('the copy of a members-only exercise locks offline at the end of the paid period', async ({
+  page,
+  server,
+}) => {
+  const { member, path, squat } = await publishSquat(server);
+  await openAs(page, server, member, path);
+  await expectPlaying(page);
+  await goOffline(page);
+  await page.clock.setSystemTime(member.viewer.membership.expiresAt.getTime() + MINUTE);
+  await page.reload();
+  await expect(text(page, 'Len pre členov')).toBeVisible();
+  await expect(page.getByText(squat.cues[0])).toHaveCount(0);
+});
+
+test('a long video waits for a tap, and resumes where it stopped', async ({ page, server }) => {
+  const lesson = await makeArticle(await server.coach(), { videoId: (await longVideo(server.deps, 120)).id });
+  await openAs(page, server, await server.member(), `/content/${lesson.id}`);
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuemax', /^12\d$/);
+  await stateOf(page).toMatchObject({ paused: true, muted: false, loop: false });
+  await page.getByRole('slider').click();
+  await button(page, 'Prehrať').click();
+  await expectPlaying(page);
+  await button(page, 'Pozastaviť').click();
+  await expectSoundScreen(page, 'lesson');
+  const { currentTime } = await videoState(shownVideo(page));
+  expect(currentTime).toBeGreaterThan(55);
+
+  await page.reload();
+  await expect
+    .poll(async () => (await videoState(shownVideo(page))).currentTime)
+    .toBeGreaterThan(currentTime - 2);
+});
