@@ -51,7 +51,8 @@ function unambiguousDay(text: string): Day | null {
   parts = /^(\d\d?) ?\. ?(\d\d?) ?[. ] ?(\d{4}|\d\d)\.?$/.exec(text);
   if (parts) return realDay(parts[3], parts[2], parts[1]);
   parts = /^(?:[a-z]+,? )?(\d\d?)(?:st|nd|rd|th)?[-./ ]*([a-z]+)[-./, ]+(\d{4}|\d\d)$/.exec(text);
-  if (parts) return realDay(parts[3], monthNamed(parts[2] ?? ''), parts[1]);
+  const month = monthNamed(parts?.[2] ?? '');
+  if (parts && month) return realDay(parts[3], month, parts[1]);
   parts = /^(?:[a-z]+,? )?([a-z]+)\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})$/.exec(text);
   return parts && realDay(parts[3], monthNamed(parts[1] ?? ''), parts[2]);
 }

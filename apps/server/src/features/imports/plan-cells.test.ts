@@ -105,6 +105,12 @@ describe('rest', () => {
   });
 });
 
+it('reads headings with a remark or in two languages, and a time in place of reps', async () => {
+  const headings = 'Cvik / Exercise;Počet sérií (pracovné);Opakovania [na stranu];Čas';
+  expect(await readRow('Doska;3;;45 s', headings)).toMatchObject({ name: 'Doska', sets: 3, reps: '45 s' });
+  expect(await readRow('Drep;3;8;1 min', headings)).toMatchObject({ reps: '8', note: 'Čas: 1 min' });
+});
+
 it('keeps weight and tempo in the note, and reads substitutes', async () => {
   expect(
     await readRow('Drep;3;pomaly;60;3010;Výpad, Leg press', 'Exercise;Sets;Notes;Váha (kg);Tempo;Náhrada'),

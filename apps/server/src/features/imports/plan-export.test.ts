@@ -74,9 +74,9 @@ const plan = fc.record({
 const readBack = (written: SheetPlan) => readPlanFile(csv(writePlan(written)));
 
 it('reads back any exported plan as the same plan', async () => {
-  const sameAgain = fc.asyncProperty(plan, async (written) =>
-    expect((await readBack(written)).plan).toEqual(written),
-  );
+  const sameAgain = fc.asyncProperty(plan, async (written) => {
+    expect((await readBack(written)).plan).toEqual(written);
+  });
   await fc.assert(sameAgain, { seed: 5, numRuns: 300 });
 });
 

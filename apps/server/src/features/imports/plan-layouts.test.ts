@@ -216,6 +216,7 @@ it.each([
   ['no headings', csv('Drep;3;8'), /hlavička.*šablóna/],
   ['days as columns', csv('Pondelok;Streda', 'Drep 3x8;Zhyb 3x5'), /hlavička.*šablóna/],
   ['tables side by side', csv(`${HEAD};;${HEAD}`, 'Drep;3;8;;Zhyb;3;5'), /^Riadok 1: .*vedľa seba/],
+  ['a row per set', csv('Cvik;Séria;Opakovania', 'Drep;1;8', 'Drep;2;8'), /každú sériu/],
   ['no exercises', csv(HEAD), /žiadny cvik/],
   ['an endless day', csv(HEAD, ...Array(41).fill('Drep;3;8')), /^Riadok 42: .*40 cvikov/],
 ])('refuses %s with the cause', async (_, file, cause) => {

@@ -1,6 +1,6 @@
 import { PLAN_LIMITS } from '../../plans/plan-input';
 import { fold } from '../../text/fold';
-import { quoted } from '../sheet';
+import { quoted, wordsOf } from '../sheet';
 import { isLiteral, oneLine, textOf, type Report } from './cell-text';
 import { unmangled } from './mangled-range';
 
@@ -48,28 +48,30 @@ const MINUTES_AND_SECONDS = /^(\d+) ?(?::|min\w* ?|m ?|')([0-5]?\d) ?(?:s|se[ck]
 /** Nobody rests for five seconds or less. */
 const MOST_BARE_MINUTES = 5;
 
-function restOf(text: string, inMinutes: boolean, report: Report): { seconds: number; isRange?: boolean } {
+/** Excel takes a typed 1:30 or 0:45 for hours and minutes, and saves it as 01:30:00 or 00:45:00. */
+function withoutHours(clock: string): string {
+  return clock.replace(/^(0?[1-9]:\d\d|00?:[1-5]\d):00$/, '$1').replace(/^00?:(\d\d:\d\d)$/, '$1');
+}
+
+function restOf(text: string, heading: string, report: Report): { seconds: number; isRange?: boolean } {
   if (/^(bez( pauzy| prestavky)?|ziadna|none|no rest)$/.test(text)) return { seconds: 0 };
-  // Excel takes a typed 1:30 for an hour and a half, and saves it as 01:30:00.
-  const clock = MINUTES_AND_SECONDS.exec(
-    text.replace(/^00?:(\d\d:\d\d)$/, '$1').replace(/^(\d+:\d\d):00$/, '$1'),
-  );
+  const clock = MINUTES_AND_SECONDS.exec(withoutHours(text));
   if (clock) return { seconds: Number(clock[1]) * 60 + Number(clock[2]) };
 
-  const [, from, , to = '', unit] = REST.exec(text) ?? [];
+  const [, from, , to = '', unit = /\b(min|s\b|se[ck])/.exec(wordsOf(heading))?.[1]] = REST.exec(text) ?? [];
   const amount = parseFloat(to.replace(',', '.'));
-  const looksLikeMinutes = !unit && !inMinutes && amount > 0 && amount <= MOST_BARE_MINUTES;
+  const looksLikeMinutes = !unit && amount > 0 && amount <= MOST_BARE_MINUTES;
   if (looksLikeMinutes) report(`Prestávka ${quoted(text)} nemá jednotku. Čítame ju v minútach.`);
-  const isMinutes = unit ? /^(m|'$|′)/.test(unit) : inMinutes || looksLikeMinutes;
+  const isMinutes = unit ? /^(m|'$|′)/.test(unit) : looksLikeMinutes;
   return { seconds: Math.round(amount * (isMinutes ? 60 : 1)), isRange: from !== undefined };
 }
 
-/** A bare number is seconds, unless the column's heading says minutes. A range gives its upper end. */
-export function readRest(cell: string, inMinutes: boolean, report: Report): Amount<number | null> {
+/** A bare number is seconds, unless the column's heading names a unit. A range gives its upper end. */
+export function readRest(cell: string, heading: string, report: Report): Amount<number | null> {
   if (cell === '') return { value: null, note: '' };
   // 1.5 is a minute and a half, not the first of May.
   const written = plainNumbers(/^\d\.5$/.test(cell) ? cell : unmangled(cell, report));
-  const { seconds, isRange } = restOf(fold(written), inMinutes, report);
+  const { seconds, isRange } = restOf(fold(written), heading, report);
   const isRead = seconds <= PLAN_LIMITS.restSeconds;
   return { value: isRead ? seconds : null, note: isRead && !isRange ? '' : `Prestávka: ${written}` };
 }

@@ -13,19 +13,20 @@ const HEADINGS = {
   name: /^((nazov|nazev) cviku|cviky?|cvicenie|cvicenia|cviceni|exercises?( name| title)?|movements?|lifts?)$/,
   scheme:
     /^((pocet )?(serie|serii|sets?) ?(x|a|and)? ?(opak\w*|reps?)|sx[ro]|objem|davkovanie|schema|scheme|volume)$/,
-  sets: /^((pocet|pracovne|working|number of|no of) )?(seri[aei]+|sets?|sety|setov|kola)( pocet)?$/,
-  reps: /^((pocet|target|number of) )?(opak\w*|op|reps?|repetitions?)( range| cas| time| trvanie| vydrz| pocet| duration)?$/,
+  sets: /^((pocet|pracovne|working|number of|no of) )?(seri[aei]+|sets?|set order|sety|setov|kola)( pocet)?$/,
+  reps: /^((pocet|target|number of) )?(opak\w*|op|reps?|repetitions?|pocet)( range| cas| time| trvanie| vydrz| pocet| duration)?$/,
   rest: /^(prestavk[ay]|pauz[ay]|oddych|odpocinok|odpocinek|rest)\b/,
   note: /^(poznamk[ay]|pozn|notes?|komentar|comments?|popis|instrukcie|pokyny|instructions|cues)\b/,
   substitutes: /^(nahrad\w+|alternativ\w+|substitut\w+)\b/,
   /** Has no field of its own, so it goes into the note under its heading. */
-  detail:
-    /^(vaha|zataz|hmotnost|kg|weight|load|tempo|rpe|rir|intenzita|intensity|cas|trvanie|vydrz|time|duration)\b/,
+  detail: /^(vaha|zataz|hmotnost|kg|weight|load|tempo|rpe|rir|intenzita|intensity)\b/,
+  duration: /^(cas|trvanie|vydrz|time|duration)$/,
 };
 
 export type Role = keyof typeof HEADINGS;
 
-const REPEATABLE: Role[] = ['note', 'substitutes', 'detail', 'dayTitle', 'order'];
+const ROLES = Object.keys(HEADINGS) as Role[];
+const REPEATABLE: Role[] = ['duration', 'note', 'substitutes', 'detail', 'dayTitle', 'order'];
 
 export interface PlanColumns {
   headings: string[];
@@ -40,8 +41,12 @@ export interface PlanColumns {
 function roleOf(cell: string): Role | undefined {
   if (cell === '#') return 'order';
   // A long text that starts like a heading is a note.
-  const words = cell.length > 40 ? '' : wordsOf(cell);
-  return (Object.keys(HEADINGS) as Role[]).find((role) => HEADINGS[role].test(words));
+  if (cell === '' || cell.length > 40) return undefined;
+  const words = wordsOf(cell);
+  const role = ROLES.find((one) => HEADINGS[one].test(words));
+  // `Opakovania (na stranu)`, `Cvik / Exercise`
+  const [start = ''] = cell.split(/[([/]/);
+  return role ?? (start === cell ? undefined : roleOf(start));
 }
 
 export function countPlanHeadings(cells: string[]): number {
@@ -49,9 +54,7 @@ export function countPlanHeadings(cells: string[]): number {
 }
 
 function sorted(cells: string[]): PlanColumns {
-  const of = Object.fromEntries(
-    Object.keys(HEADINGS).map((role) => [role, [] as number[]]),
-  ) as PlanColumns['of'];
+  const of = Object.fromEntries(ROLES.map((role) => [role, [] as number[]])) as PlanColumns['of'];
   const columns: PlanColumns = { headings: cells, of, weekly: [], unknown: [], marker: null };
   cells.forEach((cell, column) => {
     const role = roleOf(cell);
@@ -95,9 +98,7 @@ export function planColumnsOf(cells: string[]): PlanColumns | null {
 }
 
 export function assertOneTable({ of, headings }: PlanColumns): void {
-  const doubled = (Object.keys(of) as Role[]).find(
-    (role) => of[role].length > 1 && !REPEATABLE.includes(role),
-  );
+  const doubled = ROLES.find((role) => of[role].length > 1 && !REPEATABLE.includes(role));
   if (!doubled) return;
   throw new Refusal(
     'invalid',

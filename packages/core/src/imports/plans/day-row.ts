@@ -36,7 +36,10 @@ export function listColumnsOf(columns: PlanColumns, rows: SheetRow[]): ListColum
     return part < 0 ? OTHER_PART : part;
   };
   const lists = [...of.name, ...of.dayTitle.filter(most), ...unknown];
-  return [...lists, ...of.note, ...of.detail, ...of.rest, ...of.substitutes]
+  const known = lists.filter(
+    (column) => !unknown.includes(column) || most(column) || partOf(column) !== OTHER_PART,
+  );
+  return [...known, ...of.note, ...of.detail, ...of.duration, ...of.rest, ...of.substitutes]
     .sort((a, b) => partOf(a) - partOf(b) || a - b)
     .map((column) => ({ column, hasExercises: lists.includes(column) && most(column) > 0 }));
 }

@@ -1,4 +1,4 @@
-import { quoted, wordsOf } from '../sheet';
+import { quoted } from '../sheet';
 import { isLiteral, oneLine, textOf, type Report } from './cell-text';
 import type { PlanColumns, Role } from './columns';
 import { readExercise, type WrittenExercise } from './exercise';
@@ -30,10 +30,13 @@ export function addExerciseRow(
 ): void {
   const all = (role: Role): string[] => cellsOf(cells, columns, role);
   const one = (role: Role): string => all(role)[0] ?? '';
-  const details = columns.of.detail.filter((column) => cells[column]);
+  const reps = one('reps') || one('duration');
+  const details = [...columns.of.detail, ...(one('reps') ? columns.of.duration : [])].filter(
+    (column) => cells[column],
+  );
   const weekly = columns.weekly.filter(({ column }) => cells[column]);
   const sets = one('sets') || one('scheme');
-  const isPrescribed = Boolean(sets || one('reps') || weekly.length);
+  const isPrescribed = Boolean(sets || reps || weekly.length);
   const { label, name, scheme } = nameParts(one('name'), isPrescribed);
   const notes = [...all('note').map(textOf), ...details.map((at) => `${columns.headings[at]}: ${cells[at]}`)];
 
@@ -51,9 +54,9 @@ export function addExerciseRow(
   const written: WrittenExercise = {
     name,
     sets: scheme ?? sets,
-    reps: one('reps'),
+    reps,
     rest: one('rest'),
-    restInMinutes: /\bmin/.test(wordsOf(columns.headings[columns.of.rest[0] ?? -1] ?? '')),
+    restHeading: columns.headings[columns.of.rest[0] ?? -1],
     notes,
     substitutes: all('substitutes'),
   };

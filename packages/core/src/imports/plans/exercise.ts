@@ -10,7 +10,7 @@ export interface WrittenExercise {
   sets?: string;
   reps?: string;
   rest?: string;
-  restInMinutes?: boolean;
+  restHeading?: string;
   notes?: string[];
   substitutes?: string[];
 }
@@ -47,7 +47,7 @@ export function readExercise(written: WrittenExercise, report: Report): SheetExe
   const sets = readSets(cells.sets, report);
   const reps = readReps(cells.reps, report);
   const restCell = restRemark?.replace(REST_IN_REMARK, '$1') ?? written.rest ?? '';
-  const rest = readRest(restCell, written.restInMinutes ?? false, report);
+  const rest = readRest(restCell, written.restHeading ?? '', report);
   const note = joinNotes(...(written.notes ?? []), ...remarks, sets.note, reps.note, rest.note);
   return {
     name: shortened(oneLine(written.name), PLAN_LIMITS.titleLength, report),

@@ -1,4 +1,5 @@
 import { HEADING_DEPTH, isBlank, type Sheet, type SheetRow } from '../sheet';
+import { oneLine } from './cell-text';
 import { planColumnsOf, type PlanColumns } from './columns';
 import { listColumnsOf } from './day-row';
 import { detailIn } from './front-matter';
@@ -20,41 +21,48 @@ function startsTable(columns: PlanColumns, cells: string[], previous: Table | un
 }
 
 export function layoutOf(sheet: Sheet): Layout {
-  const layout: Layout = { above: [], tables: [] };
+  const { above, tables }: Layout = { above: [], tables: [] };
   for (const { row, cells: written } of sheet.rows) {
     const cells = written.map((cell) => (isBlank(cell) ? '' : cell));
-    const table = layout.tables.at(-1);
-    const columns = table || layout.above.length < HEADING_DEPTH ? planColumnsOf(cells) : null;
-    if (!columns || !startsTable(columns, cells, table)) (table?.rows ?? layout.above).push({ row, cells });
+    const table = tables.at(-1);
+    const columns = table || above.length < HEADING_DEPTH ? planColumnsOf(cells) : null;
+    if (!columns || !startsTable(columns, cells, table)) {
+      (table?.rows ?? above).push({ row, cells });
+      continue;
+    }
     // A title such as "Tréning; Nohy" can pass for headings until the real ones follow it.
-    else if (table?.rows.length === 0 && layout.tables.length === 1) {
-      layout.above.push(table.heading);
-      layout.tables = [{ heading: { row, cells }, columns, rows: [] }];
-    } else layout.tables.push({ heading: { row, cells }, columns, rows: [] });
+    if (tables.length === 1 && table?.rows.length === 0)
+      above.push(...tables.splice(0).map(({ heading }) => heading));
+    tables.push({ heading: { row, cells }, columns, rows: [] });
   }
-  return layout;
+  return { above, tables };
 }
 
 export function statesDays({ above, tables }: Layout): boolean {
-  return (
-    above.some(({ cells }) => dividerIn(cells)?.day) ||
-    tables.some(
-      ({ columns, rows }) =>
-        columns.of.day.length > 0 ||
-        columns.marker?.day ||
-        rows.some(({ cells }) => dividerIn(cells, columns)?.day),
-    )
-  );
+  const tableStatesDays = ({ columns, rows }: Table): boolean =>
+    columns.of.day.length > 0 ||
+    Boolean(columns.marker?.day) ||
+    rows.some(({ cells }) => dividerIn(cells, columns)?.day);
+  return above.some(({ cells }) => dividerIn(cells)?.day) || tables.some(tableStatesDays);
+}
+
+/** The text of a row that holds nothing else, and is neither an exercise nor a divider. */
+export function captionIn(row: SheetRow | undefined): string {
+  const [first = '', second] = row?.cells.filter(Boolean) ?? [];
+  return second === undefined && !countSchemes(first) && !dividerIn([first]) ? oneLine(first) : '';
 }
 
 /** Headings of filled columns that the plan has no place for. */
 export function ignoredHeadings({ columns, rows }: Table): string[] {
   const listed = listColumnsOf(columns, rows)?.map(({ column }) => column) ?? [];
-  const width = Math.max(0, ...rows.map(({ cells }) => cells.length));
-  return Array.from({ length: width }, (_, column) => column)
-    .filter(
-      (column) => (columns.unknown.includes(column) || !columns.headings[column]) && !listed.includes(column),
-    )
-    .filter((column) => rows.some(({ cells }) => cells[column] && !dividerIn(cells, columns)))
-    .map((column) => columns.headings[column] || `${column + 1}. stĺpec`);
+  const used = new Set([
+    ...listed,
+    ...Object.values(columns.of).flat(),
+    ...columns.weekly.map(({ column }) => column),
+  ]);
+  const ignored = new Set<number>();
+  for (const { cells } of rows.filter((row) => !dividerIn(row.cells, columns))) {
+    cells.forEach((cell, column) => cell && !used.has(column) && ignored.add(column));
+  }
+  return [...ignored].map((column) => columns.headings[column] || `${column + 1}. stĺpec`);
 }

@@ -6,9 +6,13 @@ import type { Report } from './cell-text';
 /** Nobody prescribes 1–6 or more, so the first of a later month is `10-15` read as October 2015. */
 const FIRST_MONTH_OF_A_YEAR_RANGE = 6;
 
+/** `12/10/10` is reps for three sets, though it could be a date. */
+const PYRAMID = /^\d\d?([-/]\d\d?){2}$/;
+
 function endsOf(text: string): number[] {
-  const day = readWrittenDate(text)?.dayFirst ?? readWrittenDate(text)?.monthFirst;
-  if (day && !/^\d+-\d+-\d\d?$|^\d\d?\/\d\d?\/\d\d?$/.test(text)) {
+  const written = readWrittenDate(text);
+  const day = written?.dayFirst ?? written?.monthFirst;
+  if (day && !PYRAMID.test(text)) {
     const [year = 0, month = 0, date = 0] = day.split('-').map(Number);
     return date === 1 && month >= FIRST_MONTH_OF_A_YEAR_RANGE ? [month, year % 100] : [month, date];
   }

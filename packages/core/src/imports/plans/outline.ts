@@ -58,7 +58,11 @@ export class Outline {
   }
 
   setTitle(title: string): void {
-    for (const day of this.days()) day.title ||= shortened(title, PLAN_LIMITS.titleLength, this.report);
+    const full = this.day.title && this.day.title !== title ? `${this.day.title} – ${title}` : title;
+    for (const day of this.days()) {
+      if (day.title === this.day.title || !day.title)
+        day.title = shortened(full, PLAN_LIMITS.titleLength, this.report);
+    }
   }
 
   addNote(note: string): void {

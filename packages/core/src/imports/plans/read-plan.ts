@@ -1,16 +1,13 @@
 import { Refusal } from '../../http/refusal';
 import { PLAN_LIMITS } from '../../plans/plan-input';
-import { placeOf, problemAt, quoted, type Problem, type Sheet, type SheetRow } from '../sheet';
-import { oneLine, textOf, type Report } from './cell-text';
-import { assertOneTable } from './columns';
-import { detailIn, planTitle, readDetail, type FrontMatter } from './front-matter';
-import { ignoredHeadings, layoutOf, statesDays, type Layout } from './layout';
-import { readMarker } from './markers';
+import { placeOf, problemAt, type Problem, type Sheet } from '../sheet';
+import { planTitle } from './front-matter';
+import { ignoredHeadings, layoutOf } from './layout';
 import { Outline } from './outline';
+import { readSheet, type PlanSoFar } from './read-sheet';
+import { Reporter } from './reporter';
 import { scheduleOf } from './schedule';
-import { countSchemes } from './scheme';
 import type { SheetPlan } from './sheet-plan';
-import { dividerIn, enterMarker, rowReaderFor, type SheetContext } from './table';
 
 export interface PlanReading {
   plan: SheetPlan;
@@ -26,88 +23,6 @@ const NO_EXERCISES = 'Pod hlavičkou nie je žiadny cvik so sériami alebo opako
 /** Twice the longest text of a plan, since an emoji takes two places. */
 const LONGEST_CELL = PLAN_LIMITS.descriptionLength * 2 + 1;
 
-/** Reads the sheets in turn, and knows which row it is at. */
-class PlanReader {
-  readonly problems: Problem[] = [];
-  readonly details: FrontMatter = {};
-  readonly report: Report = (message) => {
-    const last = this.problems.at(-1);
-    const isRepeat = last?.message === message && last.row === this.place.row;
-    if (!isRepeat) this.problems.push({ ...this.place, message });
-  };
-  readonly outline = new Outline(this.report);
-  place: Omit<Problem, 'message'> = { row: 1 };
-
-  readSheet(sheet: Sheet, layout: Layout, isOnlySheet: boolean): void {
-    const { outline, report } = this;
-    const named = readMarker(sheet.name ?? '');
-    const context = {
-      outline,
-      report,
-      sheetDay: named?.day,
-      statesDays: Boolean(named?.day) || statesDays(layout),
-    };
-    const at = <Result>(row: SheetRow, read: (row: SheetRow) => Result): Result => this.at(sheet, row, read);
-
-    outline.startSheet();
-    if (named?.weeks) outline.enterWeeks(named.weeks);
-    if (named?.day) outline.startDay(named.day);
-    else if (!context.statesDays && !named && !isOnlySheet)
-      outline.startDay({ number: null, title: sheet.name ?? '' });
-    for (const row of layout.above) at(row, ({ cells }) => this.readAbove(cells, context));
-
-    for (const table of layout.tables) {
-      const { marker, weekly } = table.columns;
-      const previous = layout.tables[layout.tables.indexOf(table) - 1];
-      at(table.heading, () => {
-        assertOneTable(table.columns);
-        if (weekly.length > 0) outline.enterWeeks(weekly.flatMap(({ weeks }) => weeks));
-        if (marker) enterMarker(marker, context);
-        else if (previous && !context.statesDays) this.startUnmarkedDay(previous.rows.at(-1));
-      });
-      const readRow = rowReaderFor(table, context);
-      const hasNext = table !== layout.tables.at(-1);
-      const rows =
-        hasNext && !context.statesDays && loneText(table.rows.at(-1)) ? table.rows.slice(0, -1) : table.rows;
-      for (const row of rows) at(row, readRow);
-    }
-  }
-
-  private at<Result>(sheet: Sheet, row: SheetRow, read: (row: SheetRow) => Result): Result {
-    const { message: _, ...place } = problemAt(sheet, row.row, '');
-    this.place = place;
-    try {
-      return read(row);
-    } catch (error) {
-      throw error instanceof Refusal ? new Refusal(error.code, `${placeOf(place)}: ${error.message}`) : error;
-    }
-  }
-
-  /** Where nothing else tells days apart, repeated headings do, under the day's name if there is one. */
-  private startUnmarkedDay(rowAbove: SheetRow | undefined): void {
-    this.report('Hlavička sa opakuje a dni nie sú označené, preto tu začína nový deň.');
-    this.outline.startDay({ number: null, title: oneLine(loneText(rowAbove)) });
-  }
-
-  private readAbove(cells: string[], context: SheetContext): void {
-    const [first = '', second] = cells.filter(Boolean);
-    const detail = detailIn(cells);
-    const divider = dividerIn(cells);
-    if (detail) Object.assign(this.details, second && readDetail(detail, second, this.report));
-    else if (divider) enterMarker(divider, context);
-    else if (second !== undefined && cells.some(countSchemes))
-      this.report(`${quoted(first)} je nad hlavičkou, preto sa vynechal.`);
-    else if (second === undefined && !first.startsWith('#'))
-      this.details.title ||= planTitle(textOf(first), this.report);
-  }
-}
-
-/** The text of a row that holds nothing else, and is neither an exercise nor a divider. */
-function loneText(row: SheetRow | undefined): string {
-  const [first = '', second] = row?.cells.filter(Boolean) ?? [];
-  return second === undefined && !countSchemes(first) && !readMarker(first) ? first : '';
-}
-
 function assertShortCells(sheet: Sheet): void {
   const long = sheet.rows.find(({ cells }) => cells.some((cell) => cell.length > LONGEST_CELL));
   if (long)
@@ -121,10 +36,12 @@ export function readPlan(sheets: Sheet[], fallbackTitle: string): PlanReading {
   const readable = laidOut.filter(({ layout }) => layout.tables.length > 0);
   if (readable.length === 0) throw new Refusal('invalid', NO_HEADINGS);
 
-  const reader = new PlanReader();
-  for (const { sheet, layout } of readable) reader.readSheet(sheet, layout, readable.length === 1);
-  const { title, description = '', level = 'beginner', weeks = 0 } = reader.details;
-  const schedule = scheduleOf(reader.outline, weeks, reader.report);
+  const reporter = new Reporter();
+  const outline = new Outline(reporter.report);
+  const soFar: PlanSoFar = { reporter, outline, details: {}, hasManySheets: readable.length > 1 };
+  for (const { sheet, layout } of readable) readSheet(sheet, layout, soFar);
+  const { title, description = '', level = 'beginner', weeks = 0 } = soFar.details;
+  const schedule = scheduleOf(outline, weeks, reporter.report);
   if (schedule.days.every(({ exercises }) => exercises.length === 0))
     throw new Refusal('invalid', NO_EXERCISES);
 
@@ -135,7 +52,7 @@ export function readPlan(sheets: Sheet[], fallbackTitle: string): PlanReading {
       level,
       ...schedule,
     },
-    problems: reader.problems,
+    problems: reporter.problems,
     ignoredColumns: [...new Set(readable.flatMap(({ layout }) => layout.tables.flatMap(ignoredHeadings)))],
     ignoredSheets: laidOut.flatMap(({ sheet, layout }) => (layout.tables.length === 0 && sheet.name) || []),
   };

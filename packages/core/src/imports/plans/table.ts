@@ -1,4 +1,5 @@
-import { isTotal, quoted, type SheetRow } from '../sheet';
+import { Refusal } from '../../http/refusal';
+import { isTotal, quoted, wordsOf, type SheetRow } from '../sheet';
 import { isLiteral, oneLine, textOf, type Report } from './cell-text';
 import type { PlanColumns } from './columns';
 import { addDayRow, listColumnsOf } from './day-row';
@@ -28,6 +29,8 @@ const LONGEST_DAY_NAME = 30;
 
 export function dividerIn(cells: string[], columns?: PlanColumns): Marker | null {
   const [first = '', ...others] = cells.filter(Boolean);
+  if (others.length === 1 && /^(týždeň|deň|week|day):?$/i.test(first))
+    return readMarker(`${first} ${others[0]}`);
   const column = cells.indexOf(first);
   const isPlace = columns && [...columns.of.week, ...columns.of.day].includes(column);
   if (isLiteral(first) || (others.length > 0 && isPlace)) return null;
@@ -39,6 +42,23 @@ export function enterMarker({ weeks, day }: Marker, { outline, sheetDay }: Sheet
   if (weeks) outline.enterWeeks(weeks);
   outline.startDay(day ?? sheetDay);
   if (day) outline.days();
+}
+
+/** A training diary numbers its sets, and set 3 would be read as three sets. */
+export function assertRowPerExercise({ columns, rows }: Table): void {
+  const [sets = -1] = columns.of.sets;
+  const [name = -1] = columns.of.name;
+  if (!/^(seria|set|set order)$/.test(wordsOf(columns.headings[sets] ?? ''))) return;
+  const isSecondSet = ({ cells }: SheetRow, index: number): boolean => {
+    const above = rows[index - 1]?.cells;
+    return cells[sets] === '2' && above?.[sets] === '1' && (!cells[name] || cells[name] === above[name]);
+  };
+  if (rows.some(isSecondSet)) {
+    throw new Refusal(
+      'invalid',
+      'Tabuľka má riadok pre každú sériu. Zapíšte cvik do jedného riadka s počtom sérií, ako v šablóne.',
+    );
+  }
 }
 
 /** A blank week or day is the one above. */

@@ -35,7 +35,7 @@ export function readCsv(
   const text = decode(bytes)
     .replace(/\r\n?/g, '\n')
     // Excel's note of the delimiter and a chat's code fence are not part of the table.
-    .replace(/^("?sep=."?|```\w*)$/gm, '');
+    .replace(/^(?:"?sep=."?|```\w*)(?=\n)|\n```\n*$/g, '');
   let row = 0;
   Papa.parse<string[]>(text, {
     delimiter: delimiterOf(text, countHeadings),
