@@ -1,3 +1,4 @@
+import type { PlanExercise } from '@coaching/core/plans/plan';
 import { formatAmount } from '@coaching/core/text/numbers';
 import type { Amounts } from '@coaching/core/training/prefill';
 import type { Measure } from '@coaching/core/training/records';
@@ -37,4 +38,12 @@ export function dayName(title: string, day: number): string {
 
 export function joinMeta(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** `3 × 8-12 · prestávka 90 s`, with the repetitions as the coach wrote them. */
+export function formatPrescription({ sets, reps, restSeconds }: PlanExercise): string {
+  return joinMeta(
+    reps ? `${sets} × ${reps}` : i18n.t('training:sets', { count: sets }),
+    restSeconds ? i18n.t('training:plan.rest', { time: formatSeconds(restSeconds) }) : null,
+  );
 }

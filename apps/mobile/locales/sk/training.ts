@@ -21,7 +21,6 @@ export const training = {
   workouts_few: '{{count}} tréningy',
   workouts_many: '{{count, number}} tréningu',
   workouts_other: '{{count, number}} tréningov',
-  notKept: 'V zariadení nie je miesto, záznam sa neuložil. Uvoľnite ho a skúste to znova.',
   next: {
     waiting: 'Ďalší tréning',
     begun: 'Pokračovať v tréningu',
@@ -35,13 +34,13 @@ export const training = {
     emptyText: 'Keď trénerka zverejní prvý plán, nájdete ho tu.',
     perWeek: '{{count}}× týždenne',
     followed: 'Váš plán',
+    moreEquipment: '{{first}} +{{more}}',
   },
   plan: {
     title: 'Tréningový plán',
-    equipment: 'Pomôcky',
+    equipment: 'Pomôcky: {{list}}',
     progress: 'Váš postup',
     progressOfRun: 'Váš postup · {{run}}. kolo',
-    ofWorkouts: '/ {{total}}',
     left: 'Zostáva: {{workouts}}',
     skippedCount: 'preskočené: {{skipped}}',
     weeks: 'Týždne',

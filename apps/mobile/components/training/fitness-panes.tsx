@@ -1,0 +1,20 @@
+import { lazy, type ReactNode } from 'react';
+import { NextWorkoutCard } from './next-workout-card';
+
+// In a browser, a pane's code is fetched when it is first chosen.
+const ExerciseLibrary = lazy(async () => ({
+  default: (await import('@/components/exercises/exercise-library')).ExerciseLibrary,
+}));
+const PlanList = lazy(async () => ({ default: (await import('./plan-list')).PlanList }));
+
+export interface FitnessPane {
+  section: 'exercises' | 'plans' | 'calculator' | 'meals';
+  /** False for a list, which scrolls itself. */
+  scroll: boolean;
+  content: ReactNode;
+}
+
+export const FITNESS_PANES: [FitnessPane, ...FitnessPane[]] = [
+  { section: 'exercises', scroll: false, content: <ExerciseLibrary header={<NextWorkoutCard />} /> },
+  { section: 'plans', scroll: false, content: <PlanList header={<NextWorkoutCard invites={false} />} /> },
+];
