@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { accountApi } from '@coaching/core/account/contract';
 import { membershipApi } from '@coaching/core/membership/contract';
 import { HOUR } from '@coaching/core/time/calendar';
-import { expect, onTestFinished, test, vi } from 'vitest';
-import { eventually, startServer } from '../../testing/server';
+import { expect, test, vi } from 'vitest';
+import { readSettings } from '../../settings';
+import { eventually } from '../../testing/server';
 import { sharedServer } from '../../testing/shared-server';
 import { standingChanged } from '../account/topics';
 import { listPayments } from './payments';
@@ -18,6 +19,7 @@ import {
   webhookHeaders,
 } from './testing/sources';
 import { paymentsChanged } from './topics';
+import { receiveWebEvent } from './web-events';
 
 const server = await sharedServer({ env: SOURCE_SETTINGS });
 
@@ -152,16 +154,20 @@ test.each([
   expect([status, Object.keys(body.fields)]).toEqual([400, [field]]);
 });
 
-test('the signature that Standard Webhooks publishes verifies', async () => {
-  const other = await startServer({ env: { WEB_WEBHOOK_SECRET: 'whsec_MfKQ9r8GKYqrTwjUPD8ILPZIo2LaLaSw' } });
-  onTestFinished(() => (vi.useRealTimers(), other.close()));
-  vi.setSystemTime(1_614_265_330_000);
-  const { status, body } = await postWebText(other.url, '{"test": 2432232314}', {
-    'content-type': 'application/json',
+test('the signature that Standard Webhooks publishes verifies', () => {
+  const settings = readSettings({ WEB_WEBHOOK_SECRET: 'whsec_MfKQ9r8GKYqrTwjUPD8ILPZIo2LaLaSw' });
+  const headers = {
     'webhook-id': 'msg_p5jXN8AQM9LWM0D4loKWxJek',
     'webhook-timestamp': '1614265330',
     'webhook-signature': 'v1,g0hM9SsE+OTPJTGt/tmIKtSyZlE3uFJELVlNIOLJ1OE=',
-  });
-  // Its payload is no event of ours, which is only looked at once the signature has passed.
-  expect([status, Object.keys(body.fields)]).toEqual([400, ['type']]);
+  };
+  const receive = (text: string) => () => receiveWebEvent({ ...server.deps, settings }, text, headers);
+  vi.setSystemTime(1_614_265_330_000);
+  try {
+    // Its payload is no event of ours, which is only looked at once the signature has passed.
+    expect(receive('{"test": 2432232314}')).toThrow('Typ udalosti');
+    expect(receive('{"test": 2432232315}')).toThrow('Podpis udalosti nie je platný');
+  } finally {
+    vi.useRealTimers();
+  }
 });

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { memberAdminApi } from '@coaching/core/membership/admin-contract';
+import { expect, test } from 'vitest';
+import { sharedServer } from '../../testing/shared-server';
+import { importMembers } from './imported';
+import { localStoreOrders } from './local-store/tables';
+import { closedAccounts, ledgerEntries, payments, subscriptions } from './tables';
+import { closeAccount, membershipOf, proveAddress, registerUnproved } from './testing/accounts';
+import { buyPlan } from './testing/local-store';
+import { inDays, paid, sendFromWeb, SOURCE_SETTINGS, subscriptionOf } from './testing/sources';
+
+const server = await sharedServer({ env: SOURCE_SETTINGS });
+const admin = await server.admin();
+
+type User = Awaited<ReturnType<typeof server.signUp>>;
+
+const SOURCES = {
+  website: ({ email }: User) =>
+    sendFromWeb(server, subscriptionOf({ email }).updated({ payment: paid('p1') })),
+  list: ({ email }: User) => importMembers(server.deps, [{ email, status: 'active', expiresAt: inDays(30) }]),
+  store: (user: User) => buyPlan(user),
+  grant: ({ email }: User) =>
+    admin.call(memberAdminApi.grant, {
+      params: { id: randomUUID() },
+      body: { email, days: 30, reason: `Pre ${email}` },
+    }),
+};
+
+test.each(Object.entries(SOURCES))(
+  'running time from the %s outlives the account, under no name',
+  async (_name, give) => {
+    const user = await server.signUp();
+    await give(user);
+    const before = await membershipOf(user);
+    await closeAccount(server, user);
+
+    const tables = [subscriptions, ledgerEntries, payments, closedAccounts, localStoreOrders];
+    const left = JSON.stringify(
+      await Promise.all(tables.map((table) => server.deps.db.select().from(table))),
+    );
+    expect([left.includes(user.email), left.includes(user.id)]).toEqual([false, false]);
+
+    expect(await membershipOf(await registerUnproved(server, user.email))).toBeNull();
+    expect(await membershipOf(await proveAddress(server, user.email))).toEqual({
+      ...before,
+      status: 'active',
+    });
+  },
+);
+
+test('ended time does not come back', async () => {
+  const user = await server.lapsed();
+  await closeAccount(server, user);
+  expect(await membershipOf(await proveAddress(server, user.email))).toBeNull();
+});
