@@ -48,7 +48,7 @@ async function streamToDisk(
       yield chunk;
     }
   }
-  await pipeline(withinLimit, createWriteStream(path, { highWaterMark: MB })).catch((error: unknown) => {
+  await pipeline(withinLimit, createWriteStream(path, { highWaterMark: MB / 4 })).catch((error: unknown) => {
     throw error instanceof Refusal || isDiskError(error) ? error : cutOff();
   });
   if (size === 0) throw emptyFile();

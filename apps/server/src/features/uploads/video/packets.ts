@@ -1,4 +1,11 @@
-import { EncodedPacketSink, MatroskaInputFormat, type EncodedPacket, type InputTrack } from 'mediabunny';
+import { setImmediate } from 'node:timers/promises';
+import {
+  EncodedPacketSink,
+  MatroskaInputFormat,
+  type EncodedPacket,
+  type InputTrack,
+  type PacketRetrievalOptions,
+} from 'mediabunny';
 import { brokenVideo, type Tracks } from './inspect';
 
 /** Players skip an odd frame, but not a hole in the file. */
@@ -12,11 +19,22 @@ export interface Source {
   count: number;
 }
 
+/** The reader works from its cache without a break, which would keep members' requests waiting. */
+async function* paced(track: InputTrack, options?: PacketRetrievalOptions): AsyncGenerator<EncodedPacket> {
+  for await (const packet of new EncodedPacketSink(track).packets(undefined, undefined, options)) {
+    yield packet;
+    await setImmediate();
+  }
+}
+
+async function sourceOf(track: InputTrack): Promise<Source> {
+  let count = 0;
+  for (const packets = paced(track, { metadataOnly: true }); !(await packets.next()).done;) count++;
+  return { track, count };
+}
+
 export function sourcesOf({ video, audio }: Tracks): Promise<Source[]> {
-  const tracks = audio ? [video, audio] : [video];
-  return Promise.all(
-    tracks.map(async (track) => ({ track, count: (await track.computePacketStats()).packetCount })),
-  );
+  return Promise.all((audio ? [video, audio] : [video]).map(sourceOf));
 }
 
 /** An H.264 or HEVC frame opens with the length of its first unit, in four bytes. Zeros and noise do not. */
@@ -28,7 +46,7 @@ function isFramed({ data }: EncodedPacket): boolean {
 async function* wholeTrack({ track, count }: Source): AsyncGenerator<EncodedPacket, undefined> {
   const hasUnits = /^(avc|hevc)$/.test((await track.getCodec()) ?? '');
   let damaged = 0;
-  for await (const packet of new EncodedPacketSink(track).packets()) {
+  for await (const packet of paced(track)) {
     if (hasUnits && !isFramed(packet)) damaged++;
     yield packet;
   }
