@@ -56,3 +56,7 @@ export function looksOf(
   const used = mainIds.flatMap((id) => cards.get(id) ?? []);
   return { posterUrl: used.find((card) => card.posterUrl)?.posterUrl ?? null, equipment: equipmentOf(used) };
 }
+
+export function cardsById(cards: ExerciseCard[]): Map<string, ExerciseCard> {
+  return new Map(cards.map((card) => [card.id, card]));
+}

@@ -1,5 +1,6 @@
 import { fieldRefusal, Refusal } from '@coaching/core/http/refusal';
 import type { CoachPlan } from '@coaching/core/plans/contract';
+import { readsTheSame } from '@coaching/core/plans/draft';
 import {
   contentOf,
   daysPerWeek,
@@ -9,7 +10,6 @@ import {
 } from '@coaching/core/plans/outline';
 import { DRAFT_EXERCISES, type PlanInput } from '@coaching/core/plans/plan-input';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
-import { isDeepStrictEqual } from 'node:util';
 import { inTransaction, type Deps } from '../../deps';
 import type { Sendable } from '../../http/api';
 import type { Viewer } from '../account/sessions';
@@ -53,7 +53,7 @@ async function assertAlreadyStored({ db }: Deps, id: string, plan: PlanInput): P
   const [stored] = await db.select().from(plans).where(eq(plans.id, id));
   if (!stored || stored.status === 'removed')
     throw new Refusal('conflict', 'Tento plán medzitým niekto odstránil.');
-  if (stored.status !== plan.status || !isDeepStrictEqual(contentOf(stored), contentOf(plan))) {
+  if (stored.status !== plan.status || !readsTheSame(stored, plan)) {
     throw new Refusal('conflict', 'Tento plán medzitým upravil niekto iný.');
   }
 }

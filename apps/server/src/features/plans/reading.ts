@@ -1,9 +1,8 @@
-import type { ExerciseCard } from '@coaching/core/content/exercise-card';
 import { isAdmitted } from '@coaching/core/http/audience';
 import type { Page, PageQuery } from '@coaching/core/http/paging';
 import { found } from '@coaching/core/http/refusal';
 import type { CoachPlan, CoachPlanSummary } from '@coaching/core/plans/contract';
-import { looksOf, namedExerciseIds } from '@coaching/core/plans/outline';
+import { cardsById, looksOf, namedExerciseIds } from '@coaching/core/plans/outline';
 import type { PlanSummary } from '@coaching/core/plans/plan';
 import type { PlanStatus } from '@coaching/core/plans/plan-input';
 import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
@@ -47,16 +46,12 @@ const selectPlan = prepared((db, params: Params<{ id: string }>) =>
     .where(and(eq(id, params.id), isKept)),
 );
 
-function byId(cards: ExerciseCard[]): Map<string, ExerciseCard> {
-  return new Map(cards.map((card) => [card.id, card]));
-}
-
 async function summarise<Row extends Pick<PlanRow, 'contentIds'>>(
   deps: Deps,
   viewer: Viewer,
   page: Page<Row>,
 ): Promise<Page<Row & Pick<PlanSummary, 'locked' | 'posterUrl' | 'equipment'>>> {
-  const cards = byId(
+  const cards = cardsById(
     await exerciseCards(deps, viewer, [...new Set(page.items.flatMap((row) => row.contentIds))]),
   );
   const locked = !isAdmitted(viewer, 'member', deps.now());
@@ -83,5 +78,5 @@ export async function describePlan(deps: Deps, viewer: Viewer, planId: string): 
   const shown = stored?.status === 'published' || isAdmitted(viewer, 'coach', deps.now());
   const plan = found(shown ? stored : undefined, 'Tento plán už nie je dostupný.');
   const library = await exerciseCards(deps, viewer, namedExerciseIds(plan.days));
-  return { ...plan, ...looksOf(plan.contentIds, byId(library)), library, locked: false };
+  return { ...plan, ...looksOf(plan.contentIds, cardsById(library)), library, locked: false };
 }

@@ -1,0 +1,19 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '@/components/data/loaded';
+import { MemberView } from '@/components/planning/member-view';
+import { Screen } from '@/components/ui/screen';
+import { useCoachPlan } from '@/hooks/planning/use-coach-plan';
+
+export default function PlanPreviewRoute() {
+  const { t } = useTranslation('planning');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { resource, draft } = useCoachPlan(id);
+  return (
+    <Screen back title={t('preview.title')} subtitle={t('preview.text')}>
+      <Loaded resource={{ ...resource, data: draft ?? resource.data }}>
+        {(plan) => <MemberView plan={plan} />}
+      </Loaded>
+    </Screen>
+  );
+}

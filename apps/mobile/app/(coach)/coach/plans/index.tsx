@@ -1,0 +1,34 @@
+import { plansApi } from '@coaching/core/plans/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedList } from '@/components/data/paged-list';
+import { CoachPlanCard } from '@/components/planning/coach-plan-card';
+import { NewPlanForm } from '@/components/planning/new-plan-form';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Sheet } from '@/components/ui/sheet';
+import { useResource } from '@/hooks/use-resource';
+
+export default function CoachPlansRoute() {
+  const { t } = useTranslation('planning');
+  const plans = useResource(plansApi.coachList);
+  const [creating, setCreating] = useState(false);
+  return (
+    <Screen
+      back
+      title={t('list.title')}
+      scroll={false}
+      footer={<Button icon="add" label={t('list.new')} onPress={() => setCreating(true)} />}
+    >
+      <PagedList
+        list={plans}
+        row={(plan) => <CoachPlanCard plan={plan} />}
+        empty={<Notice icon="calendar-outline" title={t('list.empty')} text={t('list.emptyText')} />}
+      />
+      <Sheet open={creating} onClose={() => setCreating(false)} title={t('list.new')}>
+        <NewPlanForm onMade={() => setCreating(false)} />
+      </Sheet>
+    </Screen>
+  );
+}

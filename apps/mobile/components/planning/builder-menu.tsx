@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/icon-button';
+import { MenuRow } from '@/components/ui/menu-row';
+import { Sheet } from '@/components/ui/sheet';
+import { Stack } from '@/components/ui/stack';
+import type { PlanActions } from '@/hooks/planning/use-plan-actions';
+import type { PlanEditor } from '@/hooks/planning/use-plan-editor';
+
+export function BuilderMenu({
+  editor: { plan, isDirty },
+  actions,
+}: {
+  editor: PlanEditor;
+  actions: PlanActions;
+}) {
+  const { t } = useTranslation('planning');
+  const [open, setOpen] = useState(false);
+  const choose = (action: () => void) => () => {
+    setOpen(false);
+    action();
+  };
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label={t('builder.menu')} onPress={() => setOpen(true)} />
+      <Sheet open={open} onClose={() => setOpen(false)} title={t('builder.menu')}>
+        <Stack gap="sm">
+          <MenuRow icon="copy-outline" label={t('builder.copy')} onPress={choose(actions.copy)} />
+          {plan.status === 'published' && (
+            <MenuRow
+              icon="eye-off-outline"
+              label={t('builder.unpublish')}
+              onPress={choose(() => actions.save('draft'))}
+            />
+          )}
+          {isDirty && (
+            <MenuRow
+              icon="close-circle-outline"
+              label={t('discard.label')}
+              onPress={choose(actions.discard)}
+            />
+          )}
+          <MenuRow icon="trash-outline" danger label={t('remove.label')} onPress={choose(actions.remove)} />
+        </Stack>
+      </Sheet>
+    </>
+  );
+}

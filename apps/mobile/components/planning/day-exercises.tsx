@@ -1,0 +1,73 @@
+import type { ContentSummary } from '@coaching/core/content/item';
+import { changeDay } from '@coaching/core/plans/edit-days';
+import { addExercises, removeExercise } from '@coaching/core/plans/edit-exercises';
+import type { PlanDay, PlanExercise } from '@coaching/core/plans/plan';
+import { PLAN_LIMITS } from '@coaching/core/plans/plan-input';
+import { supersetsOf } from '@coaching/core/training/steps';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ExercisePicker } from '@/components/exercises/exercise-picker';
+import { Button } from '@/components/ui/button';
+import { useColors } from '@/hooks/use-colors';
+import type { PlanEditor } from '@/hooks/planning/use-plan-editor';
+import { ExerciseRow } from './exercise-row';
+import type { EditRows } from './row-editing';
+
+export function DayExercises({ editor, day }: { editor: PlanEditor; day: PlanDay }) {
+  const { t } = useTranslation('planning');
+  const { divider } = useColors();
+  /** While the picker is open: the rows from before, which a second tap must not take away. */
+  const [earlier, setEarlier] = useState<PlanExercise[]>();
+  const added = day.exercises.filter((row) => !earlier?.some(({ id }) => id === row.id));
+  const editRows: EditRows = (change, typingIn) =>
+    editor.editDays(
+      (days) => changeDay(days, day, (each) => ({ ...each, exercises: change(each.exercises) })),
+      typingIn && `${day.week} ${typingIn}`,
+    );
+
+  function toggle(exercise: ContentSummary) {
+    const row = added.find(({ contentId }) => contentId === exercise.id);
+    editRows((rows) => (row ? removeExercise(rows, row.id) : addExercises(rows, [exercise.id], randomUUID)));
+    editor.learn(exercise);
+  }
+
+  const groups = supersetsOf(day.exercises);
+  return (
+    <>
+      {groups.flatMap((group, place) =>
+        group.map((row, index) => (
+          <ExerciseRow
+            key={row.id}
+            editor={editor}
+            row={row}
+            editRows={editRows}
+            superset={group.length > 1 ? `${index + 1}/${group.length}` : undefined}
+            isFirst={place === 0 && index === 0}
+            isLast={row === day.exercises.at(-1)}
+          />
+        )),
+      )}
+      <View style={[styles.foot, { borderColor: divider }]}>
+        <Button
+          variant="outline"
+          size="sm"
+          icon="add"
+          label={t('exercise.add')}
+          disabled={day.exercises.length >= PLAN_LIMITS.exercisesPerDay}
+          onPress={() => setEarlier(day.exercises)}
+        />
+      </View>
+      <ExercisePicker
+        open={earlier !== undefined}
+        title={t('exercise.add')}
+        tickedIds={added.map(({ contentId }) => contentId)}
+        onClose={() => setEarlier(undefined)}
+        onPick={toggle}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ foot: { padding: 12, borderTopWidth: StyleSheet.hairlineWidth } });
