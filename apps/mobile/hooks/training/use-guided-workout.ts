@@ -25,16 +25,16 @@ export interface GuidedWorkout extends Standpoint {
   undoSet(set: LoggedSet): void;
 }
 
-/** Undefined when the day has no exercise to show. */
-export function useGuidedWorkout(session: Session): GuidedWorkout | undefined {
+/** Undefined without a session, and when its day has no exercise to show. */
+export function useGuidedWorkout(session: Session | undefined): GuidedWorkout | undefined {
   const book = useLogbook();
-  const { place } = session;
-  const log = book.logOf(slotKey(place));
+  const log = session && book.logOf(slotKey(session.place));
   const earlier = useMemo(() => book.history().filter((other) => other !== log), [book, log]);
   const isLogging = useRef(false);
   const sets = liveSets(log);
-  const standpoint = standpointOf(session, sets, earlier);
+  const standpoint = session && standpointOf(session, sets, earlier);
   if (!standpoint) return undefined;
+  const { place } = session;
   const { steps, step, entry, card, target } = standpoint;
 
   const update = (change: (session: Session) => Session): void => {

@@ -8,7 +8,6 @@ export const training = {
   },
   week: 'Týždeň {{week}}',
   day: 'Deň {{day}}',
-  weekAndDay: 'Týždeň {{week}} · deň {{day}}',
   exercises_one: '{{count}} cvik',
   exercises_few: '{{count}} cviky',
   exercises_many: '{{count, number}} cviku',
@@ -85,7 +84,6 @@ export const training = {
     perWeekSummary: 'Za posledných {{weeks}} týždňov: {{workouts}}',
     unfinished: 'Nedokončený',
     export: 'Exportovať do CSV',
-    stale: 'Tréningy z iných zariadení sa teraz nepodarilo načítať.',
   },
   record: {
     title: 'Vaše rekordy',

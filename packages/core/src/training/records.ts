@@ -1,5 +1,5 @@
 import type { LoggedSet, WorkoutLog } from './contract';
-import { liveSets, trainedAt } from './log';
+import { liveSets, slotKey, trainedAt } from './log';
 import type { Amounts } from './prefill';
 
 /** Past this many repetitions the estimate of a single one means little. */
@@ -23,6 +23,7 @@ const MEASURES = Object.keys(SCORES) as Measure[];
 
 /** One exercise in one workout. */
 export interface Performance {
+  slot: string;
   at: string;
   sets: LoggedSet[];
 }
@@ -42,7 +43,7 @@ export function performancesOf(history: WorkoutLog[], contentId: string): Perfor
   const performances: Performance[] = [];
   for (const log of history) {
     const sets = log.sets.filter((set) => set.contentId === contentId && !set.removed);
-    if (sets.length > 0) performances.push({ at: trainedAt(log), sets });
+    if (sets.length > 0) performances.push({ slot: slotKey(log), at: trainedAt(log), sets });
   }
   return performances;
 }
@@ -56,7 +57,7 @@ export function lastTimeOf(history: WorkoutLog[], contentId: string, entryId: st
 }
 
 /** The best by each measure that applies, dated by when it was first reached. */
-export function recordsOf(performances: Performance[]): PersonalRecord[] {
+export function recordsOf(performances: Omit<Performance, 'slot'>[]): PersonalRecord[] {
   return MEASURES.flatMap((measure) => {
     let record: PersonalRecord | undefined;
     for (const { at, sets } of performances) {

@@ -1,6 +1,17 @@
 import { expect, test } from 'vitest';
 import { day, row } from '../plans/testing/parts';
-import { afterSet, afterUndo, newSession, standpointOf, withDraft, withSetCount, withSwap } from './session';
+import {
+  afterCountdown,
+  afterSet,
+  withCountdown,
+  withLongerCountdown,
+  afterUndo,
+  newSession,
+  standpointOf,
+  withDraft,
+  withSetCount,
+  withSwap,
+} from './session';
 import { aLog, aSet } from './testing/samples';
 import { nudge, readTyped } from './typed-set';
 
@@ -40,7 +51,7 @@ test('a set starts the rest, and the last one does not', () => {
     const { steps, step } = standpointOf(session, sets, [])!;
     return afterSet(session, steps, step!, 1000).countdown;
   };
-  expect(restAfter([])).toEqual({ kind: 'rest', startedAt: 1000, endsAt: 91_000 });
+  expect(restAfter([])).toEqual({ kind: 'rest', entryId: 'a', startedAt: 1000, endsAt: 91_000 });
   expect(restAfter([squat(), squat(), squat()])).toBeNull();
 });
 
@@ -77,4 +88,10 @@ test('the steppers keep the decimal comma and stop at the least value', () => {
     '',
     '1',
   ]);
+});
+
+test('a hold leaves its real length in the field', () => {
+  const holding = withLongerCountdown(withCountdown(session, { kind: 'hold', entryId: 'b' }, 45, 0));
+  const amountAt = (now: number) => afterCountdown(holding, now).drafts.b?.amount;
+  expect([1000, 38_200, 500_000].map(amountAt)).toEqual([undefined, '38', '60']);
 });

@@ -9,8 +9,13 @@ import { parseReps, type Target } from './reps';
 import { restSecondsBetween, stepAfter, stepsOf, type Step } from './steps';
 import { asTyped, type TypedSet } from './typed-set';
 
+const EXTENSION_MS = 15_000;
+const SHORTEST_HOLD = 3;
+
 export interface Countdown {
   kind: 'rest' | 'hold';
+  /** The line that is being held, or that the rest follows. */
+  entryId: string;
   startedAt: number;
   endsAt: number;
 }
@@ -70,6 +75,8 @@ export interface Standpoint {
   lastTime: LoggedSet[];
   suggestion: Suggestion | undefined;
   typed: TypedSet;
+  /** Has a weight field: always with weights, and with bodyweight once a load was added. */
+  isLoaded: boolean;
 }
 
 /** `earlier` is the history without this workout. Undefined for a day with no exercise. */
@@ -96,7 +103,9 @@ export function standpointOf(
       : suggestWeight(lastTime, { target, sets: entry.sets, equipment: card.equipment });
   const typed = { ...asTyped(prefill({ target, today, lastTime })), ...session.drafts[entry.id] };
   const upcoming = stepAfter(steps, entry.id, (other) => other.entry !== entry);
-  return { steps, entry, card, step, upcoming, target, lastTime, suggestion, typed };
+  const isLoaded =
+    card.load === 'weight' || typed.weight !== '' || session.drafts[entry.id]?.weight !== undefined;
+  return { steps, entry, card, isLoaded, step, upcoming, target, lastTime, suggestion, typed };
 }
 
 export function withDraft(session: Session, entryId: string, draft: Partial<TypedSet>): Session {
@@ -117,21 +126,33 @@ export function withSetCount(session: Session, entryId: string, count: number): 
 
 export function withCountdown(
   session: Session,
-  kind: Countdown['kind'],
+  what: Pick<Countdown, 'kind' | 'entryId'>,
   seconds: number,
   now: number,
 ): Session {
   return {
     ...session,
-    countdown: seconds > 0 ? { kind, startedAt: now, endsAt: now + seconds * 1000 } : null,
+    countdown: seconds > 0 ? { ...what, startedAt: now, endsAt: now + seconds * 1000 } : null,
   };
+}
+
+export function withLongerCountdown({ countdown, ...session }: Session): Session {
+  return { ...session, countdown: countdown && { ...countdown, endsAt: countdown.endsAt + EXTENSION_MS } };
+}
+
+/** A hold that ends, in time or early, leaves its real length in the field. One stopped at once was a slip. */
+export function afterCountdown({ countdown, ...rest }: Session, now: number): Session {
+  const session = { ...rest, countdown: null };
+  if (countdown?.kind !== 'hold') return session;
+  const held = Math.round((Math.min(now, countdown.endsAt) - countdown.startedAt) / 1000);
+  return held < SHORTEST_HOLD ? session : withDraft(session, countdown.entryId, { amount: String(held) });
 }
 
 /** Moves on from a set that has just been logged, and starts the rest. */
 export function afterSet(session: Session, steps: Step[], done: Step, now: number): Session {
   const next = stepAfter(steps, done.entry.id, (other) => other !== done);
   const moved = { ...withoutDraft(session, done.entry.id), focus: null };
-  return withCountdown(moved, 'rest', restSecondsBetween(done, next), now);
+  return withCountdown(moved, { kind: 'rest', entryId: done.entry.id }, restSecondsBetween(done, next), now);
 }
 
 /** An undone set goes back into the fields, ready to be put right. */

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { ExportButton } from '@/components/history/export-button';
+import { HistoryPanes } from '@/components/history/history-panes';
+import { WithHistory } from '@/components/history/with-history';
+import { Screen } from '@/components/ui/screen';
+
+export default function HistoryRoute() {
+  const { t } = useTranslation('training');
+  return (
+    <Screen back title={t('history.open')} scroll={false} action={<ExportButton />}>
+      <WithHistory>{(history) => <HistoryPanes history={history} />}</WithHistory>
+    </Screen>
+  );
+}

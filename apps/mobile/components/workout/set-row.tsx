@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { radius, sizes, spacing } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+type Props = {
+  number: number;
+  value: string;
+  hint?: string;
+  isCurrent?: boolean;
+  /** Only a logged set can be corrected. */
+  onCorrect?: () => void;
+  trailing?: ReactNode;
+};
+
+export function SetRow({ number, value, hint, isCurrent, onCorrect, trailing }: Props) {
+  const { t } = useTranslation('workout');
+  const colors = useColors();
+  const ink = { color: isCurrent ? colors.onPrimaryTint : colors.muted };
+  const content = (
+    <>
+      <Text variant="label" style={[styles.number, ink]}>
+        {number}
+      </Text>
+      <Row grow wrap between gap="none" style={styles.words}>
+        <Text style={[(onCorrect || isCurrent) && styles.strong, !onCorrect && ink]}>{value}</Text>
+        {hint ? (
+          <Text variant="meta" style={ink}>
+            {hint}
+          </Text>
+        ) : null}
+      </Row>
+      {onCorrect && !trailing && <Icon name="create-outline" size={18} tone="muted" />}
+    </>
+  );
+  return (
+    <Row gap="none" style={[styles.row, isCurrent && { backgroundColor: colors.primaryTint }]}>
+      {onCorrect ? (
+        <Touchable aria-label={t('set.correct', { number, value })} onPress={onCorrect} style={styles.body}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.body}>
+          {content}
+        </View>
+      )}
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderRadius: radius.control },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.target,
+    paddingLeft: 12,
+    paddingRight: spacing.sm,
+  },
+  number: { minWidth: 18 },
+  words: { columnGap: spacing.sm },
+  strong: { fontWeight: '700' },
+});

@@ -1,0 +1,79 @@
+import { slotKey } from '@coaching/core/training/log';
+import { cardOf } from '@coaching/core/training/session';
+import { useKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { CueList } from '@/components/exercises/cue-list';
+import { Banner } from '@/components/ui/banner';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { Stack } from '@/components/ui/stack';
+import { TextLink } from '@/components/ui/text-link';
+import type { GuidedWorkout } from '@/hooks/training/use-guided-workout';
+import { useAdmitted } from '@/hooks/use-admitted';
+import { confirm } from '@/services/confirm';
+import { showFailure } from '@/services/failure';
+import { markDay } from '@/services/training/logging';
+import { dayName, joinMeta } from '@/utils/training-text';
+import { ExerciseBrief } from './exercise-brief';
+import { ExerciseOptions } from './exercise-options';
+import { ExerciseStrip } from './exercise-strip';
+import { SetTable } from './set-table';
+import { WorkoutClip } from './workout-clip';
+import { WorkoutControls } from './workout-controls';
+
+export function WorkoutScreen({ workout }: { workout: GuidedWorkout }) {
+  const { t } = useTranslation(['workout', 'training']);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const isMember = useAdmitted('member');
+  const scrollRef = useRef<ScrollView>(null);
+  const { session, sets, steps, card, upcoming } = workout;
+  const { place, day } = session;
+  const count = { done: steps.filter((step) => step.logged).length, total: steps.length };
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [card.id]);
+
+  async function finish() {
+    const question = {
+      title: t('finishEarly'),
+      text: t('finishEarlyText', count),
+      cancelLabel: t('keepGoing'),
+    };
+    if (count.done < count.total && !(await confirm({ ...question, confirmLabel: t('finishWorkout') })))
+      return;
+    await markDay(place, 'done');
+    workout.update((current) => ({ ...current, countdown: null }));
+    router.replace(`/history/${slotKey(place)}?finished=1`);
+  }
+  const onFinish = () => void finish().catch(showFailure);
+
+  return (
+    <Screen
+      back
+      title={dayName(place.dayTitle, place.day)}
+      subtitle={joinMeta(t('training:week', { week: place.week }), t('progress', count))}
+      action={<TextLink label={t('finish')} onPress={onFinish} />}
+      footer={<WorkoutControls workout={workout} onFinish={onFinish} />}
+      scrollRef={scrollRef}
+    >
+      {!isMember && <Banner tone="warning" text={t('lapsed')} />}
+      <Stack gap="sm">
+        <ExerciseStrip workout={workout} />
+        <WorkoutClip card={card} next={upcoming && cardOf(session, upcoming.entry, sets)} />
+        <ExerciseBrief workout={workout} />
+        <SetTable workout={workout} />
+        <ExerciseOptions workout={workout} />
+      </Stack>
+      {day.note ? <Banner title={t('coachNote')} text={day.note} /> : null}
+      {isMember && card.cues.length > 0 && (
+        <Section title={t('cues')}>
+          <CueList cues={card.cues} />
+        </Section>
+      )}
+    </Screen>
+  );
+}
