@@ -84,20 +84,26 @@ test('a video that keeps failing says so and offers a retry', async ({ page, ser
   await expectPlaying(page);
 });
 
-test('offline it shows the cues and says why, and plays when the signal is back', async ({
+test('offline it shows the poster and cues and says why, and plays once back online', async ({
   page,
   server,
 }) => {
-  const { member, path, squat } = await publishSquat(server);
-  await openAs(page, server, member, path);
+  const { member, squat } = await publishSquat(server);
+  await openAs(page, server, member);
+  await page.getByRole('searchbox').fill('drep');
+  await button(page, /^Drep/).click();
   await expectPlaying(page);
-  const goOnline = await goOffline(page);
-  await page.reload();
+  await button(page, 'Späť').click();
+
+  // Not `goOffline`, which also turns off the browser's cache, where the poster is.
+  await page.context().setOffline(true);
+  await button(page, /^Drep/).click();
   await expect(text(page, 'Video potrebuje pripojenie na internet.')).toBeVisible();
   await expect(text(page, squat.cues[0])).toBeVisible();
-  await expect(page.getByRole('group', { name: 'Video: Drep' }).locator('img')).toHaveCount(1);
+  const poster = page.getByRole('group', { name: 'Video: Drep' }).locator('img');
+  await expect(poster).toHaveJSProperty('naturalWidth', 640);
   await expectSoundScreen(page, 'player-offline');
-  await goOnline();
+  await page.context().setOffline(false);
   await expectPlaying(page);
 });
 

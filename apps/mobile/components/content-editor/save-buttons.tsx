@@ -12,7 +12,7 @@ type Props = { form: ContentForm; status?: ContentStatus; uploading: boolean };
 
 /** The button that is pressed decides the item's status. */
 export function SaveButtons({ form, status, uploading }: Props) {
-  const { t } = useTranslation(['content', 'common']);
+  const { t } = useTranslation(['content', 'common', 'uploads']);
   const { isSubmitting } = useFormState({ control: form.control });
 
   const saveAs = (next: ContentStatus, label: string, variant: ButtonVariant) => (
@@ -32,7 +32,7 @@ export function SaveButtons({ form, status, uploading }: Props) {
   return (
     <>
       {form.failure && <Banner tone="error" text={form.failure.message} />}
-      {uploading && <Text variant="meta">{t('editor.waiting')}</Text>}
+      {uploading && <Text variant="meta">{t('uploads:incomplete')}</Text>}
       <Row wrap>
         {status === 'retired'
           ? saveAs('retired', t('common:save'), 'outline')

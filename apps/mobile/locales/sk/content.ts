@@ -52,7 +52,6 @@ export const content = {
   },
   editor: {
     preview: 'Náhľad uloženej verzie',
-    waiting: 'Pred uložením dokončite alebo zrušte nahrávanie.',
     title: 'Názov',
     description: 'Popis',
     body: 'Text',
