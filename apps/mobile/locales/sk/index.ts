@@ -5,6 +5,7 @@ import { common } from './common';
 import { community } from './community';
 import { content } from './content';
 import { exercises } from './exercises';
+import { imports } from './imports';
 import { legal } from './legal';
 import { meals } from './meals';
 import { membership } from './membership';
@@ -25,6 +26,7 @@ export const sk = {
   community,
   content,
   exercises,
+  imports,
   legal,
   meals,
   membership,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { CONTENT_STATUSES, LEVELS } from '../content/traits';
 import { endpoint } from '../http/endpoint';
-import { byId, id, instant, listOf } from '../http/fields';
+import { anyText, byId, id, instant, listOf } from '../http/fields';
 import { PLAN_LIMITS } from '../plans/plan-input';
 import { memberListOptions } from './members/options';
 import { exerciseName, sheetPlanInput } from './plans/sheet-plan';
@@ -96,6 +96,8 @@ export const importsApi = {
     audience: 'coach',
     rateShare: 0.05,
     reads: 'multipart',
+    /** The file's name, which titles a plan that has no title above its table. */
+    query: v.object({ name: v.optional(anyText(255)) }),
     output: planPreview,
   }),
   savePlan: endpoint({

@@ -8,7 +8,7 @@ import type { Deps } from '../../deps';
 import { withWorkDir } from '../uploads/disk';
 import { receiveFile } from '../uploads/receive';
 import type { SheetFile } from './read-files';
-import { fileTooLarge } from './sheets/too-large';
+import { fileTooLarge } from '@coaching/core/imports/too-large';
 
 export function receiveSheet(deps: Deps, request: FastifyRequest, limits: SheetLimits): Promise<SheetFile> {
   return withWorkDir(deps, async (dir) => {

@@ -15,9 +15,10 @@ import { exportPlan, importPlan, planTemplate, previewPlan } from './plans';
 import { receiveSheet } from './receive-sheet';
 
 export function importRoutes(api: Api, deps: Deps): void {
-  api.on(importsApi.previewPlan, async ({ request }) =>
-    previewPlan(deps, await receiveSheet(deps, request, PLAN_SHEET_LIMITS)),
-  );
+  api.on(importsApi.previewPlan, async ({ request, query }) => {
+    const { name, bytes } = await receiveSheet(deps, request, PLAN_SHEET_LIMITS);
+    return previewPlan(deps, { name: query.name ?? name, bytes });
+  });
   api.on(importsApi.savePlan, ({ viewer, params, body }) => importPlan(deps, viewer, params.id, body));
   api.on(importsApi.planTemplate, planTemplate);
   api.on(importsApi.exportPlan, ({ viewer, params }) => exportPlan(deps, viewer, params.id));

@@ -1,8 +1,8 @@
-import { TZDate } from '@date-fns/tz';
-import { addMonths } from 'date-fns/addMonths';
+import { endOfDay, monthsAfter } from '../../membership/period';
+import { dayOf, startOfDay } from '../../time/calendar';
 import { quoted, wordsOf } from '../sheet';
 import type { MemberColumns } from './columns';
-import { endOfLastDay, isNoDate, readDate, type DateStyle } from './end-date';
+import { isNoDate, readDate, type DateStyle } from './end-date';
 import type { MemberListOptions } from './options';
 import { RowFault } from './row-fault';
 
@@ -37,9 +37,5 @@ export function boughtEnd(
 
   const paid = readDate(paidOn, style);
   if (paid instanceof RowFault) return paid;
-  return endOfLastDay(
-    addMonths(new TZDate(Date.parse(paid.day), 'UTC'), months)
-      .toISOString()
-      .slice(0, 10),
-  );
+  return endOfDay(dayOf(monthsAfter(startOfDay(paid.day), months)));
 }

@@ -1,4 +1,5 @@
-import { momentOfWallTime, shiftDay, startOfDay, type Day } from '../../time/calendar';
+import { endOfDay } from '../../membership/period';
+import { momentOfWallTime, type Day } from '../../time/calendar';
 import { isBlank, quoted, wordsOf, type SheetRow } from '../sheet';
 import { readWrittenDate } from '../written-date';
 import type { MemberColumns } from './columns';
@@ -55,10 +56,6 @@ export function readDate(cell: string, { order, inUtc }: DateStyle): ReadDate | 
   return { day, moment: zone ? new Date(`${day}T${time}${zone}`) : momentOfWallTime(`${day}T${time}`) };
 }
 
-export function endOfLastDay(day: Day): Date {
-  return startOfDay(shiftDay(day, 1));
-}
-
 /**
  * A stated "paid until" wins. Otherwise a subscription is paid only until its next payment,
  * however much later it is due to end.
@@ -76,7 +73,7 @@ export function statedEnd(cells: string[], columns: MemberColumns, style: DateSt
   for (const cell of dates) {
     const date = readDate(cell, style);
     if (date instanceof RowFault) return date;
-    const end = date.moment ?? endOfLastDay(date.day);
+    const end = date.moment ?? endOfDay(date.day);
     if (!earliest || end < earliest) earliest = end;
   }
   return earliest ?? new RowFault('Chýba dátum, dokedy je členstvo zaplatené.');

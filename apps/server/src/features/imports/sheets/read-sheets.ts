@@ -2,7 +2,7 @@ import { Refusal } from '@coaching/core/http/refusal';
 import type { SheetLimits } from '@coaching/core/imports/limits';
 import { tidyCell, type Sheet } from '@coaching/core/imports/sheet';
 import { fileTypeFromBuffer } from 'file-type';
-import { fileTooLarge, tooManyCells, tooManyRows } from './too-large';
+import { fileTooLarge, tooManyCells, tooManyRows } from '@coaching/core/imports/too-large';
 
 export interface SheetKind {
   limits: SheetLimits;

@@ -3,7 +3,7 @@ import type { SheetLimits } from '@coaching/core/imports/limits';
 import { dateCellText } from '@coaching/core/imports/written-date';
 import { unzipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
-import { tooManyCells, unpacksTooLarge } from './too-large';
+import { tooManyCells, unpacksTooLarge } from '@coaching/core/imports/too-large';
 
 const ROW_OR_FILLED_CELL = /<(?:\w+:)?(?:row|c)\s[^<>]*?\br=["']([A-Z]*)(\d+)["'][^<>]*?(\/?)>/g;
 

@@ -1,6 +1,6 @@
-import { Refusal } from '@coaching/core/http/refusal';
-import { MEGABYTE, type SheetLimits } from '@coaching/core/imports/limits';
-import { formatAmount, formatNumber } from '@coaching/core/text/numbers';
+import { Refusal } from '../http/refusal';
+import { MEGABYTE, type SheetLimits } from './limits';
+import { formatAmount, formatNumber } from '../text/numbers';
 
 const megabytes = (bytes: number): string => formatAmount(bytes / MEGABYTE, 'MB');
 

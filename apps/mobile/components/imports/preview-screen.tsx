@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import type { SheetPreview } from '@/hooks/imports/use-sheet-preview';
+
+type Props = { title: string; sheet: SheetPreview<unknown>; footer: ReactNode; children: ReactNode };
+
+export function PreviewScreen({ title, sheet, footer, children }: Props) {
+  const { t } = useTranslation('imports');
+  return (
+    <Screen
+      back
+      scroll={false}
+      title={title}
+      subtitle={sheet.reading?.file.name}
+      action={<IconButton icon="folder-open-outline" label={t('pickAnother')} onPress={sheet.pick} />}
+      footer={footer}
+    >
+      {children}
+    </Screen>
+  );
+}
