@@ -6,6 +6,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { Stack } from '@/components/ui/stack';
 import type { PlanActions } from '@/hooks/planning/use-plan-actions';
 import type { PlanEditor } from '@/hooks/planning/use-plan-editor';
+import { showFailure } from '@/services/failure';
+import { sharePlan } from '@/services/imports/sheets';
 
 export function BuilderMenu({
   editor: { plan, isDirty },
@@ -14,7 +16,7 @@ export function BuilderMenu({
   editor: PlanEditor;
   actions: PlanActions;
 }) {
-  const { t } = useTranslation('planning');
+  const { t } = useTranslation(['planning', 'imports']);
   const [open, setOpen] = useState(false);
   const choose = (action: () => void) => () => {
     setOpen(false);
@@ -26,6 +28,11 @@ export function BuilderMenu({
       <Sheet open={open} onClose={() => setOpen(false)} title={t('builder.menu')}>
         <Stack gap="sm">
           <MenuRow icon="copy-outline" label={t('builder.copy')} onPress={choose(actions.copy)} />
+          <MenuRow
+            icon="download-outline"
+            label={t('imports:plan.export')}
+            onPress={choose(() => sharePlan(plan.id).catch(showFailure))}
+          />
           {plan.status === 'published' && (
             <MenuRow
               icon="eye-off-outline"

@@ -42,6 +42,7 @@ export const imports = {
   },
   members: {
     title: 'Import členov',
+    open: 'Importovať zoznam členov',
     pitch: 'Členovia z vášho webu',
     ownSheet: 'Vlastná tabuľka so stĺpcami E-mail a Platí do.',
     exports: 'Alebo export z WooCommerce, Paid Memberships Pro, MemberPress, FAPI Member či SimpleShopu.',

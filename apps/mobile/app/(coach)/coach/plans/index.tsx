@@ -1,4 +1,5 @@
 import { plansApi } from '@coaching/core/plans/contract';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/data/paged-list';
@@ -11,7 +12,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useResource } from '@/hooks/use-resource';
 
 export default function CoachPlansRoute() {
-  const { t } = useTranslation('planning');
+  const { t } = useTranslation(['planning', 'imports']);
   const plans = useResource(plansApi.coachList);
   const [creating, setCreating] = useState(false);
   return (
@@ -19,7 +20,17 @@ export default function CoachPlansRoute() {
       back
       title={t('list.title')}
       scroll={false}
-      footer={<Button icon="add" label={t('list.new')} onPress={() => setCreating(true)} />}
+      footer={
+        <>
+          <Button icon="add" label={t('list.new')} onPress={() => setCreating(true)} />
+          <Button
+            variant="ghost"
+            icon="document-outline"
+            label={t('imports:plan.open')}
+            onPress={() => router.push('/coach/plans/import')}
+          />
+        </>
+      }
     >
       <PagedList
         list={plans}
