@@ -1,1 +1,31 @@
-export const moderation = {} as const;
+export const moderation = {
+  reportTitle: { message: 'Nahlásiť správu', user: 'Nahlásiť používateľa' },
+  reason: 'Dôvod',
+  reasons: { spam: 'Spam', abuse: 'Urážky alebo obťažovanie', other: 'Iné' },
+  note: 'Poznámka (nepovinná)',
+  submit: 'Odoslať nahlásenie',
+  sent: 'Ďakujeme, nahlásenie posúdime',
+  title: 'Nahlásenia',
+  statuses: { open: 'Otvorené', actioned: 'Vyriešené', dismissed: 'Zamietnuté' },
+  noReports: {
+    title: 'Žiadne nahlásenia',
+    text: 'Keď niekto nahlási správu alebo používateľa, uvidíte to tu.',
+  },
+  inRoom: 'Správa v miestnosti {{name}}',
+  inConversation: 'Súkromná správa',
+  ofProfile: 'Profil používateľa',
+  reportedBy: 'Nahlásenie od: {{name}}, {{when}}',
+  isSuspended: 'Pozastavený účet',
+  isRemoved: 'Správa je odstránená',
+  verdicts: { dismiss: 'Zamietnuť', removeMessage: 'Odstrániť správu', suspendUser: 'Pozastaviť účet' },
+  questions: {
+    removeMessage: { title: 'Odstrániť správu?', text: 'Zmizne všetkým. Jej kópia zostane v nahlásení.' },
+    suspendUser: {
+      title: 'Pozastaviť účet {{name}}?',
+      text: 'Používateľ bude môcť čítať, ale nie prispievať.',
+    },
+  },
+  suspensions: 'Pozastavené účty',
+  noSuspensions: { title: 'Žiadny účet nie je pozastavený', text: 'Účet pozastavíte pri nahlásení.' },
+  lift: 'Obnoviť',
+} as const;

@@ -12,6 +12,7 @@ export const profile = {
     people: 'Ľudia',
     questions: 'Otázky členov',
     reports: 'Nahlásenia',
+    suspensions: 'Pozastavené účty',
     members: 'Členovia',
     rooms: 'Miestnosti',
     partners: 'Partneri a výplaty',

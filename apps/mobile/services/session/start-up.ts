@@ -1,4 +1,5 @@
 import { watchPurchases } from '../billing/purchases';
+import { followCommunity } from '../community/live';
 import { onWake } from '../connection';
 import { watchAccess } from '../membership/access-watch';
 import { outbox } from '../offline/outbox';
@@ -13,7 +14,13 @@ function keepInStep(): () => void {
 }
 
 /** What runs while someone is signed in. Each may give the way to stop it. The outbox's first flush comes last. */
-const SERVICES: (() => (() => void) | void)[] = [watchAccess, watchPurchases, stayConnected, keepInStep];
+const SERVICES: (() => (() => void) | void)[] = [
+  watchAccess,
+  watchPurchases,
+  followCommunity,
+  stayConnected,
+  keepInStep,
+];
 
 export function startServices(): () => void {
   const stops = SERVICES.map((start) => start());

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import type { Database, Db } from '../db/database';
 
@@ -23,9 +23,14 @@ export interface Events {
   subscribe<Payload>(to: Topic<Payload>, handler: (payload: Payload) => unknown): void;
 }
 
+/** Publishes from within another statement, once for each row that selects it. */
+export function publication<Payload>(to: Topic<Payload>, payload: Payload): SQL {
+  return sql`pg_notify(${CHANNEL}, ${JSON.stringify([to.name, payload])})`;
+}
+
 /** Inside a transaction, the event goes out only if and when that commits. */
 export async function publish<Payload>(db: Db, to: Topic<Payload>, payload: Payload): Promise<void> {
-  await db.execute(sql`select pg_notify(${CHANNEL}, ${JSON.stringify([to.name, payload])})`);
+  await db.execute(sql`select ${publication(to, payload)}`);
 }
 
 /** Many events in one query. */

@@ -1,11 +1,13 @@
 import { Tabs } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { TabBar, tabIcon, useTabOptions } from '@/components/ui/tab-options';
+import { useUnreadConversations } from '@/hooks/community/use-unread-conversations';
 import { usePaywallAfterSignIn } from '@/hooks/use-paywall-after-sign-in';
 
 export default function TabsLayout() {
   const { t } = useTranslation();
   usePaywallAfterSignIn();
+  const unread = useUnreadConversations();
   return (
     <Tabs screenOptions={useTabOptions()} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" options={{ title: t('tabs.content'), tabBarIcon: tabIcon('home') }} />
@@ -17,7 +19,11 @@ export default function TabsLayout() {
       <Tabs.Screen name="legal" options={{ title: t('tabs.legal'), tabBarIcon: tabIcon('briefcase') }} />
       <Tabs.Screen
         name="community"
-        options={{ title: t('tabs.community'), tabBarIcon: tabIcon('chatbubbles') }}
+        options={{
+          title: t('tabs.community'),
+          tabBarIcon: tabIcon('chatbubbles'),
+          tabBarBadge: unread || undefined,
+        }}
       />
       <Tabs.Screen name="profile" options={{ title: t('tabs.profile'), tabBarIcon: tabIcon('person') }} />
     </Tabs>

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { eventsMissed } from '../../adapters/events';
 import type { Deps } from '../../deps';
 import type { Hub } from '../realtime/hub';
@@ -7,8 +7,7 @@ import type { Relay } from './relay';
 
 const LARGEST_BATCH = 50;
 
-/** After a delivery, further messages gather for this many milliseconds and share one write per socket. */
-const GATHERING = 25;
+const LONGEST_GATHERING = 200;
 
 /** Hands happenings to the relay one at a time, in the order of their commits. Gives a function that stops it. */
 export function startDispatch(deps: Deps, hub: Hub, relay: Relay): () => Promise<void> {
@@ -23,8 +22,13 @@ export function startDispatch(deps: Deps, hub: Hub, relay: Relay): () => Promise
     }
     const [first] = waiting.splice(0, ids.length || 1);
     if (first && first.kind !== 'posted') return relay.tell(first);
+    const start = performance.now();
     await relay.deliver(ids);
-    if (waiting.length < LARGEST_BATCH) await sleep(GATHERING);
+    await nextTurn();
+    // A write to a socket costs about the same for one message as for many, so the dearer a delivery was,
+    // the longer the next messages gather to share one.
+    const gathering = Math.min(2 * (performance.now() - start), LONGEST_GATHERING);
+    if (waiting.length < LARGEST_BATCH) await sleep(gathering);
   }
 
   /** Nobody is left believing that there was no news. */

@@ -3,11 +3,12 @@ import type { Message } from '@coaching/core/community/message';
 import { found, Refusal } from '@coaching/core/http/refusal';
 import type { CheckedFrame } from '@coaching/core/realtime/protocol';
 import { eq, sql } from 'drizzle-orm';
-import { inTransaction, type Deps } from '../../deps';
+import { publication } from '../../adapters/events';
+import type { Deps } from '../../deps';
 import type { Sendable } from '../../http/api';
 import type { Viewer } from '../account/sessions';
 import { claimUploads, releaseUploads } from '../uploads/service';
-import { announce } from './happenings';
+import { announce, happened } from './happenings';
 import { messageOf, selectStored, type StoredMessage } from './history';
 import { assertMayWriteTo } from './people';
 import { messages, threads } from './tables';
@@ -23,23 +24,20 @@ async function store(deps: Deps, viewer: Viewer, post: Post): Promise<void> {
   const thread = await requireThread(deps, viewer, post);
   const otherId = participantsOf(thread)?.find((id) => id !== viewer.id);
   if (otherId) await assertMayWriteTo(deps, viewer.id, otherId);
-  await inTransaction(deps, async (tx) => {
-    await claimUploads(tx, viewer, post.imageId ? [post.imageId] : [], 'chat');
-    // The row stays locked until the commit, so messages become visible in the order of their numbers.
-    const [counted] = await tx.db
-      .update(threads)
-      .set({ lastSeq: sql`${threads.lastSeq} + 1`, lastMessageAt: tx.now() })
-      .where(eq(threads.id, thread.id))
-      .returning();
-    const { lastSeq: seq, lastMessageAt: createdAt } = found(counted, NO_ROOM);
-    const { id, text, imageId } = post;
-    const made = await tx.db
-      .insert(messages)
-      .values({ id, text, imageId, threadId: thread.id, seq, senderId: viewer.id, createdAt })
-      .onConflictDoNothing({ target: messages.id })
-      .returning({ id: messages.id });
-    if (made.length > 0) await announce(tx.db, { kind: 'posted', id });
-  });
+  const { id, text, imageId = null } = post;
+  await claimUploads(deps, viewer, imageId ? [imageId] : [], 'chat');
+  // The thread's row stays locked until the commit, so messages become visible in the order of their numbers.
+  // Being one statement, it does not hold that lock while this process is busy writing to sockets.
+  await deps.db.execute(sql`
+    with counted as (
+      update ${threads} set last_seq = last_seq + 1, last_message_at = ${deps.now().toISOString()}
+      where id = ${thread.id} returning *
+    ), made as (
+      insert into ${messages} (id, thread_id, seq, sender_id, text, image_id, created_at)
+      select ${id}, id, last_seq, ${viewer.id}, ${text}, ${imageId}, last_message_at from counted
+      on conflict (id) do nothing returning id
+    )
+    select ${publication(happened, { kind: 'posted', id })} from made`);
 }
 
 /** Stores the message once, however often it is sent. */
@@ -51,12 +49,12 @@ export async function postMessage(
   let stored = await findMessage(deps, post.id);
   if (!stored) {
     await store(deps, viewer, post);
-    stored = await findMessage(deps, post.id);
+    stored = found(await findMessage(deps, post.id), NO_ROOM);
   }
-  if (stored && stored.senderId !== viewer.id) {
+  if (stored.senderId !== viewer.id) {
     throw new Refusal('conflict', 'Správa s týmto identifikátorom už existuje.');
   }
-  return { message: stored && !stored.removed ? messageOf(deps, stored.thread, stored) : null };
+  return { message: stored.removed ? null : messageOf(deps, stored.thread, stored) };
 }
 
 /** Call it inside a transaction. */

@@ -1,0 +1,87 @@
+import { newPost } from '@coaching/core/community/frames';
+import { threadIdOf, type Place } from '@coaching/core/community/message';
+import { check } from '@coaching/core/http/check';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+import { FieldError } from '@/components/ui/field-error';
+import { IconButton } from '@/components/ui/icon-button';
+import { InputBox } from '@/components/ui/input-box';
+import { Row, Stack } from '@/components/ui/stack';
+import { AttachmentList } from '@/components/uploads/attachment-list';
+import { spacing } from '@/constants/theme';
+import { useDraft } from '@/hooks/community/use-draft';
+import { useAttachments } from '@/hooks/use-attachments';
+import { messageOf } from '@/services/api/client';
+import { queuePost } from '@/services/community/actions';
+import { showToast } from '@/services/toast';
+
+/** In a browser the box grows with its text, Enter sends, and Shift+Enter starts a line. */
+function browserProps(send: () => void): object {
+  const onKeyPress = (event: KeyboardEvent & { nativeEvent: KeyboardEvent }) => {
+    if (event.key !== 'Enter' || event.shiftKey || event.nativeEvent.isComposing) return;
+    event.preventDefault();
+    send();
+  };
+  return { rows: 1, onKeyPress, style: [styles.input, { fieldSizing: 'content' }] };
+}
+
+export function Composer({ place }: { place: Place }) {
+  const { t } = useTranslation(['community', 'common']);
+  const [text, setText] = useDraft(threadIdOf(place));
+  const attachments = useAttachments('chat');
+  const [imageId] = attachments.ids;
+  const error = check(newPost.entries.text, text).fields?.input;
+  const isReady = Boolean(text.trim() || imageId) && !error && !attachments.isIncomplete;
+
+  function send(): void {
+    if (!isReady) return;
+    setText('');
+    queuePost(place, { text: text.trim(), imageId }).then(attachments.clear, (failure: unknown) => {
+      setText(text);
+      showToast({ text: messageOf(failure), tone: 'error' });
+    });
+  }
+
+  return (
+    <>
+      <AttachmentList attachments={attachments} />
+      <Row align="end" gap="xs" style={styles.row}>
+        <IconButton
+          icon="image-outline"
+          tone="primary"
+          label={t('composer.attach')}
+          onPress={attachments.pickFromGallery}
+          style={styles.button}
+        />
+        <Stack grow>
+          <InputBox
+            multiline
+            aria-label={t('composer.label')}
+            placeholder={t('composer.placeholder')}
+            value={text}
+            onChangeText={setText}
+            invalid={Boolean(error)}
+            style={styles.input}
+            {...(Platform.OS === 'web' && browserProps(send))}
+          />
+        </Stack>
+        <IconButton
+          icon="arrow-up"
+          variant="filled"
+          label={t('common:send')}
+          disabled={!isReady}
+          onPress={send}
+          style={[styles.button, styles.send]}
+        />
+      </Row>
+      <FieldError error={error} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginLeft: -spacing.sm },
+  input: { maxHeight: 132 },
+  button: { marginBottom: 2 },
+  send: { marginLeft: spacing.xs },
+});

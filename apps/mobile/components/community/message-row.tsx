@@ -1,0 +1,64 @@
+import type { Message } from '@coaching/core/community/message';
+import { formatTime } from '@coaching/core/time/format';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PendingMark } from '@/components/data/pending-mark';
+import { Row, Stack } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { sizes, spacing } from '@/constants/theme';
+import { useMe } from '@/hooks/use-me';
+import type { WaitingPost } from '@/hooks/community/use-thread';
+import { Bubble } from './bubble';
+import { dayLabel } from './day-label';
+import { ProfileLink } from './profile-link';
+
+type Props = { message: Message; opensDay: boolean; opensRun: boolean; onMenu: (message: Message) => void };
+
+export const MessageRow = memo(function MessageRow({ message, opensDay, opensRun, onMenu }: Props) {
+  const { senderId, senderName, senderAvatarUrl, text, imageUrl, createdAt, roomId } = message;
+  const content = { text, imageUrl, time: formatTime(createdAt) };
+  const isOwn = useMe().id === senderId;
+  return (
+    <View style={opensRun ? styles.run : styles.next}>
+      {opensDay && (
+        <Text variant="label" tone="muted" center style={styles.day}>
+          {dayLabel(createdAt)}
+        </Text>
+      )}
+      {isOwn ? (
+        <Bubble {...content} />
+      ) : (
+        <Row gap="none" align="start">
+          {roomId ? (
+            <View style={styles.gutter}>
+              {opensRun && <ProfileLink id={senderId} displayName={senderName} avatarUrl={senderAvatarUrl} />}
+            </View>
+          ) : null}
+          <Bubble
+            {...content}
+            name={roomId && opensRun ? senderName : undefined}
+            onMenu={() => onMenu(message)}
+          />
+        </Row>
+      )}
+    </View>
+  );
+});
+
+export function WaitingRow({ post }: { post: WaitingPost }) {
+  const { t } = useTranslation('community');
+  return (
+    <Stack gap="xs" align="end" style={styles.next}>
+      <Bubble text={post.input.body.text || t('image')} />
+      <PendingMark entry={post} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  run: { paddingTop: 12 },
+  next: { paddingTop: spacing.xs },
+  day: { paddingBottom: 12 },
+  gutter: { width: sizes.target },
+});

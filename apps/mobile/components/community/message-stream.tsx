@@ -1,0 +1,58 @@
+import type { Message } from '@coaching/core/community/message';
+import type { Page } from '@coaching/core/http/paging';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '@/components/data/loaded';
+import { Button } from '@/components/ui/button';
+import { List } from '@/components/ui/list';
+import { Notice } from '@/components/ui/notice';
+import type { Resource } from '@/hooks/use-resource';
+import type { WaitingPost } from '@/hooks/community/use-thread';
+import { MessageRow, WaitingRow } from './message-row';
+import { streamRows, type StreamRow } from './stream-rows';
+
+type Props = { history: Resource<Page<Message>>; waiting: WaitingPost[]; onMenu: (message: Message) => void };
+
+const AS_CHAT = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
+
+export function MessageStream({ history, waiting, onMenu }: Props) {
+  const { t } = useTranslation('community');
+  const list = useRef<FlashListRef<StreamRow>>(null);
+  const { data, error, loadMore } = history;
+  const rows = useMemo(() => streamRows(data?.items ?? [], waiting), [data, waiting]);
+  const loadOlder = () => data?.nextCursor && void loadMore();
+
+  const lastWritten = waiting.at(-1)?.id;
+  useEffect(() => {
+    if (lastWritten) void list.current?.scrollToEnd({ animated: false });
+  }, [lastWritten]);
+
+  if (rows.length === 0) {
+    return (
+      <Loaded resource={history}>
+        {() => <Notice icon="chatbubble-outline" title={t('noMessages.title')} text={t('noMessages.text')} />}
+      </Loaded>
+    );
+  }
+  return (
+    <List
+      ref={list}
+      data={rows}
+      keyExtractor={({ id }) => id}
+      getItemType={({ post }) => (post ? 'waiting' : 'sent')}
+      renderItem={({ item }) =>
+        item.post ? <WaitingRow post={item.post} /> : <MessageRow {...item} onMenu={onMenu} />
+      }
+      header={error && data?.nextCursor && <Button variant="ghost" label={t('older')} onPress={loadOlder} />}
+      ItemSeparatorComponent={null}
+      maintainVisibleContentPosition={AS_CHAT}
+      onStartReached={loadOlder}
+      onStartReachedThreshold={0.5}
+    />
+  );
+}

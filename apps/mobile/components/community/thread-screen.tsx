@@ -1,0 +1,54 @@
+import type { Message, Place } from '@coaching/core/community/message';
+import { useSelector } from '@legendapp/state/react';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/banner';
+import { Screen } from '@/components/ui/screen';
+import { useAdmitted } from '@/hooks/use-admitted';
+import { useMe } from '@/hooks/use-me';
+import { useOnline } from '@/hooks/use-online';
+import { useThread } from '@/hooks/community/use-thread';
+import { realtime } from '@/services/realtime/realtime';
+import { Composer } from './composer';
+import { MessageMenu } from './message-menu';
+import { MessageStream } from './message-stream';
+
+type Props = Place & { title?: string; subtitle?: string; action?: ReactNode; closed?: boolean };
+
+function ComposerOrReason({ place, closed }: { place: Place; closed?: boolean }) {
+  const { t } = useTranslation(['community', 'common']);
+  const { suspended } = useMe();
+  if (!useAdmitted('member')) {
+    return (
+      <Banner
+        text={t('composer.locked')}
+        action={{ label: t('common:unlock'), onPress: () => router.push('/paywall') }}
+      />
+    );
+  }
+  if (suspended) return <Banner tone="warning" text={t('composer.suspended')} />;
+  return closed ? <Banner text={t('composer.closed')} /> : <Composer place={place} />;
+}
+
+export function ThreadScreen({ roomId, conversationId, closed, subtitle, ...header }: Props) {
+  const { t } = useTranslation(['community', 'common']);
+  const place = useMemo(() => ({ roomId, conversationId }), [roomId, conversationId]);
+  const { history, waiting } = useThread(place);
+  const [chosen, setChosen] = useState<Message>();
+  const lineState = t(useOnline() ? 'reconnecting' : 'common:offline');
+  const isRefused = history.error?.isTemporary === false;
+
+  return (
+    <Screen
+      back
+      {...header}
+      subtitle={useSelector(realtime.connected.get) ? subtitle : lineState}
+      scroll={false}
+      footer={!isRefused && <ComposerOrReason place={place} closed={closed} />}
+    >
+      <MessageStream history={history} waiting={waiting} onMenu={setChosen} />
+      {chosen && <MessageMenu message={chosen} onClose={() => setChosen(undefined)} />}
+    </Screen>
+  );
+}
