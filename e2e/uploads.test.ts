@@ -1,0 +1,123 @@
+import { contentApi } from '@coaching/core/content/contract';
+import type { Page, Route } from '@playwright/test';
+import { sampleClip, tinyPng } from '../apps/server/src/features/uploads/testing/files';
+import { film, HEVC } from '../apps/server/src/features/uploads/testing/videos';
+import { hasFfmpeg } from '../apps/server/src/features/uploads/video/ffmpeg';
+import { expect, openAs, test } from './testing/fixtures';
+import { button, expectSoundScreen, goOffline, text } from './testing/screen';
+
+const UPLOADS = '**/v1/uploads?*';
+const clip = async (name: string, buffer?: Buffer) => ({
+  name,
+  mimeType: 'video/mp4',
+  buffer: buffer ?? (await sampleClip()),
+});
+const row = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+
+async function choose(page: Page, label: string, files) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
+  await chooser.setFiles(files);
+}
+
+test('clips become draft exercises named after their files, and are published together', async ({
+  page,
+  server,
+}) => {
+  const [coach, member] = [await server.coach(), await server.member()];
+  const waiting = await coach.call(contentApi.create, {
+    body: { category: 'exercise', title: 'Mŕtvy ťah', status: 'draft' },
+  });
+  await openAs(page, server, coach, '/coach/videos');
+  await expect(text(page, 'Z každého videa bude cvik')).toBeVisible();
+  await expectSoundScreen(page, 'clips-empty');
+
+  const cutOff = await clip('výpad.mp4', (await sampleClip()).subarray(0, 9000));
+  await choose(page, 'Vybrať videá', [
+    await clip('01_bulharský_drep.mp4'),
+    cutOff,
+    await clip('mrtvy-tah.MP4'),
+  ]);
+  await expect(row(page, 'Bulharský drep')).toContainText('Koncept · Pripravené');
+  await expect(row(page, 'Mŕtvy ťah')).toContainText('Koncept · Pripravené');
+  await expect(row(page, 'výpad.mp4')).toContainText('Video je poškodené alebo neúplné');
+  await expectSoundScreen(page, 'clips-sent');
+  expect((await member.call(contentApi.list)).items).toEqual([]);
+
+  await button(page, 'Zverejniť 2 cviky').click();
+  await expect(row(page, 'Mŕtvy ťah')).toContainText('Zverejnený');
+  expect((await member.call(contentApi.list, { query: { category: 'exercise' } })).items).toMatchObject([
+    { title: 'Bulharský drep', videoState: 'ready' },
+    { id: waiting.id, videoState: 'ready' },
+  ]);
+});
+
+test('an upload can be cancelled, and a failed one is marked and retried', async ({ page, server }) => {
+  const coach = await server.coach();
+  await openAs(page, server, coach, '/coach/videos');
+  const held: Route[] = [];
+  await page.route(UPLOADS, (route) => void held.push(route));
+  await choose(page, 'Vybrať videá', [
+    await clip('drep.mp4'),
+    await clip('kľuk.mp4'),
+    await clip('zhyb.mp4'),
+  ]);
+  await expect(row(page, 'drep.mp4').getByRole('progressbar')).toBeVisible();
+  await expect(row(page, 'kľuk.mp4')).toContainText('Čaká v poradí');
+
+  await button(page, 'Zrušiť nahrávanie drep.mp4').click();
+  await expect.poll(() => held.length).toBe(2);
+  await held[1].abort('connectionreset');
+  await expect(row(page, 'kľuk.mp4')).toContainText('Nenahralo sa');
+  await expectSoundScreen(page, 'clips-failed');
+
+  await button(page, 'Zrušiť nahrávanie zhyb.mp4').click();
+  await page.unroute(UPLOADS);
+  await button(page, 'Skúsiť znova').click();
+  await expect(row(page, 'Kľuk')).toContainText('Pripravené');
+  expect((await coach.call(contentApi.managed)).items.map(({ title }) => title)).toEqual(['Kľuk']);
+});
+
+test('a clip picked offline is sent when the connection returns', async ({ page, server }) => {
+  await openAs(page, server, await server.coach(), '/coach/videos');
+  await expect(button(page, 'Vybrať videá')).toBeVisible();
+  const goOnline = await goOffline(page);
+  await choose(page, 'Vybrať videá', await clip('drep.mp4'));
+  await expect(row(page, 'drep.mp4')).toContainText('Nenahralo sa');
+  await goOnline();
+  await expect(row(page, 'Drep')).toContainText('Pripravené');
+});
+
+test("an iPhone's HEVC clip is converted, gets its poster and plays", async ({ page, server }) => {
+  test.skip(!(await hasFfmpeg()), 'needs ffmpeg');
+  const coach = await server.coach();
+  await openAs(page, server, coach, '/coach/videos');
+  await choose(
+    page,
+    'Vybrať videá',
+    await clip('drep.mov', await film({ codecs: HEVC, wrapping: '-metadata:s:v rotate=90' })),
+  );
+  await expect(row(page, 'Drep').locator('img')).toHaveJSProperty('naturalHeight', 128, { timeout: 60_000 });
+  await expect(row(page, 'Drep')).toContainText('Pripravené');
+
+  const [{ id }] = (await coach.call(contentApi.managed)).items;
+  const { videoUrl } = await coach.call(contentApi.detail, { params: { id } });
+  const played = await page.evaluate(async (src) => {
+    const video = Object.assign(document.createElement('video'), { src, muted: true });
+    await new Promise((resolve, reject) => Object.assign(video, { onended: resolve }).play().catch(reject));
+    return [video.videoWidth, video.videoHeight, Math.round(video.currentTime)];
+  }, videoUrl);
+  expect(played).toEqual([72, 128, 1]);
+});
+
+test('without ffmpeg the coach picks the poster herself', async ({ page, server }) => {
+  const { PATH } = process.env;
+  await openAs(page, server, await server.coach(), '/coach/videos');
+  process.env.PATH = server.deps.settings.DATA_DIR;
+  try {
+    await choose(page, 'Vybrať videá', await clip('drep.mp4'));
+    await choose(page, 'Vybrať náhľad', { name: 'drep.png', mimeType: 'image/png', buffer: await tinyPng() });
+    await expect(row(page, 'Drep').locator('img[src*="/v1/files/"]')).toHaveJSProperty('naturalWidth', 40);
+  } finally {
+    process.env.PATH = PATH;
+  }
+});
