@@ -115,6 +115,7 @@ test('a draft with a file is published, downloaded and removed', async ({ page, 
   await option(page, 'tab', 'Aktuálne').click();
   await button(page, /^Pracovný zošit/).click();
   await button(page, 'Náhľad uloženej verzie').click();
+  await expect(button(page, /^Stiahnuť/)).toBeVisible();
   await expectSoundScreen(page, 'article-with-file');
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, /^Stiahnuť/).click()]);
   expect(await readFile(await download.path())).toEqual(buffer);

@@ -12,7 +12,7 @@ test('a member browses by category, searches, and reads offline what she opened'
   await expect(button(page, /^Prečo nečakať/)).toBeVisible();
   await expectSoundScreen(page, 'content-tab');
 
-  await page.getByRole('radio', { name: 'Tréningové materiály' }).click();
+  await page.getByRole('tab', { name: 'Materiály' }).click();
   await expect(button(page, /^Prečo nečakať/)).toBeHidden();
   await button(page, /^Technika drepu/).click();
   await expect(page.getByRole('heading', { name: 'Na čo sa pozerať' })).toBeVisible();

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { contentApi } from '@coaching/core/content/contract';
 import { makeExercise } from '../apps/server/src/features/content/testing/builders';
 import { expect, openAs, test } from './testing/fixtures';
-import { button, expectSoundScreen, goOffline, tab, text } from './testing/screen';
+import { button, expectSoundScreen, goOffline, text } from './testing/screen';
 import { expectPlaying } from './testing/video';
 
 const row = (page: Page, title: string) => button(page, new RegExp(`^${title}`));
@@ -11,10 +11,7 @@ const choose = async (page: Page, filter: string, option: string) => {
   await page.getByRole('radio', { name: option, exact: true }).click();
 };
 
-async function openLibrary(page: Page, server, user) {
-  await openAs(page, server, user, '/fitness');
-  await tab(page, 'Cviky').click();
-}
+const openLibrary = (page: Page, server, user) => openAs(page, server, user, '/fitness?section=exercises');
 
 test('a member finds an exercise, watches it and reads its technique', async ({ page, server, demo }) => {
   await openLibrary(page, server, demo.member);

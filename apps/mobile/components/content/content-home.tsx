@@ -1,24 +1,24 @@
-import type { Category } from '@coaching/core/content/traits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/data/paged-list';
 import { ExpiryBanner } from '@/components/membership/expiry-banner';
 import { Banner } from '@/components/ui/banner';
-import { Choice } from '@/components/ui/choice';
 import { Notice } from '@/components/ui/notice';
 import { SearchField } from '@/components/ui/search-field';
+import { Segments } from '@/components/ui/segments';
 import { useContentList } from '@/hooks/content/use-content-list';
-import { ARTICLE_OPTIONS } from './category-options';
 import { ContentRow } from './content-row';
+
+const TABS = ['article', 'mindset', 'development', 'material'] as const;
 
 /** A search covers every category, exercises too, and puts its results right under the field. */
 export function ContentHome({ children }: { children?: ReactNode }) {
   const { t } = useTranslation(['content', 'common']);
   const [q, setQ] = useState('');
-  const [category, setCategory] = useState<Category | 'article'>('article');
+  const [category, setCategory] = useState<(typeof TABS)[number]>('article');
   const searching = q.trim() !== '';
   const list = useContentList(searching ? { q } : { category });
-  const options = [{ value: 'article' as const, label: t('common:all') }, ...ARTICLE_OPTIONS];
+  const options = TABS.map((value) => ({ value, label: t(`shelf.${value}`) }));
 
   return (
     <PagedList
@@ -31,13 +31,7 @@ export function ContentHome({ children }: { children?: ReactNode }) {
               <ExpiryBanner />
               {children}
               <Banner text={t('common:disclaimer')} />
-              <Choice
-                hideLabel
-                label={t('categories')}
-                options={options}
-                value={category}
-                onChange={setCategory}
-              />
+              <Segments label={t('categories')} options={options} value={category} onChange={setCategory} />
             </>
           )}
         </>

@@ -28,15 +28,17 @@ export function ExerciseGuide({ exercise, children }: Props) {
       <Stack>
         {exercise.status === 'retired' && <Banner text={t('retired')} />}
         <ContentVideo item={exercise} />
-        <Row gap="xs" wrap>
-          {muscles.map((muscle) => (
-            <Badge key={muscle} tone="primary" label={t(`muscle.${muscle}`)} />
-          ))}
-          {equipment.map((piece) => (
-            <Badge key={piece} icon="barbell-outline" label={t(`equipment.${piece}`)} />
-          ))}
-          {level && <Badge icon="speedometer-outline" label={t(`level.${level}`)} />}
-        </Row>
+        {(muscles.length > 0 || equipment.length > 0 || level) && (
+          <Row gap="xs" wrap>
+            {muscles.map((muscle) => (
+              <Badge key={muscle} tone="primary" label={t(`muscle.${muscle}`)} />
+            ))}
+            {equipment.map((piece) => (
+              <Badge key={piece} icon="barbell-outline" label={t(`equipment.${piece}`)} />
+            ))}
+            {level && <Badge icon="speedometer-outline" label={t(`level.${level}`)} />}
+          </Row>
+        )}
         <ArticleText body={exercise.body} />
       </Stack>
       {cues.length > 0 && (

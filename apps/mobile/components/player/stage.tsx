@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
 import { radius, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
@@ -26,6 +27,11 @@ export function Stage({ video, compact, covered, busy, children, overlay }: Prop
   return (
     <View style={[styles.stage, ground, { maxHeight }]}>
       <View style={{ aspectRatio: Math.min(video.videoRatio ?? WIDE, WIDE) }} />
+      {covered && (
+        <View style={styles.emblem}>
+          <Icon name="videocam-outline" size={40} tone="muted" />
+        </View>
+      )}
       {children}
       {covered && video.posterUrl ? (
         <Picture url={video.posterUrl} contentFit="contain" style={[StyleSheet.absoluteFill, ground]} />
@@ -42,6 +48,7 @@ export function Stage({ video, compact, covered, busy, children, overlay }: Prop
 
 const styles = StyleSheet.create({
   stage: { overflow: 'hidden' },
+  emblem: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
   spinner: {
     position: 'absolute',
     top: spacing.sm,

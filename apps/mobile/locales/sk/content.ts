@@ -1,6 +1,6 @@
 export const content = {
   greeting: { morning: 'Dobré ráno, {{name}}', day: 'Dobrý deň, {{name}}', evening: 'Dobrý večer, {{name}}' },
-  headline: 'Čo pre seba urobíte?',
+  headline: 'Urobte niečo pre seba',
   search: 'Hľadať články, videá a cviky',
   categories: 'Kategória',
   category: {
@@ -9,6 +9,7 @@ export const content = {
     material: 'Tréningové materiály',
     exercise: 'Cvik',
   },
+  shelf: { article: 'Všetko', mindset: 'Myslenie', development: 'Rozvoj', material: 'Materiály' },
   empty: { title: 'Zatiaľ tu nič nie je', text: 'Nový obsah sa tu objaví hneď po zverejnení.' },
   noMatch: 'Skúste iné alebo kratšie slovo.',
   free: 'Zadarmo',
