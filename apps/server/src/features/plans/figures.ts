@@ -1,62 +1,79 @@
 import type { PlanFigures } from '@coaching/core/plans/contract';
 import { workoutsOf } from '@coaching/core/plans/outline';
 import { dayOf, mondayOf, startOfDay } from '@coaching/core/time/calendar';
-import { sql } from 'drizzle-orm';
+import { and, count, eq, gte, inArray, ne, sql } from 'drizzle-orm';
 import type { Deps } from '../../deps';
 import { planRuns as runs, workoutLogs as logs } from '../training/tables';
 import type { PlanRow } from './tables';
 
-export const NO_FIGURES: PlanFigures = { started: 0, trainedThisWeek: 0, finished: 0 };
+type Schedule = Pick<PlanRow, 'id' | 'weeks' | 'days'>;
 
-/**
- * A member has finished when, in any one of her runs, no workout of the plan as it is now is left.
- * The search goes from the last workout back, so that it mostly ends at the first look.
- */
-const HAS_FINISHED = sql`cardinality(plan.weeks) > 0 and exists (
-  select from generate_series(1, ${runs.run}) as taken(run)
-  where not exists (
-    select from unnest(plan.weeks, plan."dayIds") as workout(week, day_id)
-    where (
-      select ${logs.status} <> 'open' from ${logs}
-      where (${logs.planId}, ${logs.userId}, ${logs.run}, ${logs.week}, ${logs.dayId})
-        = (${runs.planId}, ${runs.userId}, taken.run, workout.week, workout.day_id)
-    ) is not true
-  )
-)`;
-
-/** One query for all the plans. One that nobody has started is left out. */
-export async function figuresOf(
-  deps: Deps,
-  plans: Pick<PlanRow, 'id' | 'weeks' | 'days'>[],
-): Promise<Map<string, PlanFigures>> {
-  const monday = startOfDay(mondayOf(dayOf(deps.now())));
-  const hasTrained = sql`(
-    select true from ${logs}
-    where ${logs.userId} = ${runs.userId} and ${logs.doneAt} >= ${monday.toISOString()}
-      and ${logs.planId} = ${runs.planId} and ${logs.status} = 'done'
-    limit 1
-  )`;
-  const schedules = plans.map((plan) => {
-    const workouts = workoutsOf(plan).reverse();
-    return {
-      id: plan.id,
-      weeks: workouts.map(({ week }) => week),
-      dayIds: workouts.map(({ day }) => day.id),
-    };
-  });
-
-  const rows = await deps.db
+/** A member has finished when, in any one of her runs, no workout of the plan as it is now is left. */
+function countActivity({ db, now }: Deps, plans: Schedule[]) {
+  const monday = startOfDay(mondayOf(dayOf(now())));
+  const workouts = plans.flatMap((plan) =>
+    workoutsOf(plan).map(({ week, day }, _, all) => ({
+      plan: plan.id,
+      week,
+      day: day.id,
+      total: all.length,
+    })),
+  );
+  const eachRun = db
     .select({
-      planId: runs.planId,
-      started: sql<number>`count(*)::int`,
-      trainedThisWeek: sql<number>`count(*) filter (where ${hasTrained})::int`,
-      finished: sql<number>`count(*) filter (where ${HAS_FINISHED})::int`,
+      planId: logs.planId,
+      userId: logs.userId,
+      trained: sql`bool_or(${and(eq(logs.status, 'done'), gte(logs.doneAt, monday))})`.as('trained'),
+      finished: sql`count(workout.total) = max(workout.total)`.as('finished'),
     })
+    .from(logs)
+    .leftJoin(
+      sql`json_to_recordset(${JSON.stringify(workouts)}::text::json) as workout(plan uuid, week int, day uuid, total int)`,
+      sql`(workout.plan, workout.week, workout.day) = (${logs.planId}, ${logs.week}, ${logs.dayId})`,
+    )
+    .where(
+      and(
+        inArray(
+          logs.planId,
+          plans.map(({ id }) => id),
+        ),
+        ne(logs.status, 'open'),
+      ),
+    )
+    .groupBy(logs.planId, logs.userId, logs.run)
+    .as('each_run');
+  return db
+    .select({
+      planId: eachRun.planId,
+      trainedThisWeek: sql<number>`count(distinct ${eachRun.userId}) filter (where ${eachRun.trained})::int`,
+      finished: sql<number>`count(distinct ${eachRun.userId}) filter (where ${eachRun.finished})::int`,
+    })
+    .from(eachRun)
+    .groupBy(eachRun.planId);
+}
+
+/** Two queries for all the plans, with one pass over their logs. Gives a look-up by plan id. */
+export async function figuresOf(deps: Deps, plans: Schedule[]): Promise<(planId: string) => PlanFigures> {
+  const starts = await deps.db
+    .select({ planId: runs.planId, started: count() })
     .from(runs)
-    .innerJoin(
-      sql`json_to_recordset(${JSON.stringify(schedules)}::text::json) as plan(id uuid, weeks int[], "dayIds" uuid[])`,
-      sql`plan.id = ${runs.planId}`,
+    .where(
+      inArray(
+        runs.planId,
+        plans.map(({ id }) => id),
+      ),
     )
     .groupBy(runs.planId);
-  return new Map(rows.map(({ planId, ...figures }) => [planId, figures]));
+  const started = new Map(starts.map((row) => [row.planId, row.started]));
+  const rows = await countActivity(
+    deps,
+    plans.filter(({ id }) => started.has(id)),
+  );
+  const activity = new Map(rows.map((row) => [row.planId, row]));
+  return (planId) => ({
+    started: started.get(planId) ?? 0,
+    trainedThisWeek: 0,
+    finished: 0,
+    ...activity.get(planId),
+  });
 }

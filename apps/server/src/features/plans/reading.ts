@@ -12,7 +12,7 @@ import type { Deps } from '../../deps';
 import type { Sendable } from '../../http/api';
 import type { Viewer } from '../account/sessions';
 import { exerciseCards } from '../content/exercises';
-import { figuresOf, NO_FIGURES } from './figures';
+import { figuresOf } from './figures';
 import { trainingPlans as plans, type PlanRow } from './tables';
 
 const { id, title, level, weeks, daysPerWeek, contentIds, publishedAt } = plans;
@@ -69,7 +69,7 @@ export async function listCoachPlans(
 ): Promise<Page<Sendable<CoachPlanSummary>>> {
   const page = await summarise(deps, viewer, await selectKept(deps.db, query, {}));
   const figures = await figuresOf(deps, page.items);
-  return mapPage(page, (plan) => ({ ...plan, figures: figures.get(plan.id) ?? NO_FIGURES }));
+  return mapPage(page, (plan) => ({ ...plan, figures: figures(plan.id) }));
 }
 
 /** For a viewer who is already admitted as a member. Only a coach finds a draft. */
