@@ -6,6 +6,12 @@ const ExerciseLibrary = lazy(async () => ({
   default: (await import('@/components/exercises/exercise-library')).ExerciseLibrary,
 }));
 const PlanList = lazy(async () => ({ default: (await import('./plan-list')).PlanList }));
+const CalculatorPane = lazy(async () => ({
+  default: (await import('@/components/calculator/calculator-pane')).CalculatorPane,
+}));
+const MealPlansPane = lazy(async () => ({
+  default: (await import('@/components/meals/meal-plans-pane')).MealPlansPane,
+}));
 
 export interface FitnessPane {
   section: 'exercises' | 'plans' | 'calculator' | 'meals';
@@ -17,4 +23,6 @@ export interface FitnessPane {
 export const FITNESS_PANES: [FitnessPane, ...FitnessPane[]] = [
   { section: 'exercises', scroll: false, content: <ExerciseLibrary header={<NextWorkoutCard />} /> },
   { section: 'plans', scroll: false, content: <PlanList header={<NextWorkoutCard invites={false} />} /> },
+  { section: 'calculator', scroll: false, content: <CalculatorPane /> },
+  { section: 'meals', scroll: false, content: <MealPlansPane /> },
 ];

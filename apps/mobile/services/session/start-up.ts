@@ -1,5 +1,6 @@
 import { watchPurchases } from '../billing/purchases';
 import { followCommunity } from '../community/live';
+import { keepResultCopies } from '../calculator/results';
 import { onWake } from '../connection';
 import { watchAccess } from '../membership/access-watch';
 import { outbox } from '../offline/outbox';
@@ -18,6 +19,7 @@ const SERVICES: (() => (() => void) | void)[] = [
   watchAccess,
   watchPurchases,
   followCommunity,
+  keepResultCopies,
   stayConnected,
   keepInStep,
 ];

@@ -36,6 +36,26 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "calc_results" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"day" date NOT NULL,
+	"sex" text NOT NULL,
+	"age" integer NOT NULL,
+	"height_cm" double precision NOT NULL,
+	"weight_kg" double precision NOT NULL,
+	"activity" double precision NOT NULL,
+	"goal" text NOT NULL,
+	"bmr" integer NOT NULL,
+	"tdee" integer NOT NULL,
+	"target_kcal" integer NOT NULL,
+	"protein_g" integer NOT NULL,
+	"fat_g" integer NOT NULL,
+	"carbs_g" integer NOT NULL,
+	CONSTRAINT "calc_results_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -120,6 +140,17 @@ CREATE TABLE "member_imports" (
 	"done" integer DEFAULT 0 NOT NULL,
 	"counts" jsonb,
 	"touched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "meal_plans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"days" jsonb NOT NULL,
+	"day_count" integer NOT NULL,
+	"kcal" integer NOT NULL,
+	"protein_g" integer NOT NULL,
+	"carbs_g" integer NOT NULL,
+	"fat_g" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "local_store_keys" (
@@ -283,6 +314,7 @@ CREATE TABLE "uploads" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_avatar_id_uploads_id_fk" FOREIGN KEY ("avatar_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calc_results" ADD CONSTRAINT "calc_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -317,6 +349,7 @@ CREATE INDEX "mailed_links_email_index" ON "mailed_links" USING btree ("email");
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_avatar_id_index" ON "users" USING btree ("avatar_id");--> statement-breakpoint
 CREATE INDEX "users_suspended_index" ON "users" USING btree ("display_name","id") WHERE "users"."suspended";--> statement-breakpoint
+CREATE INDEX "calc_results_user_id_day_created_at_id_index" ON "calc_results" USING btree ("user_id","day","created_at","id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_thread_id_seq_index" ON "messages" USING btree ("thread_id","seq");--> statement-breakpoint
 CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
@@ -333,6 +366,7 @@ CREATE INDEX "content_items_articles_index" ON "content_items" USING btree ("lis
 CREATE INDEX "content_items_folded_title_index" ON "content_items" USING btree ("folded_title");--> statement-breakpoint
 CREATE INDEX "content_items_video_id_index" ON "content_items" USING btree ("video_id");--> statement-breakpoint
 CREATE INDEX "favourites_content_id_index" ON "favourites" USING btree ("content_id");--> statement-breakpoint
+CREATE INDEX "meal_plans_kcal_id_index" ON "meal_plans" USING btree ("kcal","id");--> statement-breakpoint
 CREATE INDEX "local_store_orders_customer_id_index" ON "local_store_orders" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "local_store_orders_account_id_index" ON "local_store_orders" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "local_store_orders_renews_at_index" ON "local_store_orders" USING btree ("renews_at");--> statement-breakpoint

@@ -1,8 +1,10 @@
 import type { Deps } from '../deps';
 import type { Api } from '../http/api';
 import { accountRoutes } from './account/routes';
+import { calculatorRoutes } from './calculator/routes';
 import { contentRoutes } from './content/routes';
 import { importRoutes } from './imports/routes';
+import { mealsRoutes } from './meals/routes';
 import { membershipRoutes } from './membership/routes';
 import { plansRoutes } from './plans/routes';
 import { realtimeRoutes } from './realtime/routes';
@@ -23,6 +25,8 @@ export const FEATURES: ((api: Api, deps: Deps) => void | Promise<void>)[] = [
   plansRoutes,
   importRoutes,
   trainingRoutes,
+  calculatorRoutes,
+  mealsRoutes,
   communityRoutes,
   moderationRoutes,
 ];

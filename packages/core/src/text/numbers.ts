@@ -25,6 +25,11 @@ export function formatAmount(value: number, unit: string, mostDecimals?: number)
   return `${formatNumber(value, mostDecimals)}${NO_BREAK_SPACE}${unit}`;
 }
 
+/** `+120 kcal`, `−0,3 kg`, `0 kg` */
+export function formatChange(value: number, unit: string): string {
+  return `${Number(value.toFixed(2)) > 0 ? '+' : ''}${formatAmount(value, unit)}`;
+}
+
 export function formatCents(cents: number, currency = 'EUR'): string {
   return `${slovakDigits((cents / 100).toFixed(2))}${NO_BREAK_SPACE}${currency === 'EUR' ? '€' : currency}`;
 }

@@ -20,6 +20,12 @@ export function formatShortDay(day: Day): string {
   return `${date}. ${month + 1}.`;
 }
 
+/** `31.1.2027`, which a Slovak spreadsheet reads as a date. */
+export function formatNumericDay(day: Day): string {
+  const { year, month, date } = partsOf(day);
+  return `${date}.${month + 1}.${year}`;
+}
+
 /** `január 2027` */
 export function formatMonth(day: Day): string {
   const { year, month } = partsOf(day);

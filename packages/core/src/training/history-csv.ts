@@ -1,6 +1,6 @@
 import { writeCsv, type CsvCell } from '../text/csv';
 import { dayOf } from '../time/calendar';
-import { formatTime } from '../time/format';
+import { formatNumericDay, formatTime } from '../time/format';
 import type { WorkoutLog } from './contract';
 import { liveSets, trainedAt } from './log';
 import { byExercise } from './records';
@@ -21,7 +21,7 @@ const HEADINGS = [
 ];
 
 function rowsOf(log: WorkoutLog): CsvCell[][] {
-  const date = dayOf(trainedAt(log)).split('-').map(Number).reverse().join('.');
+  const date = formatNumericDay(dayOf(trainedAt(log)));
   const place = [log.planTitle, log.week, log.day, log.dayTitle];
   const rows = byExercise(liveSets(log)).flatMap(({ title, sets }) =>
     sets.map(({ doneAt, weightKg, reps, seconds, perSide }, index) => [

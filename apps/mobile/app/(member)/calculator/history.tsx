@@ -1,0 +1,5 @@
+import { ResultHistory } from '@/components/calculator/result-history';
+
+export default function ResultHistoryRoute() {
+  return <ResultHistory />;
+}

@@ -1,0 +1,63 @@
+import type { Page, PageQuery } from '@coaching/core/http/paging';
+import { found, Refusal } from '@coaching/core/http/refusal';
+import {
+  MOST_MEAL_PLANS,
+  type MealPlan,
+  type MealPlanInput,
+  type MealPlanSummary,
+} from '@coaching/core/meals/contract';
+import { dailyAverage } from '@coaching/core/meals/nutrition';
+import { eq, ne } from 'drizzle-orm';
+import { paged } from '../../db/paged';
+import { prepared, type Params } from '../../db/prepared';
+import type { Deps } from '../../deps';
+import { mealPlans } from './tables';
+
+const { kcal, proteinG, carbsG, fatG } = mealPlans;
+const SUMMARY = {
+  id: mealPlans.id,
+  title: mealPlans.title,
+  dayCount: mealPlans.dayCount,
+  daily: { kcal, proteinG, carbsG, fatG },
+};
+
+const pageOfPlans = paged({
+  order: 'asc',
+  by: [kcal, mealPlans.id],
+  select: (db, _: Params<object>, after) => db.select(SUMMARY).from(mealPlans).where(after).$dynamic(),
+  key: (row) => [row.daily.kcal, row.id],
+});
+
+const selectPlan = prepared((db, { id }: Params<{ id: string }>) =>
+  db
+    .select({ ...SUMMARY, days: mealPlans.days })
+    .from(mealPlans)
+    .where(eq(mealPlans.id, id)),
+);
+
+export function listMealPlans({ db }: Deps, page: PageQuery): Promise<Page<MealPlanSummary>> {
+  return pageOfPlans(db, page, {});
+}
+
+export async function describeMealPlan({ db }: Deps, id: string): Promise<MealPlan> {
+  return found((await selectPlan(db, { id }))[0], 'Tento jedálniček už neexistuje.');
+}
+
+export async function saveMealPlan({ db }: Deps, id: string, input: MealPlanInput): Promise<MealPlan> {
+  if ((await db.$count(mealPlans, ne(mealPlans.id, id))) >= MOST_MEAL_PLANS) {
+    throw new Refusal(
+      'conflict',
+      `Jedálničkov môže byť najviac ${MOST_MEAL_PLANS}. Najprv niektorý odstráňte.`,
+    );
+  }
+  const days = input.days.map(({ meals }, index) => ({ day: index + 1, meals }));
+  const plan = { id, title: input.title, days, dayCount: days.length };
+  const daily = dailyAverage(days);
+  const row = { ...plan, ...daily };
+  await db.insert(mealPlans).values(row).onConflictDoUpdate({ target: mealPlans.id, set: row });
+  return { ...plan, daily };
+}
+
+export async function removeMealPlan({ db }: Deps, id: string): Promise<void> {
+  await db.delete(mealPlans).where(eq(mealPlans.id, id));
+}

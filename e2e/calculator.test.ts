@@ -1,0 +1,203 @@
+import { readFile } from 'node:fs/promises';
+import { calculatorApi } from '@coaching/core/calculator/contract';
+import { aMan } from '@coaching/core/calculator/testing/samples';
+import type { Page } from '@playwright/test';
+import { saveDailyResults } from '../apps/server/src/features/calculator/testing/builders';
+import { expect, openAs, test } from './testing/fixtures';
+import { button, expectSoundScreen, field, goOffline, tab, text } from './testing/screen';
+
+const CALCULATOR = '/fitness?section=calculator';
+const result = (page: Page) => page.getByTestId('live-result');
+const radio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name });
+const scrollTo = (page: Page, words: string) => text(page, words).evaluate((node) => node.scrollIntoView());
+
+async function enter(
+  page: Page,
+  { sex = 'Muž', age = '30', height = '180', weight = '80', activity = '(1,55)', goal = 'Udržanie' } = {},
+) {
+  await radio(page, sex).click();
+  await radio(page, activity).click();
+  await radio(page, goal).click();
+  await field(page, 'Vek').fill(age);
+  await field(page, 'Výška').fill(height);
+  await field(page, 'Hmotnosť').fill(weight);
+}
+
+for (const network of ['online', 'offline']) {
+  test.describe(network, () => {
+    test.beforeEach(async ({ page, server }) => {
+      await openAs(page, server, await server.signUp(), '/fitness');
+      if (network === 'offline') await goOffline(page);
+      await tab(page, 'Kalkulačka').click();
+    });
+
+    test('Acceptance check 4: Calculator result', async ({ page }) => {
+      await enter(page);
+      await expect(result(page)).toContainText('BMR 1 780');
+      await expect(result(page)).toContainText('TDEE 2 759');
+      await expect(result(page)).toContainText('2 759 kcal');
+      await expect(radio(page, 'Chudnutie')).toContainText('2 259 kcal');
+      await expect(radio(page, 'Priberanie')).toContainText('3 059 kcal');
+    });
+
+    test('Acceptance check 5: Calculator range check', async ({ page }) => {
+      await enter(page);
+      await field(page, 'Hmotnosť').fill('20');
+      await expect(result(page)).toContainText('opravte: hmotnosť');
+      await expect(page.getByRole('alert')).toHaveCount(0);
+      await field(page, 'Hmotnosť').blur();
+      await expect(field(page, 'Hmotnosť')).toHaveAccessibleDescription('Zadajte hmotnosť od 35 do 250 kg.');
+      await expect(page.getByText(/kcal/)).toHaveCount(0);
+      await expect(button(page, 'Uložiť výsledok')).toBeHidden();
+    });
+  });
+}
+
+test('the result is in sight while typing above a keyboard, and explains itself', async ({
+  page,
+  server,
+}) => {
+  await openAs(page, server, await server.signUp(), CALCULATOR);
+  await expect(result(page)).toBeVisible();
+  await expectSoundScreen(page, 'calculator-empty');
+  await enter(page, { height: '1,80', weight: '72,5' });
+  await expect(text(page, 'v centimetroch, nie v metroch: 180 cm')).toBeVisible();
+  await expectSoundScreen(page, 'calculator-error');
+
+  await page.setViewportSize({ width: 360, height: 440 });
+  await field(page, 'Výška').fill('180');
+  await field(page, 'Výška').scrollIntoViewIfNeeded();
+  await expect(result(page)).toContainText('BMR 1 705');
+  for (const part of [result(page), field(page, 'Výška')]) await expect(part).toBeInViewport({ ratio: 0.9 });
+  await page.setViewportSize({ width: 360, height: 740 });
+
+  await button(page, 'Ako sme to vypočítali').click();
+  await expect(text(page, '10 × 72,5 kg + 6,25 × 180 cm − 5 × 30 + 5 = 1 705')).toBeVisible();
+  await expect(text(page, 'Mifflin-St Jeor')).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: /Bielkoviny 20\s%, Sacharidy 55\s%, Tuky 25\s%/ }),
+  ).toBeVisible();
+  await scrollTo(page, 'Ako sme to vypočítali');
+  await expectSoundScreen(page, 'calculator-steps');
+
+  await enter(page, {
+    sex: 'Žena',
+    age: '17',
+    height: '140',
+    weight: '35',
+    activity: '(1,2)',
+    goal: 'Chudnutie',
+  });
+  await expect(text(page, 'nejde o kalorický deficit')).toBeVisible();
+  await expect(page.getByText('poraďte s lekárom')).toHaveCount(2);
+  await radio(page, 'Chudnutie').evaluate((node) => node.scrollIntoView());
+  await expectSoundScreen(page, 'calculator-cautions');
+
+  await page.reload();
+  await expect(field(page, 'Výška')).toHaveValue('140');
+});
+
+test('a result saved offline survives a restart, arrives once and prefills another phone', async ({
+  page,
+  server,
+  newPhone,
+}) => {
+  const user = await server.lapsed();
+  await openAs(page, server, user, CALCULATOR);
+  const goOnline = await goOffline(page);
+  await enter(page, { weight: '72,5' });
+  await button(page, 'Uložiť výsledok').click();
+  await expect(text(page, 'čaká na odoslanie')).toBeVisible();
+  await page.reload();
+  await button(page, 'Môj vývoj').click();
+  await expect(button(page, /72,5\skg/)).toBeVisible();
+  await expect(text(page, 'Chýbajú ešte 2 výsledky.')).toBeVisible();
+  await expectSoundScreen(page, 'history-first');
+
+  const reconnected = Date.now();
+  await goOnline();
+  await expect(text(page, 'čaká na odoslanie')).toBeHidden();
+  await expect(button(page, /72,5\skg/)).toHaveCount(1);
+  const { items } = await user.call(calculatorApi.results);
+  expect(items).toMatchObject([{ ...aMan, weightKg: 72.5 }]);
+  expect(Date.parse(items[0].createdAt)).toBeLessThan(reconnected);
+
+  const other = await newPhone();
+  await openAs(other, server, user, CALCULATOR);
+  await expect(field(other, 'Hmotnosť')).toHaveValue('72,5');
+});
+
+test('the history takes a weight, removes with undo, reuses and exports', async ({ page, server }) => {
+  const user = await server.signUp();
+  const saved = async () => (await user.call(calculatorApi.results)).items;
+  const first = await user.call(calculatorApi.save, { body: { ...aMan, createdAt: '2020-01-05T23:20:00Z' } });
+  await openAs(page, server, user, CALCULATOR);
+  await button(page, 'Môj vývoj').click();
+  await expect(page.getByRole('img', { name: /80\skg, 6\. januára 2020/ })).toBeVisible();
+
+  await button(page, 'Zapísať hmotnosť').click();
+  await field(page, 'Dnešná hmotnosť').fill('79,4');
+  await expectSoundScreen(page, 'weigh-in');
+  await button(page, 'Uložiť').click();
+  await expect.poll(saved).toMatchObject([{ ...aMan, weightKg: 79.4 }, first]);
+
+  await button(page, /80\skg/).click();
+  await button(page, 'Odstrániť').hover();
+  await expectSoundScreen(page, 'result-sheet');
+  await button(page, 'Odstrániť').click();
+  await expect(button(page, /80\skg/)).toBeHidden();
+  await text(page, 'Vrátiť späť').click();
+  await expect(text(page, 'čaká na odoslanie')).toBeHidden();
+  await expect.poll(saved).toMatchObject([{ weightKg: 79.4 }, first]);
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Exportovať do CSV').click();
+  const rows = (await readFile(await (await download).path(), 'utf8')).trim().split('\r\n');
+  expect(rows.slice(1)).toEqual([
+    expect.stringMatching(/^6\.1\.2020;00:20;muž;30;180;80;/),
+    expect.stringContaining(';79,4;'),
+  ]);
+
+  await button(page, /80\skg/).click();
+  await button(page, 'Použiť v kalkulačke').click();
+  await expect(field(page, 'Hmotnosť')).toHaveValue('80');
+});
+
+test('with 2,000 results the trend, the longest chart and the export are whole', async ({ page, server }) => {
+  const user = await server.signUp();
+  await saveDailyResults(server.deps, user.id, 2000, (daysAgo) =>
+    daysAgo < 70 ? 80 + (0.3 * daysAgo) / 7 : daysAgo === 1500 ? 111 : 90,
+  );
+  await openAs(page, server, user, '/calculator/history');
+  await expect(text(page, '−0,3 kg')).toBeVisible();
+  await expect(text(page, '−0,45 kg')).toBeVisible();
+  await radio(page, 'Všetko').click();
+  await expect(page.getByRole('img', { name: /najmenej 80\skg, najviac 111\skg/ })).toBeVisible();
+  await expectSoundScreen(page, 'history-long');
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Exportovať do CSV').click();
+  expect((await readFile(await (await download).path(), 'utf8')).trim().split('\r\n')).toHaveLength(2001);
+});
+
+test('the demo member goes from her target to a plate, and is on course', async ({ page, server, demo }) => {
+  await openAs(page, server, demo.member, CALCULATOR);
+  await expect(result(page)).toContainText('1 738 kcal');
+  await expectSoundScreen(page, 'calculator');
+  await scrollTo(page, 'Uložiť výsledok');
+  await expectSoundScreen(page, 'calculator-macros');
+  await scrollTo(page, 'Jedálničky k vášmu cieľu');
+  await expectSoundScreen(page, 'calculator-meals');
+  await button(page, /Vyvážený týždeň.*\+1\d\d\skcal.*g bielkovín/).click();
+  await expect(text(page, 'Spolu za deň')).toBeVisible();
+  await expectSoundScreen(page, 'meal-plan');
+
+  await button(page, 'Späť').click();
+  await button(page, 'Môj vývoj').click();
+  await expect(text(page, 'Idete podľa plánu')).toBeVisible();
+  await expectSoundScreen(page, 'history');
+  await tab(page, 'Denný cieľ').click();
+  await expect(page.getByRole('img', { name: /^Denný cieľ od .* na konci 1\s738\skcal/ })).toBeVisible();
+  await scrollTo(page, 'Plán a skutočnosť');
+  await expectSoundScreen(page, 'history-course');
+});

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { mealsApi } from '@coaching/core/meals/contract';
+import type { Page } from '@playwright/test';
+import { expect, openAs, test } from './testing/fixtures';
+import { button, expectSoundScreen, field, goOffline, text } from './testing/screen';
+
+const MEALS = '/fitness?section=meals';
+const soup = { name: 'Kapustnica', kcal: 400, proteinG: 20, carbsG: 35, fatG: 20 };
+const aPlan = () => ({
+  params: { id: randomUUID() },
+  body: { title: 'Zimný', days: [{ meals: [soup, soup] }] },
+});
+
+async function enterMeal(page: Page, number: number, name: string) {
+  const meal = page.getByRole('group', { name: `${number}. jedlo` });
+  const values = {
+    [`${number}. jedlo`]: name,
+    Energia: '400',
+    Bielkoviny: '20',
+    Sacharidy: '35',
+    Tuky: '20',
+  };
+  for (const [label, value] of Object.entries(values))
+    await meal.getByRole('textbox', { name: label }).fill(value);
+}
+
+test('a member reads a meal plan with its totals, also offline, and a lapsed one meets the Paywall', async ({
+  page,
+  server,
+  newPhone,
+}) => {
+  await (await server.coach()).call(mealsApi.save, aPlan());
+  await openAs(page, server, await server.member(), MEALS);
+  await expect(button(page, /Zimný.*800\skcal denne · 1 deň/)).toBeVisible();
+  await expectSoundScreen(page, 'meal-plans');
+  await button(page, /Zimný/).click();
+  await expect(text(page, 'Kapustnica')).toBeVisible();
+  await goOffline(page);
+  await page.reload();
+  await expect(text(page, 'Spolu za deň').locator('../..')).toContainText(
+    '800 kcalBielkoviny 40 g · sacharidy 70 g · tuky 40 g',
+  );
+
+  const lapsed = await newPhone();
+  await openAs(lapsed, server, await server.lapsed(), MEALS);
+  await button(lapsed, /Zimný/).click();
+  await expect(lapsed).toHaveURL(/paywall/);
+});
+
+test('the coach writes a meal plan, is led to a mistake on another day, edits it and removes it', async ({
+  page,
+  server,
+}) => {
+  const coach = await server.coach();
+  const plans = async () => (await coach.call(mealsApi.list)).items;
+  await openAs(page, server, coach, '/coach/meal-plans');
+  await button(page, 'Nový jedálniček').click();
+  await field(page, 'Názov').fill('Zimný');
+  await enterMeal(page, 1, 'Kapustnica');
+  await button(page, 'Pridať jedlo').click();
+  await button(page, 'Pridať deň').click();
+  await enterMeal(page, 1, 'Lečo');
+  await button(page, 'Uložiť').click();
+  await expect(text(page, 'Zadajte názov jedla.')).toBeInViewport();
+  await expectSoundScreen(page, 'meal-editor');
+  await enterMeal(page, 2, 'Halušky');
+  await button(page, 'Uložiť').click();
+  await expect.poll(plans).toMatchObject([{ dayCount: 2, daily: { kcal: 600 } }]);
+
+  await button(page, /Zimný/).click();
+  await button(page, 'Odstrániť deň').click();
+  await button(page, 'Odstrániť').click();
+  await expect(page.getByRole('textbox', { name: '1. jedlo' })).toHaveValue('Lečo');
+  await button(page, 'Uložiť').click();
+  await expect.poll(plans).toMatchObject([{ dayCount: 1, daily: { kcal: 400 } }]);
+
+  await button(page, /Zimný/).click();
+  await field(page, 'Názov').fill('Neuložený');
+  await button(page, 'Odstrániť jedálniček').click();
+  await button(page, 'Odstrániť').click();
+  await expect(text(page, 'Zatiaľ žiadne jedálničky')).toBeVisible();
+});

@@ -1,0 +1,84 @@
+import * as v from 'valibot';
+import { endpoint } from '../http/endpoint';
+import { byId, id, listOf, requiredText, typedNumber } from '../http/fields';
+import { pageOf, pageQuery } from '../http/paging';
+
+/** One page holds them all, so that the app can find the closest ones offline. */
+export const MOST_MEAL_PLANS = 200;
+export const MOST_MEAL_DAYS = 31;
+export const MOST_MEALS = 10;
+
+const grams = typedNumber({ min: 0, max: 1000, message: 'Zadajte 0 až 1 000 g.' });
+
+const givenMeal = v.object({
+  name: requiredText(300, 'Zadajte názov jedla.'),
+  kcal: typedNumber({ min: 0, max: 5000, message: 'Zadajte 0 až 5 000 kcal.' }),
+  proteinG: grams,
+  carbsG: grams,
+  fatG: grams,
+});
+
+const givenDay = v.object({
+  meals: v.pipe(
+    listOf(givenMeal, MOST_MEALS, `Deň môže mať najviac ${MOST_MEALS} jedál.`),
+    v.minLength(1, 'Pridajte aspoň jedno jedlo.'),
+  ),
+});
+
+/** Days are numbered by their order. */
+export const mealPlanInput = v.object({
+  title: requiredText(120, 'Zadajte názov jedálnička.'),
+  days: v.pipe(
+    listOf(givenDay, MOST_MEAL_DAYS, `Jedálniček môže mať najviac ${MOST_MEAL_DAYS} dní.`),
+    v.minLength(1, 'Pridajte aspoň jeden deň.'),
+  ),
+});
+
+const nutrition = v.object({ kcal: v.number(), proteinG: v.number(), carbsG: v.number(), fatG: v.number() });
+const meal = v.object({ name: v.string(), ...nutrition.entries });
+const mealDay = v.object({ day: v.number(), meals: v.array(meal) });
+const mealPlanSummary = v.object({ id, title: v.string(), dayCount: v.number(), daily: nutrition });
+const mealPlan = v.object({ ...mealPlanSummary.entries, days: v.array(mealDay) });
+
+export type TypedMealPlan = v.InferInput<typeof mealPlanInput>;
+export type MealPlanInput = v.InferOutput<typeof mealPlanInput>;
+export type Nutrition = v.InferOutput<typeof nutrition>;
+export type Meal = v.InferOutput<typeof meal>;
+export type MealDay = v.InferOutput<typeof mealDay>;
+export type MealPlanSummary = v.InferOutput<typeof mealPlanSummary>;
+export type MealPlan = v.InferOutput<typeof mealPlan>;
+
+export const mealsApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/meal-plans',
+    summary: 'Titles and daily averages of the meal plans, the lightest first',
+    audience: 'signedIn',
+    query: pageQuery,
+    output: pageOf(mealPlanSummary),
+  }),
+  detail: endpoint({
+    method: 'GET',
+    path: '/meal-plans/:id',
+    summary: 'A meal plan with its days and meals',
+    audience: 'member',
+    params: byId,
+    output: mealPlan,
+  }),
+  save: endpoint({
+    method: 'PUT',
+    path: '/meal-plans/:id',
+    summary: 'Make or replace a meal plan',
+    audience: 'coach',
+    params: byId,
+    body: mealPlanInput,
+    output: mealPlan,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/meal-plans/:id',
+    summary: 'Remove a meal plan',
+    audience: 'coach',
+    params: byId,
+  }),
+};
