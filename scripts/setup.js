@@ -10,6 +10,7 @@ if (isInstallStale())
   run('npm', [
     existsSync('node_modules') ? 'install' : 'ci',
     '--include=dev',
+    '--global=false',
     '--ignore-scripts',
     '--no-audit',
     '--no-fund',

@@ -6,13 +6,15 @@ import { expect, onTestFinished, test } from 'vitest';
 import { freePort } from '../testing/postgres';
 import { startProcess } from '../testing/process';
 import { eventually } from '../testing/server';
-import { createStorage } from '../testing/storage';
+import { emptyStorage } from '../testing/shared-server';
 
 test('mail asked for while the mail server is down goes out once it is up, also over a restart', async () => {
-  const storage = await createStorage();
-  onTestFinished(storage.remove);
   const port = await freePort();
-  const env = { ...storage.env, PUBLIC_URL: 'https://example.com', SMTP_URL: `smtp://127.0.0.1:${port}` };
+  const env = {
+    ...(await emptyStorage()),
+    PUBLIC_URL: 'https://example.com',
+    SMTP_URL: `smtp://127.0.0.1:${port}`,
+  };
   const first = await startProcess('serve', env);
   await first.visitor.call(accountApi.requestLink, { body: { email: 'jana@example.com' } });
   await eventually(() => first.output().includes('ECONNREFUSED'));

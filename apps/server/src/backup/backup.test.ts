@@ -8,8 +8,9 @@ import { readSettings } from '../settings';
 import { createClient } from '../testing/client';
 import { allFiles, allRows } from '../testing/contents';
 import { startDemo } from '../testing/demo';
-import { runCommand, startProcess } from '../testing/process';
+import { REAL_SETTINGS, runCommand, startProcess } from '../testing/process';
 import { startServer } from '../testing/server';
+import { emptyStorage } from '../testing/shared-server';
 import { createStorage, removeDir, scratchDir } from '../testing/storage';
 import { backUp } from './backup';
 
@@ -23,11 +24,6 @@ async function contentsOf(env) {
   const contents = { rows: await allRows(app.deps), files: await allFiles(app.deps) };
   await app.close();
   return contents;
-}
-async function emptyStorage(...kind) {
-  const storage = await createStorage(...kind);
-  onTestFinished(storage.remove);
-  return storage.env;
 }
 
 const seeding = await startServer({ env: original.env });
@@ -63,8 +59,7 @@ test('backup and admin create work through a server that holds the embedded data
   const env = await emptyStorage(null);
   const server = await startProcess('serve', {
     ...env,
-    PUBLIC_URL: 'https://example.com',
-    SMTP_URL: 'smtp://127.0.0.1:1',
+    ...REAL_SETTINGS,
   });
   onTestFinished(() => server.stop());
   expect((await runCommand(['admin', 'create', 'Sefka@example.com'], env)).stdout).toContain(

@@ -1,15 +1,7 @@
 import { accountApi } from '@coaching/core/account/contract';
 import { expect, onTestFinished, test } from 'vitest';
-import { runCommand, startProcess } from '../testing/process';
-import { createStorage } from '../testing/storage';
-
-const REAL = { PUBLIC_URL: 'https://example.com', SMTP_URL: 'smtp://127.0.0.1:1' };
-
-async function emptyStorage(...kind) {
-  const storage = await createStorage(...kind);
-  onTestFinished(storage.remove);
-  return storage.env;
-}
+import { REAL_SETTINGS, runCommand, startProcess } from '../testing/process';
+import { emptyStorage } from '../testing/shared-server';
 
 test('every wrong or missing setting is named', async () => {
   const { code, stderr } = await runCommand(['serve'], {
@@ -30,7 +22,7 @@ test('every wrong or missing setting is named', async () => {
 
 test('serve starts with no demo account or route, stops cleanly, and its database is refused by the demo', async () => {
   const env = await emptyStorage();
-  const server = await startProcess('serve', { ...env, ...REAL });
+  const server = await startProcess('serve', { ...env, ...REAL_SETTINGS });
   const body = { email: 'trener@example.com', password: 'demo-heslo' };
   expect((await server.visitor.attempt(accountApi.signIn, { body })).status).toBe(401);
   const { paths } = await (await fetch(`${server.url}/v1/openapi.json`)).json();
@@ -49,17 +41,17 @@ test('the demo prints its accounts, and its database is refused by serve', async
   await demo.visitor.call(accountApi.signIn, { body: { email: 'clen@example.com', password: 'demo-heslo' } });
   expect(demo.output()).toMatch(/demo-heslo[^]*clen@example.com/);
   expect(await demo.stop('SIGINT')).toBe(0);
-  expect(await runCommand(['serve'], { ...env, ...REAL })).toMatchObject({
+  expect(await runCommand(['serve'], { ...env, ...REAL_SETTINGS })).toMatchObject({
     code: 1,
     stderr: expect.stringContaining('ukážkové údaje'),
   });
 });
 
 test('a second server is kept out of an embedded database, and off a port that is taken', async () => {
-  const env = { ...(await emptyStorage(null)), ...REAL };
+  const env = { ...(await emptyStorage(null)), ...REAL_SETTINGS };
   const server = await startProcess('serve', env);
   onTestFinished(() => server.stop());
   expect((await runCommand(['serve'], env)).stderr).toContain('používa iný proces');
-  const samePort = { ...(await emptyStorage(null)), ...REAL, PORT: new URL(server.url).port };
+  const samePort = { ...(await emptyStorage(null)), ...REAL_SETTINGS, PORT: new URL(server.url).port };
   expect((await runCommand(['serve'], samePort)).stderr).toContain('PORT:');
 });

@@ -1,10 +1,10 @@
 import { API_PREFIX } from '@coaching/core/http/endpoint';
 import { REFUSAL_STATUS } from '@coaching/core/http/refusal';
 import { APP_NAME } from '@coaching/core/service/name';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import helmet from 'helmet';
 import type { Deps } from '../deps';
 import { asRefusal } from './errors';
 
@@ -44,10 +44,12 @@ export async function createHttpServer({ settings, log }: Deps): Promise<Fastify
     text === '' ? done(null, undefined) : parseJson(request, text, done),
   );
 
-  await app.register(helmet, {
+  // Fastify's helmet plugin would work these headers out again for every request.
+  const secure = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: { includeSubDomains: false },
   });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(rateLimit, { global: false });
   await app.register(swagger, {
     openapi: {

@@ -7,6 +7,9 @@ import { UNLIMITED } from './server';
 // The built command, as an operator runs it; `node scripts/setup.js server` makes it.
 const COMMAND = fileURLToPath(new URL('../../../../bin/coaching.js', import.meta.url));
 
+/** What `coaching serve` cannot start without. Nothing listens at this mail address. */
+export const REAL_SETTINGS = { PUBLIC_URL: 'https://example.com', SMTP_URL: 'smtp://127.0.0.1:1' };
+
 const environment = (env: NodeJS.ProcessEnv) => ({ PATH: process.env.PATH, PORT: '0', ...UNLIMITED, ...env });
 
 /** Runs a one-off `coaching` command to its end. */

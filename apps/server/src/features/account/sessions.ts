@@ -1,6 +1,8 @@
 import { DAY } from '@coaching/core/time/calendar';
-import { and, eq, lt } from 'drizzle-orm';
+import DataLoader from 'dataloader';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import { publish } from '../../adapters/events';
+import type { Db } from '../../db/database';
 import { prepared, type Params } from '../../db/prepared';
 import type { Deps } from '../../deps';
 import { memberships } from '../membership/tables';
@@ -10,7 +12,7 @@ import { standingChanged } from './topics';
 
 const LONGEST_IDLE = 365 * DAY;
 
-const selectViewer = prepared((db, { tokenHash }: Params<{ tokenHash: string }>) =>
+const selectViewers = prepared((db, { hashes }: Params<{ hashes: readonly string[] }>) =>
   db
     .select({
       id: users.id,
@@ -22,14 +24,31 @@ const selectViewer = prepared((db, { tokenHash }: Params<{ tokenHash: string }>)
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(memberships, eq(memberships.userId, users.id))
-    .where(eq(sessions.tokenHash, tokenHash)),
+    .where(sql`${sessions.tokenHash} = any(${hashes}::text[])`),
 );
 
 /** Who is calling, with just what the audience check needs: every request pays for this query. */
-export type Viewer = Awaited<ReturnType<typeof selectViewer>>[number];
+export type Viewer = Awaited<ReturnType<typeof selectViewers>>[number];
 
-export async function findViewer({ db }: Deps, token: string): Promise<Viewer | undefined> {
-  return (await selectViewer(db, { tokenHash: hashToken(token) }))[0];
+const loaders = new WeakMap<Db, DataLoader<string, Viewer | undefined>>();
+
+/** Requests that arrive together share one query. Nothing is cached, so a change holds from the next request on. */
+function loaderOf(db: Db): DataLoader<string, Viewer | undefined> {
+  return new DataLoader(
+    async (hashes) => {
+      const byHash = new Map(
+        (await selectViewers(db, { hashes })).map((viewer) => [viewer.tokenHash, viewer]),
+      );
+      return hashes.map((hash) => byHash.get(hash));
+    },
+    { cache: false, maxBatchSize: 100, batchScheduleFn: (send) => setImmediate(send) },
+  );
+}
+
+export function findViewer({ db }: Deps, token: string): Promise<Viewer | undefined> {
+  const loader = loaders.get(db) ?? loaderOf(db);
+  loaders.set(db, loader);
+  return loader.load(hashToken(token));
 }
 
 export async function startSession(deps: Deps, userId: string): Promise<{ token: string }> {
