@@ -15,7 +15,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
-import { Choice } from '@/components/ui/choice';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Row, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -78,12 +77,22 @@ export function DayFields({ editor: { plan, editDays }, day, onDone }: Props) {
         value={day.note}
         onChangeText={write('note')}
       />
-      <Choice
-        label={t('day.number')}
-        options={DAY_NUMBERS.map((number) => ({ value: number, label: String(number) }))}
-        value={day.day}
-        onChange={(number) => editDays((days) => moveDay(days, day, number))}
-      />
+      <Stack gap="sm">
+        <Text variant="label" tone="secondary">
+          {t('day.number')}
+        </Text>
+        <Row role="radiogroup" aria-label={t('day.number')} gap="none" between wrap>
+          {DAY_NUMBERS.map((number) => (
+            <Chip
+              key={number}
+              role="radio"
+              label={String(number)}
+              selected={number === day.day}
+              onPress={() => editDays((days) => moveDay(days, day, number))}
+            />
+          ))}
+        </Row>
+      </Stack>
       <Stack gap="sm">
         <MenuRow icon="copy-outline" label={t('day.copy')} onPress={() => setCopying(true)} />
         <MenuRow

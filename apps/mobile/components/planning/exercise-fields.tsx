@@ -1,5 +1,5 @@
 import type { ContentSummary } from '@coaching/core/content/item';
-import { changeExercise, removeExercise } from '@coaching/core/plans/edit-exercises';
+import { changeExercise, linkSuperset, removeExercise } from '@coaching/core/plans/edit-exercises';
 import type { PlanExercise } from '@coaching/core/plans/plan';
 import { PLAN_LIMITS, planExerciseInput } from '@coaching/core/plans/plan-input';
 import { useState } from 'react';
@@ -42,7 +42,7 @@ export function ExerciseFields({ editor, row, editRows, isLast, onDone }: RowPro
         <Checkbox
           label={t('exercise.superset')}
           checked={row.supersetWithNext}
-          onChange={(supersetWithNext) => change({ supersetWithNext })}
+          onChange={(linked) => editRows((rows) => linkSuperset(rows, row.id, linked))}
         />
       )}
       <Stack gap="sm">

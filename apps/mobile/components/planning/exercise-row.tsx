@@ -27,12 +27,12 @@ export function ExerciseRow({ superset, isFirst, ...props }: Props) {
 
   return (
     <View role="group" aria-label={name} style={[styles.row, { borderColor: colors.divider }]}>
-      {superset ? <View style={[styles.bracket, { backgroundColor: colors.primary }]} /> : null}
+      {superset ? <View style={[styles.bracket, { backgroundColor: colors.accent }]} /> : null}
       <Row style={styles.head}>
         <Thumbnail url={card?.posterUrl} icon="barbell-outline" small />
         <Stack gap="none" grow>
           {superset ? (
-            <Text variant="meta" tone="primary">
+            <Text variant="meta" tone="accent">
               {t('exercise.inSuperset', { place: superset })}
             </Text>
           ) : null}

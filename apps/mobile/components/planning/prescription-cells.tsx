@@ -40,7 +40,7 @@ export function PrescriptionCells({ row, onChange, trailing }: Props) {
     // An undo may change the value while the cell has the focus.
     const isTyped = typing?.field === field && typing.gave === row[field];
     return (
-      <Stack gap="none" style={{ flex: share }}>
+      <Stack gap="xs" style={{ flex: share }}>
         <Text variant="meta" aria-hidden numberOfLines={1}>
           {t(`exercise.${field}`)}
         </Text>

@@ -7,6 +7,7 @@ import {
   shownDays,
   type WeekKey,
 } from '@coaching/core/plans/edit-days';
+import { weekNumbers } from '@coaching/core/plans/outline';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,6 +37,7 @@ export function WeekEditor({ editor, week, openDayId, onOpenDay }: Props) {
   const days = shownDays(plan.days, week);
   const repeats = days.some((day) => day.week !== week);
   const differs = week !== null && !repeats && ownDays(plan.days, null).length > 0;
+  const isUnused = weekNumbers(plan.weeks).every((each) => plan.days.some((day) => day.week === each));
   const canCopy = week !== null && days.length > 0 && plan.weeks > 1;
 
   function add() {
@@ -49,7 +51,7 @@ export function WeekEditor({ editor, week, openDayId, onOpenDay }: Props) {
       title={words.week(week)}
       action={canCopy ? { label: t('week.copy'), onPress: () => setCopying(true) } : undefined}
     >
-      {week === null && <Text variant="meta">{t('week.everyText')}</Text>}
+      {week === null && <Text variant="meta">{t(isUnused ? 'week.everyUnused' : 'week.everyText')}</Text>}
       {week !== null && days.length === 0 && <Text variant="meta">{t('week.empty')}</Text>}
       {repeats && (
         <Banner

@@ -36,6 +36,7 @@ export const planning = {
     tabs: 'Týždne',
     every: 'Každý týždeň',
     everyText: 'Tieto dni sa opakujú v každom týždni, ktorý nemá vlastné.',
+    everyUnused: 'Všetky týždne majú vlastné dni, preto členovia dni z tejto časti neuvidia.',
     empty: 'Tento týždeň zatiaľ nemá žiadny deň.',
     repeats: 'Tento týždeň opakuje dni z časti „Každý týždeň“.',
     giveOwn: 'Upraviť len tento týždeň',

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { supersetsOf } from '../training/steps';
-import { addExercises, changeExercise, moveExercise, removeExercise } from './edit-exercises';
+import { addExercises, changeExercise, linkSuperset, moveExercise, removeExercise } from './edit-exercises';
 import type { PlanExercise } from './plan';
 import { PLAN_LIMITS } from './plan-input';
 import { anyRows } from './testing/arbitrary-plan';
@@ -74,6 +74,13 @@ test('changing one row leaves the others as they were', () => {
 test('the last row has nothing to be a superset with', () => {
   expect(show(changeExercise(read('a b'), 'b', { supersetWithNext: true }))).toBe('a b');
   expect(addExercises(read('a+'), [CONTENT_IDS[1]!], newId)[0]?.supersetWithNext).toBe(false);
+});
+
+test('a new superset has no rest between its exercises, and keeps the one after the round', () => {
+  expect(linkSuperset(read('a b'), 'a', true)).toMatchObject([
+    { supersetWithNext: true, restSeconds: null },
+    { restSeconds: 60 },
+  ]);
 });
 
 test('an exercise is no substitute for itself, and none is listed twice', () => {

@@ -44,6 +44,11 @@ export function changeExercise(
   return linked(supersetsOf(changed));
 }
 
+/** Linking clears the row's rest, since a superset goes straight on. The coach may type one in again. */
+export function linkSuperset(rows: PlanExercise[], id: string, supersetWithNext: boolean): PlanExercise[] {
+  return changeExercise(rows, id, { supersetWithNext, ...(supersetWithNext && { restSeconds: null }) });
+}
+
 export function removeExercise(rows: PlanExercise[], id: string): PlanExercise[] {
   return linked(supersetsOf(rows).map((group) => group.filter((row) => row.id !== id)));
 }
