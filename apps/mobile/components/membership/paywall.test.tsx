@@ -1,0 +1,85 @@
+import { Refusal } from '@coaching/core/http/refusal';
+import { membershipApi } from '@coaching/core/membership/contract';
+import { localStoreApi } from '@coaching/core/membership/local-store-contract';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import PaywallRoute from '@/app/(member)/paywall';
+import { buy, watchPurchases } from '@/services/billing/purchases';
+import { outbox } from '@/services/offline/outbox';
+import { restoreSession, signOut } from '@/services/session/session';
+import { startFakeServer } from '@/testing/fake-server';
+
+jest.mock('expo-router', () => ({ router: { dismissTo: jest.fn() } }));
+
+let server, user, stop;
+const SLOW = { timeout: 60_000 };
+const paidUp = () => server.addUser({ paidDays: 30 }).membership;
+const calls = ({ path }) => server.received.filter(({ url }) => url === path);
+
+function pressBuy() {
+  render(<PaywallRoute />);
+  return screen.findByRole('button', { name: /^Kúpiť/ }).then(fireEvent.press);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  router.dismissTo.mockClear();
+  server = await startFakeServer();
+  user = await server.signIn(server.addUser());
+  server.on(localStoreApi.purchase, () => ({ outcome: 'success', receipts: ['signed'] }));
+  server.on(membershipApi.sendReceipt, () => ({ membership: (user.membership = paidUp()) }));
+  stop = watchPurchases();
+});
+afterEach(() => {
+  stop();
+  jest.clearAllTimers();
+});
+
+test('a purchase leads Home only once the server has stored its receipt', async () => {
+  let isBusy = true;
+  server.on(membershipApi.sendReceipt, () => {
+    if (isBusy) throw new Refusal('unavailable', 'Skúste neskôr');
+    user.membership = paidUp();
+  });
+  await pressBuy();
+  await screen.findByText('čaká na odoslanie', {}, SLOW);
+  expect([screen.queryByRole('button', { name: /^Kúpiť/ }), router.dismissTo.mock.calls]).toEqual([null, []]);
+  isBusy = false;
+  await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith('/'), SLOW);
+});
+
+test('nothing is charged when another source has given access meanwhile', async () => {
+  user.membership = { ...paidUp(), status: 'grace' };
+  await pressBuy();
+  await screen.findByText(/^Prístup máte do/, {}, SLOW);
+  expect([screen.queryByRole('radio'), calls(localStoreApi.purchase)]).toEqual([null, []]);
+});
+
+async function buyToTheEnd() {
+  const outcome = buy('gold1m');
+  await jest.advanceTimersByTimeAsync(500);
+  return outcome;
+}
+
+test('an unsent receipt outlives signing out', async () => {
+  server.on(
+    localStoreApi.purchase,
+    () => ((server.reachable = false), { outcome: 'success', receipts: ['signed'] }),
+  );
+  expect(await buyToTheEnd()).toBe('success');
+  await signOut();
+  server.reachable = true;
+  await server.signIn(user);
+  await outbox.flush();
+  expect(calls(membershipApi.sendReceipt)).toMatchObject([{ body: { receipt: 'signed' } }]);
+});
+
+test('a charge whose answer never came is found at the next start', async () => {
+  server.on(localStoreApi.restore, () => ({ receipts: ['signed'] }));
+  server.on(localStoreApi.purchase, () => Promise.reject(new Error('The connection broke')));
+  expect(await buyToTheEnd()).toBe('unavailable');
+  stop();
+  await restoreSession();
+  stop = watchPurchases();
+  await waitFor(() => expect(user.membership).toMatchObject({ status: 'active' }), SLOW);
+});
