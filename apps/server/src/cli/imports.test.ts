@@ -1,0 +1,76 @@
+import { existsSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { afterAll, expect, it } from 'vitest';
+import { runCommand } from '../testing/process';
+import { createStorage, removeDir, scratchDir } from '../testing/storage';
+
+const dir = await scratchDir();
+afterAll(() => removeDir(dir));
+
+async function fileOf(name: string, ...lines: string[]) {
+  await writeFile(join(dir, name), lines.join('\n'));
+  return join(dir, name);
+}
+
+const plan = await fileOf('Sila.csv', 'Deň;Cvik;Série;Opakovania', '1;Drep;3;8-12', ';;3;10');
+const members = await fileOf(
+  'clenovia.csv',
+  'E-mail;Platí do',
+  'A@example.com;31.3.2090',
+  'b@example.com;1/2/2090',
+);
+
+it('prints what it read in a dry run, with no database', async () => {
+  const env = { DATA_DIR: join(dir, 'data'), TZ: 'America/New_York' };
+  const read = async (...args: string[]) =>
+    JSON.parse((await runCommand([...args, '--dry-run', '--json'], env)).stdout);
+
+  expect(await read('plans', 'import', plan)).toMatchObject({
+    plan: {
+      title: 'Sila',
+      weeks: 1,
+      days: [{ week: 1, day: 1, exercises: [{ name: 'Drep', sets: 3, reps: '8-12' }] }],
+    },
+    problems: [{ row: 3 }],
+  });
+  expect(await read('members', 'import', members)).toEqual({
+    members: [{ email: 'a@example.com', status: 'active', expiresAt: '2090-03-31T22:00:00.000Z' }],
+    problems: [{ row: 3, message: expect.stringContaining('1/2/2090') }],
+  });
+  expect((await read('members', 'import', members, '--date-order', 'mdy')).members[1].expiresAt).toBe(
+    '2090-01-02T23:00:00.000Z',
+  );
+  expect(existsSync(env.DATA_DIR)).toBe(false);
+});
+
+it('exits 1 with the cause when a file cannot be read', async () => {
+  const orders = await fileOf('objednavky.csv', 'E-mail;Uhrazeno', 'a@example.com;1.1.2027');
+  const causes = [
+    ['plans', join(dir, 'none.csv'), 'neexistuje'],
+    ['plans', dir, 'priečinok'],
+    ['plans', members, 'hlavička'],
+    ['members', plan, 'e-mailom'],
+    ['members', orders, '--period'],
+  ];
+  for (const [what = '', file = '', cause = ''] of causes) {
+    expect(await runCommand([what, 'import', file, '--dry-run', '--json'])).toEqual({
+      code: 1,
+      stdout: '',
+      stderr: expect.stringContaining(cause),
+    });
+  }
+});
+
+it('saves a plan and a member list', async () => {
+  const { env, remove } = await createStorage();
+  const save = async (what: string, file: string) =>
+    JSON.parse((await runCommand([what, 'import', file, '--json'], env)).stdout).saved;
+  try {
+    expect(await save('plans', plan)).toMatchObject({ newExercises: 1 });
+    expect(await save('members', members)).toEqual({ added: 1, extended: 0, unchanged: 0 });
+    expect(await save('members', members)).toEqual({ added: 0, extended: 0, unchanged: 1 });
+  } finally {
+    await remove();
+  }
+});
