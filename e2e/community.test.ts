@@ -111,6 +111,7 @@ test('unread counts follow new messages and reading, and a room takes an image',
     body: { id: crypto.randomUUID(), roomId, text: `Pozrite: https://example.com/${'dlhy'.repeat(20)}` },
   });
   await expect(button(page, 'Privítanie, neprečítané: 4')).toBeVisible();
+  await expect(button(page, /^Privítanie/).getByText('4', { exact: true })).toBeInViewport({ ratio: 1 });
   await expectSoundScreen(page, 'rooms');
 
   await button(page, /^Privítanie/).click();
@@ -164,6 +165,26 @@ test('posts written offline wait, survive a restart, and arrive once and in orde
   expect(await readTexts(boris, talk)).toEqual(['Prídeš zajtra?', 'Haló?', 'Prídem', 'O šiestej']);
 });
 
+test('a private message is started from a profile, and is counted on the other phone’s tab', async ({
+  page,
+  server,
+  newPhone,
+}) => {
+  const [anna, boris] = [await server.member({ displayName: 'Anna' }), await server.member()];
+  const his = await newPhone();
+  await openAs(his, server, boris, '/community');
+  await openAs(page, server, anna, `/users/${boris.id}`);
+  await button(page, 'Napísať správu').click();
+  await field(page, 'Správa').fill('Ahoj');
+  await field(page, 'Správa').press('Enter');
+  await tab(his, 'Správy (1)').click();
+  await button(his, 'Anna, neprečítané: 1').click();
+  await send(his, 'Vitaj');
+  await expect(text(page, 'Vitaj')).toBeVisible();
+  await button(his, 'Späť').click();
+  await expect(button(his, 'Anna')).toBeVisible();
+});
+
 test('a long room opens at its end, follows new messages, and scrolls back to its start', async ({
   page,
   server,
@@ -198,7 +219,7 @@ test('a lapsed member finds the rooms locked and still reads her conversations',
   await expectSoundScreen(page, 'conversation-lapsed');
 });
 
-test('an admin makes and orders rooms', async ({ page, server }) => {
+test('an admin makes, orders and deletes rooms', async ({ page, server }) => {
   const admin = await server.admin();
   await makeRoom(server, 'Strava');
   await openAs(page, server, admin, '/coach/rooms');
@@ -210,4 +231,8 @@ test('an admin makes and orders rooms', async ({ page, server }) => {
   await expect(button(page, 'Posunúť vyššie: Beh')).toBeDisabled();
   await expectSoundScreen(page, 'room-admin');
   expect((await admin.call(communityApi.rooms)).items.map(({ name }) => name)).toEqual(['Beh', 'Strava']);
+  await button(page, 'Upraviť: Strava').click();
+  await inSheet(page, 'Odstrániť miestnosť').click();
+  await inSheet(page, 'Odstrániť').click();
+  await expect(text(page, 'Strava')).toBeHidden();
 });

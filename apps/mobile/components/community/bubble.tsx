@@ -31,9 +31,11 @@ export function Bubble({ text, time, name, imageUrl, onMenu }: Props) {
         <Text tone={isOwn ? 'onPrimary' : 'default'} selectable={isOwn} style={styles.text}>
           {text}
         </Text>
-        <Text variant="meta" tone={isOwn ? 'onPrimary' : 'muted'} style={styles.time}>
-          {time}
-        </Text>
+        {time ? (
+          <Text variant="meta" tone={isOwn ? 'onPrimary' : 'muted'} style={styles.time}>
+            {time}
+          </Text>
+        ) : null}
       </View>
     </>
   );

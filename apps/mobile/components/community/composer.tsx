@@ -81,7 +81,7 @@ export function Composer({ place }: { place: Place }) {
 
 const styles = StyleSheet.create({
   row: { marginLeft: -spacing.sm },
-  input: { maxHeight: 132 },
+  input: { maxHeight: 134, lineHeight: 22 },
   button: { marginBottom: 2 },
   send: { marginLeft: spacing.xs },
 });

@@ -4,6 +4,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/data/loaded';
+import { RefusalNotice } from '@/components/data/refusal-notice';
 import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
 import { Notice } from '@/components/ui/notice';
@@ -27,6 +28,8 @@ export function MessageStream({ history, waiting, onMenu }: Props) {
   const rows = useMemo(() => streamRows(data?.items ?? [], waiting), [data, waiting]);
   const loadOlder = () => data?.nextCursor && void loadMore();
 
+  const olderButton = data?.nextCursor && <Button variant="ghost" label={t('older')} onPress={loadOlder} />;
+
   const lastWritten = waiting.at(-1)?.id;
   useEffect(() => {
     if (lastWritten) void list.current?.scrollToEnd({ animated: false });
@@ -48,7 +51,7 @@ export function MessageStream({ history, waiting, onMenu }: Props) {
       renderItem={({ item }) =>
         item.post ? <WaitingRow post={item.post} /> : <MessageRow {...item} onMenu={onMenu} />
       }
-      header={error && data?.nextCursor && <Button variant="ghost" label={t('older')} onPress={loadOlder} />}
+      header={error && (data ? olderButton : <RefusalNotice refusal={error} onRetry={history.refresh} />)}
       ItemSeparatorComponent={null}
       maintainVisibleContentPosition={AS_CHAT}
       onStartReached={loadOlder}

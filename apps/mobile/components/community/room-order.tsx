@@ -5,8 +5,8 @@ import { PagedList } from '@/components/data/paged-list';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
+import { Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { useResource } from '@/hooks/use-resource';
@@ -29,14 +29,21 @@ export function RoomOrder({ onEdit }: { onEdit: (room: Room) => void }) {
       empty={<Notice icon="chatbubbles-outline" title={t('noRooms.title')} text={t('admin.empty')} />}
       row={(room) => (
         <Card style={styles.card}>
-          <Touchable onPress={() => onEdit(room)} accessibilityHint={t('admin.edit')} style={styles.words}>
+          <Stack gap="none" grow style={styles.words}>
             <Text variant="cardTitle">{room.name}</Text>
             {room.description ? (
               <Text variant="meta" numberOfLines={2}>
                 {room.description}
               </Text>
             ) : null}
-          </Touchable>
+          </Stack>
+          <IconButton
+            icon="create-outline"
+            size={20}
+            tone="primary"
+            label={t('admin.editNamed', { name: room.name })}
+            onPress={() => onEdit(room)}
+          />
           <IconButton
             icon="arrow-up"
             size={20}
@@ -59,5 +66,5 @@ export function RoomOrder({ onEdit }: { onEdit: (room: Room) => void }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: spacing.xs },
-  words: { flex: 1, justifyContent: 'center', padding: 12 },
+  words: { padding: 12 },
 });

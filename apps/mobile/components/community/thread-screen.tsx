@@ -3,9 +3,12 @@ import { useSelector } from '@legendapp/state/react';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Screen } from '@/components/ui/screen';
+import { spacing } from '@/constants/theme';
 import { useAdmitted } from '@/hooks/use-admitted';
+import { useColors } from '@/hooks/use-colors';
 import { useMe } from '@/hooks/use-me';
 import { useOnline } from '@/hooks/use-online';
 import { useThread } from '@/hooks/community/use-thread';
@@ -36,6 +39,7 @@ export function ThreadScreen({ roomId, conversationId, closed, subtitle, ...head
   const place = useMemo(() => ({ roomId, conversationId }), [roomId, conversationId]);
   const { history, waiting } = useThread(place);
   const [chosen, setChosen] = useState<Message>();
+  const { divider } = useColors();
   const lineState = t(useOnline() ? 'reconnecting' : 'common:offline');
   const isRefused = history.error?.isTemporary === false;
 
@@ -47,8 +51,21 @@ export function ThreadScreen({ roomId, conversationId, closed, subtitle, ...head
       scroll={false}
       footer={!isRefused && <ComposerOrReason place={place} closed={closed} />}
     >
-      <MessageStream history={history} waiting={waiting} onMenu={setChosen} />
+      <View style={[styles.stream, { borderColor: divider }]}>
+        <MessageStream history={history} waiting={waiting} onMenu={setChosen} />
+      </View>
       {chosen && <MessageMenu message={chosen} onClose={() => setChosen(undefined)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Reaches the screen's edges, so that messages scroll away under a rule like the composer's.
+  stream: {
+    flex: 1,
+    marginTop: -spacing.sm,
+    marginHorizontal: -spacing.md,
+    paddingHorizontal: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

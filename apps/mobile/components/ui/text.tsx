@@ -37,6 +37,6 @@ export function Text({ variant = 'body', ...props }: TextProps) {
 
 const styles = StyleSheet.create({
   ...typography,
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
 });

@@ -43,6 +43,7 @@ export const community = {
   admin: {
     add: 'Nová miestnosť',
     edit: 'Upraviť miestnosť',
+    editNamed: 'Upraviť: {{name}}',
     name: 'Názov',
     description: 'Popis',
     up: 'Posunúť vyššie: {{name}}',

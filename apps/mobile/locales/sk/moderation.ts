@@ -1,7 +1,7 @@
 export const moderation = {
   reportTitle: { message: 'Nahlásiť správu', user: 'Nahlásiť používateľa' },
   reason: 'Dôvod',
-  reasons: { spam: 'Spam', abuse: 'Urážky alebo obťažovanie', other: 'Iné' },
+  reasons: { spam: 'Spam', abuse: 'Obťažovanie', other: 'Iné' },
   note: 'Poznámka (nepovinná)',
   submit: 'Odoslať nahlásenie',
   sent: 'Ďakujeme, nahlásenie posúdime',
