@@ -47,7 +47,7 @@ export function TrackedDay({ plan, scheduled, tracking }: Props) {
       }
       actions={
         <Row wrap>
-          <Button size="sm" variant="ghost" {...main} style={styles.main} />
+          <Button size="sm" variant="outline" {...main} style={styles.main} />
           {!isDone && (
             <TextLink
               label={t(isSkipped ? 'plan.unskip' : 'plan.skip')}

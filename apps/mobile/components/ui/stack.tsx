@@ -19,7 +19,8 @@ type StackProps = ViewProps & {
 type RowProps = StackProps & { wrap?: boolean; between?: boolean };
 
 export function Stack({ gap = 'md', align = 'stretch', grow, style, ...rest }: StackProps) {
-  const layout = { gap: gap === 'none' ? 0 : spacing[gap], alignItems: ALIGNMENTS[align] };
+  // In a browser even a gap of 0 would override a `columnGap` in the caller's style.
+  const layout = { gap: gap === 'none' ? undefined : spacing[gap], alignItems: ALIGNMENTS[align] };
   return <View {...rest} style={[layout, grow && styles.grow, style]} />;
 }
 

@@ -19,7 +19,10 @@ export function CountdownBar({ countdown, nextTitle, onExtend, onStop }: Props) 
   const share = Math.min(1, (left * 1000) / (endsAt - startedAt));
   const ink = { color: colors.onPrimaryTint };
   const control = (label: string, onPress: () => void) => (
-    <Touchable onPress={onPress} style={[styles.control, { backgroundColor: colors.card }]}>
+    <Touchable
+      onPress={onPress}
+      style={[styles.control, { backgroundColor: colors.card, borderColor: colors.inputBorder }]}
+    >
       <Text variant="label" style={ink}>
         {label}
       </Text>
@@ -49,6 +52,11 @@ const styles = StyleSheet.create({
   content: { padding: 6, paddingLeft: 12 },
   time: { flexGrow: 1 },
   digits: { fontSize: 26, lineHeight: 28 },
-  control: { justifyContent: 'center', paddingHorizontal: 12, borderRadius: radius.sm },
+  control: {
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    borderRadius: radius.sm,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
   left: { height: spacing.xs },
 });

@@ -4,13 +4,14 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { CueList } from '@/components/exercises/cue-list';
 import { Banner } from '@/components/ui/banner';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Stack } from '@/components/ui/stack';
 import { TextLink } from '@/components/ui/text-link';
+import { spacing } from '@/constants/theme';
 import type { GuidedWorkout } from '@/hooks/training/use-guided-workout';
 import { useAdmitted } from '@/hooks/use-admitted';
 import { confirm } from '@/services/confirm';
@@ -56,7 +57,7 @@ export function WorkoutScreen({ workout }: { workout: GuidedWorkout }) {
       back
       title={dayName(place.dayTitle, place.day)}
       subtitle={joinMeta(t('training:week', { week: place.week }), t('progress', count))}
-      action={<TextLink label={t('finish')} onPress={onFinish} />}
+      action={<TextLink label={t('finish')} onPress={onFinish} style={styles.finish} />}
       footer={<WorkoutControls workout={workout} onFinish={onFinish} />}
       scrollRef={scrollRef}
     >
@@ -77,3 +78,5 @@ export function WorkoutScreen({ workout }: { workout: GuidedWorkout }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ finish: { paddingRight: spacing.sm } });

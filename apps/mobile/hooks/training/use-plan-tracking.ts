@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { confirm } from '@/services/confirm';
 import { showFailure } from '@/services/failure';
 import { markDay } from '@/services/training/logging';
+import { openWorkout } from '@/services/training/open-workout';
 import { choosePlan } from '@/services/training/runs';
 import { useFollowedRun, useProgress } from './use-plan';
 
@@ -41,7 +42,10 @@ export function usePlanTracking(plan: TrainingPlan): PlanTracking {
         text: t(`plan.${kind}Text`),
         confirmLabel: t(`plan.${kind}`),
       }));
-    if (agreed) choose({ run: wantedRun, following: true });
+    if (!agreed) return;
+    // The next workout now comes from this choice. Sets already logged stay in the history.
+    if (kind || wantedRun > run) openWorkout().set(undefined);
+    choose({ run: wantedRun, following: true });
   }
 
   /** Working on a day starts its plan, unless that would take the member out of another. */
