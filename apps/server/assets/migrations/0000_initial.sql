@@ -109,6 +109,7 @@ CREATE TABLE "content_items" (
 	"status" text NOT NULL,
 	"title" text NOT NULL,
 	"folded_title" text NOT NULL,
+	"trigrams" text[] NOT NULL,
 	"sort_key" text NOT NULL,
 	"body" text NOT NULL,
 	"members_only" boolean NOT NULL,
@@ -363,6 +364,8 @@ CREATE INDEX "content_items_listed_at_id_index" ON "content_items" USING btree (
 CREATE INDEX "content_items_category_listed_at_id_index" ON "content_items" USING btree ("category","listed_at","id");--> statement-breakpoint
 CREATE INDEX "content_items_category_sort_key_id_index" ON "content_items" USING btree ("category","sort_key","id");--> statement-breakpoint
 CREATE INDEX "content_items_articles_index" ON "content_items" USING btree ("listed_at","id") WHERE "content_items"."category" <> 'exercise';--> statement-breakpoint
+CREATE INDEX "content_items_status_index" ON "content_items" USING btree ("status");--> statement-breakpoint
+CREATE INDEX "content_items_trigrams_muscles_equipment_index" ON "content_items" USING gin ("trigrams","muscles","equipment") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "content_items_folded_title_index" ON "content_items" USING btree ("folded_title");--> statement-breakpoint
 CREATE INDEX "content_items_video_id_index" ON "content_items" USING btree ("video_id");--> statement-breakpoint
 CREATE INDEX "favourites_content_id_index" ON "favourites" USING btree ("content_id");--> statement-breakpoint

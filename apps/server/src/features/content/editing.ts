@@ -10,6 +10,7 @@ import type { Viewer } from '../account/sessions';
 import { releaseUploads } from '../uploads/service';
 import { NOT_FOUND } from './detail';
 import { assertAlternatives, attachFiles, claimMedia, detachFiles, type Entry } from './references';
+import { trigramsOf } from './search';
 import { contentItems as items, type ContentRow } from './tables';
 
 const ROWS_PER_INSERT = 500;
@@ -18,7 +19,14 @@ const NEXT_REVISION = sql`${items.revision} + 1`;
 function columnsOf(entry: Entry, now: Date, before?: ContentRow): typeof items.$inferInsert {
   const everPublished = entry.status === 'published' || Boolean(before?.everPublished);
   const listedAt = before && before.everPublished === everPublished ? before.listedAt : now;
-  return { ...entry, foldedTitle: fold(entry.title), sortKey: sortKey(entry.title), everPublished, listedAt };
+  return {
+    ...entry,
+    foldedTitle: fold(entry.title),
+    trigrams: trigramsOf(entry.title),
+    sortKey: sortKey(entry.title),
+    everPublished,
+    listedAt,
+  };
 }
 
 async function lockItem({ db }: Deps, id: string): Promise<ContentRow> {

@@ -1,7 +1,6 @@
 import type { ContentQuery } from '@coaching/core/content/contract';
 import type { ContentSummary } from '@coaching/core/content/item';
 import type { Page } from '@coaching/core/http/paging';
-import { fold } from '@coaching/core/text/fold';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { mapPage, paged } from '../../db/paged';
@@ -10,13 +9,14 @@ import type { Deps } from '../../deps';
 import type { Sendable } from '../../http/api';
 import type { Viewer } from '../account/sessions';
 import { uploads } from '../uploads/tables';
+import { searchOf, type Search } from './search';
 import { ITS_VIDEO, SUMMARY, summaryOf } from './summaries';
 import { contentItems as items, favourites } from './tables';
 
-interface Filters extends Pick<ContentQuery, 'status' | 'category' | 'muscle' | 'equipment' | 'level'> {
+interface Filters
+  extends Search, Pick<ContentQuery, 'status' | 'category' | 'muscle' | 'equipment' | 'level'> {
   articles?: true;
   usable?: true;
-  patterns?: string[];
   favouredBy?: string;
 }
 
@@ -26,9 +26,10 @@ function matching(db: Db, given: Params<Filters>): SQL | undefined {
     given.usable && sql`${items.status} <> 'retired'`,
     given.category && eq(items.category, given.category),
     given.articles && sql`${items.category} <> 'exercise'`,
-    given.muscle && sql`${given.muscle} = any(${items.muscles})`,
-    given.equipment && sql`${given.equipment} = any(${items.equipment})`,
+    given.muscle && sql`${items.muscles} @> array[${given.muscle}::text]`,
+    given.equipment && sql`${items.equipment} @> array[${given.equipment}::text]`,
     given.level && eq(items.level, given.level),
+    given.trigrams && sql`${items.trigrams} @> ${given.trigrams}::text[]`,
     given.patterns && sql`${items.foldedTitle} like all(${given.patterns}::text[])`,
     given.favouredBy &&
       inArray(
@@ -58,12 +59,6 @@ function listBy(column: 'sortKey' | 'listedAt', order: 'asc' | 'desc') {
 
 const LISTS = { title: listBy('sortKey', 'asc'), newest: listBy('listedAt', 'desc') };
 
-/** Every word must be somewhere in the title, in any order. */
-function patternsOf(search = ''): string[] | undefined {
-  const words = fold(search).split(' ').filter(Boolean);
-  return words.length > 0 ? words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`) : undefined;
-}
-
 export async function listContent(
   deps: Deps,
   viewer: Viewer,
@@ -77,7 +72,7 @@ export async function listContent(
     muscle,
     equipment,
     level,
-    patterns: patternsOf(query.q),
+    ...searchOf(query.q),
     favouredBy: query.only && viewer.id,
   });
   return mapPage(page, (row) => summaryOf(deps, viewer, row));

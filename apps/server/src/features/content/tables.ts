@@ -20,6 +20,7 @@ export const contentItems = pgTable(
     status: text({ enum: CONTENT_STATUSES }).notNull(),
     title: text().notNull(),
     foldedTitle: text().notNull(),
+    trigrams: text().array().notNull(),
     sortKey: text().notNull(),
     body: text().notNull(),
     membersOnly: boolean().notNull(),
@@ -44,6 +45,8 @@ export const contentItems = pgTable(
     index('content_items_articles_index')
       .on(table.listedAt, table.id)
       .where(sql`${table.category} <> 'exercise'`),
+    index().on(table.status),
+    index().using('gin', table.trigrams, table.muscles, table.equipment).with({ fastupdate: 'off' }),
     index().on(table.foldedTitle),
     index().on(table.videoId),
   ],
