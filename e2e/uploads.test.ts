@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { contentApi } from '@coaching/core/content/contract';
 import type { Page, Route } from '@playwright/test';
-import { sampleClip, tinyPng } from '../apps/server/src/features/uploads/testing/files';
+import { sampleClip, tinyPdf, tinyPng } from '../apps/server/src/features/uploads/testing/files';
+import { filesOnDisk, readyVideo, upload } from '../apps/server/src/features/uploads/testing/uploads';
 import { film, HEVC } from '../apps/server/src/features/uploads/testing/videos';
 import { hasFfmpeg } from '../apps/server/src/features/uploads/video/ffmpeg';
 import { expect, openAs, test } from './testing/fixtures';
@@ -120,4 +122,38 @@ test('without ffmpeg the coach picks the poster herself', async ({ page, server 
   } finally {
     process.env.PATH = PATH;
   }
+});
+
+test('the editor replaces a video only once the new one has arrived, and the old file goes', async ({
+  page,
+  server,
+}) => {
+  const [coach, old] = [await server.coach(), await readyVideo(server.deps)];
+  const { id } = await coach.call(contentApi.create, {
+    body: { category: 'exercise', title: 'Doska', videoId: old.id },
+  });
+  await openAs(page, server, coach, `/coach/exercises/${id}`);
+  await choose(page, 'Nahradiť video', await clip('chybné.mp4', Buffer.from('nie je to video')));
+  await expect(row(page, 'chybné.mp4')).toContainText('Použite video MP4 alebo MOV');
+  await expect(row(page, 'doska.mp4')).toContainText('Pripravené');
+  await expectSoundScreen(page, 'video-field');
+
+  await choose(page, 'Nahradiť video', await clip('nová doska.mp4'));
+  await expect(row(page, 'nová doska.mp4')).toContainText('Pripravené');
+  await expect(row(page, 'doska.mp4')).toBeHidden();
+  await button(page, /^Uložiť( zmeny)?$/).click();
+  await expect.poll(() => filesOnDisk(server.deps)).not.toContain(old.id);
+  expect((await coach.call(contentApi.detail, { params: { id } })).videoState).toBe('ready');
+});
+
+test("the coach's document is saved by a member under its own name", async ({ page, server }) => {
+  const [coach, pdf] = [await server.coach(), await tinyPdf()];
+  const file = await upload(coach, 'content', pdf, 'Jedálniček.pdf');
+  const { id } = await coach.call(contentApi.create, {
+    body: { category: 'material', title: 'Strava', fileIds: [file.id] },
+  });
+  await openAs(page, server, await server.member(), `/content/${id}`);
+  const [saved] = await Promise.all([page.waitForEvent('download'), button(page, /Jedálniček/).click()]);
+  expect(saved.suggestedFilename()).toBe('Jedálniček.pdf');
+  expect(await readFile(await saved.path())).toEqual(pdf);
 });

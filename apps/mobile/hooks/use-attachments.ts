@@ -20,7 +20,7 @@ export interface Attachments extends FilePickers {
 }
 
 interface Options {
-  /** With 1, a new pick replaces the last. */
+  /** For documents. A picture or a video is always one, and a new pick replaces it. */
   most?: number;
   /** For a form that holds the files itself: each is handed over as it arrives, and leaves this list. */
   onUploaded?: (upload: Uploaded) => void;
@@ -43,10 +43,11 @@ export function useAttachments(purpose: Purpose, { most = 1, onUploaded }: Optio
 
   // A file that can never pass takes no place, and makes way for the next pick.
   const isHopeless = ({ failure }: Transfer): boolean => failure?.canRetry === false;
-  const room = most === 1 ? 1 : most - transfers.filter((transfer) => !isHopeless(transfer)).length;
+  const replaces = purpose !== 'legal' && purpose !== 'content';
+  const room = replaces ? 1 : most - transfers.filter((transfer) => !isHopeless(transfer)).length;
   const pickers = useFilePickers(purpose, room, (files) => {
     for (const transfer of queue.transfers.peek())
-      if (most === 1 || isHopeless(transfer)) queue.remove(transfer.key);
+      if (replaces || isHopeless(transfer)) queue.remove(transfer.key);
     queue.add(files);
   });
 

@@ -15,6 +15,9 @@ import { serveWebApp } from './http/web-app';
 import { createLog } from './log';
 import type { Settings } from './settings';
 
+/** How long requests under way may still take once the server is told to stop. */
+const CLOSING_GRACE = 5000;
+
 export interface App {
   deps: Deps;
   api: Api;
@@ -81,7 +84,10 @@ export async function openApp(
       return ownUrl();
     },
     async close() {
+      // A paused player or a slow upload would hold its connection, and so the server, for hours.
+      const patience = setTimeout(() => http.server.closeAllConnections(), CLOSING_GRACE);
       await http.close();
+      clearTimeout(patience);
       await deps.jobs.stop();
       await database.close();
     },

@@ -1,6 +1,7 @@
 import { contentApi } from '@coaching/core/content/contract';
 import { Refusal } from '@coaching/core/http/refusal';
 import { waitFor } from '@testing-library/react-native';
+import { deleteAsync } from 'expo-file-system/legacy';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { startFakeServer } from '@/testing/fake-server';
 import { forgetAccount } from '../session/session';
@@ -14,6 +15,8 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 jest.mock('expo-file-system/legacy', () => ({
+  cacheDirectory: 'file:///cache/',
+  deleteAsync: jest.fn(async () => {}),
   createUploadTask(url, uri, options, report) {
     const task = { url, uri, options, report, cancelAsync: jest.fn(() => task.settle(null)) };
     task.uploadAsync = () => new Promise((resolve) => (task.settle = resolve));
@@ -49,6 +52,7 @@ test('a video streams from disk with its progress, keeps the phone awake, and be
   task.settle({ status: 200, body: JSON.stringify({ id: VIDEO_ID }) });
   await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalledWith(first().key));
   expect(first().result).toMatchObject({ title: 'Kľuk', status: 'draft', videoId: VIDEO_ID });
+  expect(deleteAsync).toHaveBeenCalledWith('file:///cache/1.mov');
 });
 
 test("the server's refusal is shown as it is", async () => {

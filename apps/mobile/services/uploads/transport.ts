@@ -1,7 +1,7 @@
 import { BARE_FILE, FILE_FIELD } from '@coaching/core/uploads/contract';
 import type { Purpose } from '@coaching/core/uploads/purposes';
 import { AxiosError, type AxiosAdapter, type AxiosRequestConfig } from 'axios';
-import { createUploadTask } from 'expo-file-system/legacy';
+import { cacheDirectory, createUploadTask, deleteAsync } from 'expo-file-system/legacy';
 import type { PickedFile } from './picked-file';
 
 type OnProgress = (share: number) => void;
@@ -18,8 +18,11 @@ function streamFromDisk(uri: string, onProgress: OnProgress): AxiosAdapter {
     const response = result
       ? { status: result.status, statusText: '', data: result.body, headers: {}, config }
       : undefined;
-    if (response?.status === 200) return response;
-    throw new AxiosError('Upload failed', undefined, config, undefined, response);
+    if (response?.status !== 200)
+      throw new AxiosError('Upload failed', undefined, config, undefined, response);
+    // The pickers copy a video into the cache, where a few would fill the phone.
+    if (cacheDirectory && uri.startsWith(cacheDirectory)) deleteAsync(uri).catch(() => undefined);
+    return response;
   };
 }
 
@@ -35,8 +38,6 @@ export function transportOf(
   data.append(FILE_FIELD, { uri, name: FILE_FIELD, type: mime ?? BARE_FILE } as unknown as Blob);
   return {
     data,
-    // Without it axios calls the body URL-encoded, which Android refuses to send.
-    headers: { 'Content-Type': 'multipart/form-data' },
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   };
 }

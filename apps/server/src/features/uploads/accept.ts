@@ -19,6 +19,7 @@ import { cleanImage } from './clean-image';
 import { withWorkDir } from './disk';
 import { keptName } from './names';
 import { cleanPdf } from './pdf/clean-pdf';
+import { latePdfHeader } from './pdf/parse';
 import { receiveFile } from './receive';
 import { describeUpload, storeUpload } from './service';
 import type { PreparedFile } from './tables';
@@ -32,7 +33,9 @@ async function prepare(
   received: string,
   cleaned: string,
 ): Promise<PreparedFile> {
-  const detected = await fileTypeFromFile(received).catch(() => undefined);
+  const detected = await fileTypeFromFile(received, { customDetectors: [latePdfHeader] }).catch(
+    () => undefined,
+  );
   const kind = UPLOAD_RULES[purpose].kinds.find((allowed) => allowed === detected?.ext);
   if (!kind) throw wrongKind(purpose);
   const mime = FILE_TYPES[kind];

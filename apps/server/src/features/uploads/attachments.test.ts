@@ -139,6 +139,11 @@ describe('PDFs', () => {
     },
   );
 
+  test('one with stray bytes before its header opens', async () => {
+    const cleaned = await stored(Buffer.concat([Buffer.from('\r\n '), await tinyPdf()]));
+    expect(cleaned.indexOf('%PDF-')).toBe(0);
+  });
+
   test('an encrypted, cut-off or empty one is refused with the cause', async () => {
     const whole = await tinyPdf();
     const encrypted = Buffer.from(

@@ -7,6 +7,8 @@ import { filesDir, storedName } from './disk';
 import { dispositionOf } from './names';
 import { findReadyUpload } from './service';
 
+const RANGE_PAST_END = 416;
+
 interface FileRequest {
   Params: { id: string };
   Querystring: Record<string, unknown>;
@@ -24,7 +26,22 @@ export async function fileRoutes(app: FastifyInstance, deps: Deps): Promise<void
     contentType: false,
   });
 
-  const schema = { summary: 'A stored file, by its signed address. Takes Range', tags: ['uploads'], security: [] };
+  app.setErrorHandler((error: { status?: number; headers?: Record<string, string> }, _request, reply) => {
+    reply.removeHeader('content-disposition').header('cache-control', 'no-store');
+    // A player that asks past the end expects the standard answer, which tells it the length.
+    if (error.status === RANGE_PAST_END)
+      return reply
+        .code(RANGE_PAST_END)
+        .headers(error.headers ?? {})
+        .send();
+    throw error;
+  });
+
+  const schema = {
+    summary: 'A stored file, by its signed address. Takes Range',
+    tags: ['uploads'],
+    security: [],
+  };
   app.get<FileRequest>(`${FILES_PATH}/:id`, { schema }, async ({ params, query }, reply) => {
     const timeLeft = timeLeftOf(deps, params.id, query);
     const upload = found(await findReadyUpload(deps, params.id), 'Súbor sa nenašiel.');

@@ -1,11 +1,16 @@
+import { once } from 'node:events';
 import { HOUR } from '@coaching/core/time/calendar';
+import { MB } from '@coaching/core/uploads/purposes';
 import { describe, expect, test } from 'vitest';
+import { startServer } from '../../testing/server';
 import { sharedServer } from '../../testing/shared-server';
-import { fileUrl } from './service';
+import { addTrustedFile, fileUrl } from './service';
 import { sampleClip, tinyPdf } from './testing/files';
 import { download, readyVideo, upload } from './testing/uploads';
 
 const server = await sharedServer();
+const addLongVideo = (deps) =>
+  addTrustedFile(deps, Buffer.alloc(50 * MB), { purpose: 'video', mime: 'video/mp4' });
 const statusOf = async (url: string, init?: RequestInit) => (await fetch(url, init)).status;
 
 describe('a signed address', () => {
@@ -19,6 +24,10 @@ describe('a signed address', () => {
     expect(part.headers.get('content-type')).toBe('video/mp4');
     expect(part.headers.get('content-range')).toBe(`bytes 10-19/${clip.length}`);
     expect(Buffer.from(await part.arrayBuffer())).toEqual(clip.subarray(10, 20));
+
+    const pastEnd = await fetch(url, { headers: { range: `bytes=${clip.length}-` } });
+    expect([pastEnd.status, pastEnd.headers.get('content-range')]).toEqual([416, `bytes */${clip.length}`]);
+    expect((await fetch(url, { method: 'HEAD' })).headers.get('content-length')).toBe(String(clip.length));
   });
 
   test('stops at the very moment that the paid time ends', async () => {
@@ -29,6 +38,14 @@ describe('a signed address', () => {
     expect((await fetch(url)).headers.get('cache-control')).toBe('private, max-age=5');
     server.clock.stopAt('2027-03-01T10:20:00Z');
     expect(await statusOf(url)).toBe(403);
+  });
+
+  test('also ends a reply that a player is holding open', async () => {
+    const { id } = await addLongVideo(server.deps);
+    server.clock.stopAt('2027-03-01T10:00:00Z');
+    const ended = once(server.api.app.server, 'request').then(([, reply]) => once(reply, 'close'));
+    const held = fetch(fileUrl(server.deps, id, '2027-03-01T10:00:00.500Z'));
+    await expect(Promise.all([held, ended]).then(([reply]) => reply.arrayBuffer())).rejects.toThrow();
   });
 
   test('stays the same for a while, lasts three hours at least and six at most', async () => {
@@ -46,7 +63,12 @@ describe('a signed address', () => {
   test('opens no other file and no later time', async () => {
     const { id, posterId } = await readyVideo(server.deps);
     const url = fileUrl(server.deps, posterId!);
-    const altered = [url.replace(posterId!, id), url.replace('expires=', 'expires=9'), url.replace(/\?.*/, ''), `${url}č`];
+    const altered = [
+      url.replace(posterId!, id),
+      url.replace('expires=', 'expires=9'),
+      url.replace(/\?.*/, ''),
+      `${url}č`,
+    ];
     for (const address of altered) expect(await statusOf(address)).toBe(403);
   });
 });
@@ -65,4 +87,11 @@ test("the coach's file is saved under its own name, with the extension of its by
   expect((await fetch(sent.url)).headers.get('content-disposition')).toBe(
     "attachment; filename*=UTF-8''Jed%C3%A1lni%C4%8Dek%20%281%29.pdf",
   );
+});
+
+test('a paused player does not keep the server from stopping', async () => {
+  const own = await startServer();
+  const held = await fetch(fileUrl(own.deps, (await addLongVideo(own.deps)).id));
+  await own.close();
+  await expect(held.arrayBuffer()).rejects.toThrow();
 });

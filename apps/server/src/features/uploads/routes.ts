@@ -22,5 +22,5 @@ export function uploadRoutes(api: Api, deps: Deps): void {
   deps.jobs.work(releasedUploads, ({ ids }) => removeIfUnused(deps, ids));
   deps.jobs.repeat(6 * HOUR, () => clearUnusedUploads(deps));
   deps.jobs.repeat(HOUR, () => clearStrays(deps));
-  api.app.addHook('onClose', startVideoWork(deps));
+  api.app.addHook('preClose', startVideoWork(deps));
 }

@@ -15,9 +15,7 @@ import {
   type PDFObject,
 } from 'pdf-lib';
 import { bareJpeg } from './bare-jpeg';
-import { brokenPdf, filtersOf, parsePdf } from './parse';
-
-const OBJECTS_PER_TICK = 100;
+import { brokenPdf, filtersOf, OBJECTS_PER_TICK, parsePdf } from './parse';
 
 /** Wherever they stand: XMP, editors' private data, source paths, embedded files, hidden form data and scripts. */
 const HIDDEN =
@@ -67,6 +65,7 @@ function keepOnlyPages(context: PDFContext, root: PDFObject): void {
   }
   for (const [ref] of context.enumerateIndirectObjects()) if (!reached.has(ref)) context.delete(ref);
   context.trailerInfo = { Root: root };
+  context.largestObjectNumber = context.enumerateIndirectObjects().at(-1)?.[0].objectNumber ?? 0;
 }
 
 async function rewrite(bytes: Buffer): Promise<Uint8Array> {

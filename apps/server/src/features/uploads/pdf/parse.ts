@@ -1,6 +1,7 @@
 import { inflateSync, constants } from 'node:zlib';
 import { Refusal } from '@coaching/core/http/refusal';
-import { MB } from '@coaching/core/uploads/purposes';
+import { FILE_TYPES, MB } from '@coaching/core/uploads/purposes';
+import type { Detector } from 'file-type';
 import {
   PDFArray,
   PDFName,
@@ -12,7 +13,20 @@ import {
 } from 'pdf-lib';
 
 const MOST_UNPACKED = 32 * MB;
-const OBJECTS_PER_TICK = 100;
+export const OBJECTS_PER_TICK = 100;
+
+/** Looked for in the bytes too: the parser may fail on what is encrypted, and reads only the last of two trailers. */
+const ENCRYPTED = /\/Encrypt\s*(\d+\s+\d+\s+R|<<)/;
+
+/** Readers take a header anywhere near the start, and some web forms do print a few bytes before it. */
+export const latePdfHeader: Detector = {
+  id: 'late-pdf-header',
+  async detect(tokenizer) {
+    const start = Buffer.alloc(32);
+    await tokenizer.peekBuffer(start, { mayBeLess: true });
+    return start.includes('%PDF-') ? { ext: 'pdf', mime: FILE_TYPES.pdf } : undefined;
+  },
+};
 
 export function brokenPdf(): Refusal {
   return new Refusal(
@@ -60,7 +74,7 @@ export async function parsePdf(bytes: Buffer): Promise<PDFContext> {
   const parser = new BoundedParser(bytes, OBJECTS_PER_TICK);
   const context = await parser.parseDocument().catch(() => undefined);
   if (parser.room <= 0) throw tooComplex();
-  if (context ? context.trailerInfo.Encrypt : bytes.includes('/Encrypt')) {
+  if (context?.trailerInfo.Encrypt || ENCRYPTED.test(bytes.toString('latin1'))) {
     throw new Refusal(
       'invalid',
       'PDF je zašifrované alebo chránené heslom. Vytlačte ho do nového PDF bez hesla.',

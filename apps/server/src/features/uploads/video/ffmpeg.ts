@@ -1,7 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
 import { LONGEST_SIDE, MOST_FRAMES, type Inspection } from './inspect';
@@ -27,7 +27,8 @@ async function ffmpeg(
   const quiet = ['-nostdin', '-nostats', '-loglevel', 'error', '-progress', 'pipe:2'];
   const input = ['-protocol_whitelist', 'file', '-format_whitelist', 'mov,matroska', ...before, '-i', source];
   const child = spawn('ffmpeg', [...quiet, ...input, ...after, 'pipe:1'], { signal, killSignal: 'SIGKILL' });
-  if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+  // Only a privileged process may raise a priority, so it is never set above the server's own.
+  if (child.pid) setPriority(child.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
   let complaint = '';
   createInterface(child.stderr).on('line', (line) => {
