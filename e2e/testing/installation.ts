@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { SMTPServer } from 'smtp-server';
+import { freePort } from '../../apps/server/src/testing/postgres';
+import { startProcess } from '../../apps/server/src/testing/process';
+import { createStorage } from '../../apps/server/src/testing/storage';
+import { test as base } from './fixtures';
+
+/** The built `coaching` command as an operator runs it, with its own storage, address and mail server. */
+async function install() {
+  const storage = await createStorage();
+  const smtp = new SMTPServer({ disabledCommands: ['STARTTLS', 'AUTH'] });
+  const [port, mailPort] = [await freePort(), await freePort()];
+  await once(smtp.listen(mailPort, '127.0.0.1'), 'listening');
+  const url = `http://127.0.0.1:${port}`;
+  const env = {
+    ...storage.env,
+    PORT: String(port),
+    PUBLIC_URL: url,
+    SMTP_URL: `smtp://127.0.0.1:${mailPort}`,
+  };
+  let running: Awaited<ReturnType<typeof startProcess>> | undefined;
+
+  return {
+    url,
+    env,
+    /** Kills the process that is running, as a power cut would. */
+    async start(command: 'demo' | 'serve') {
+      await running?.stop('SIGKILL');
+      running = await startProcess(command, env);
+    },
+    async remove() {
+      await running?.stop('SIGKILL');
+      smtp.close();
+      await storage.remove();
+    },
+  };
+}
+
+export const test = base.extend<{ installation: Awaited<ReturnType<typeof install>> }>({
+  installation: async ({}, provide) => {
+    const installation = await install();
+    await provide(installation);
+    await installation.remove();
+  },
+});
