@@ -55,10 +55,12 @@ export default function PaywallRoute() {
           </Stack>
         )}
       </Loaded>
-      <Text variant="meta" center>
-        {t('paywall.sameContent')}
-      </Text>
-      <PaywallLinks restoring={checkout.restoring} />
+      <Stack gap="none">
+        <Text variant="meta" center>
+          {t('paywall.sameContent')}
+        </Text>
+        <PaywallLinks restoring={checkout.restoring} />
+      </Stack>
     </Screen>
   );
 }

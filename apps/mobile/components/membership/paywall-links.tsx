@@ -25,5 +25,5 @@ export function PaywallLinks({ restoring }: { restoring: RunningAction<[]> }) {
 }
 
 const styles = StyleSheet.create({
-  links: { justifyContent: 'center', columnGap: spacing.lg, marginTop: -spacing.sm },
+  links: { justifyContent: 'center', columnGap: spacing.lg },
 });

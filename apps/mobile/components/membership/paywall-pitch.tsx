@@ -19,7 +19,7 @@ export function PaywallPitch() {
       <Text variant="heading" tone="onPrimary" maxFontSizeMultiplier={1.5} style={typography.title}>
         {t('paywall.title')}
       </Text>
-      <Stack gap="sm">
+      <Stack gap="xs">
         {BENEFITS.map(({ name, icon }) => (
           <Row key={name}>
             <Icon name={icon} size={18} tone="onPrimary" />

@@ -63,9 +63,9 @@ export const membership = {
     },
     choose: 'Plán členstva',
     perMonth: '{{price}} mesačne',
-    shortest: 'Na vyskúšanie',
+    shortest: 'Najkratší plán',
     saving: 'Ušetríte {{percent}}\u00a0%',
-    sameContent: 'Všetky plány dávajú rovnaký obsah. Líšia sa len dĺžkou a cenou.',
+    sameContent: 'Všetky plány dávajú rovnaký obsah.',
     buy: 'Kúpiť za {{price}}',
     renewal: {
       gold1m: 'Obnovuje sa každý mesiac. Zrušiť môžete kedykoľvek.',
