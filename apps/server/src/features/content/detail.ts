@@ -4,11 +4,10 @@ import { found } from '@coaching/core/http/refusal';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { prepared, type Params } from '../../db/prepared';
 import type { Deps } from '../../deps';
-import type { Sendable } from '../../http/api';
 import type { Viewer } from '../account/sessions';
 import { uploads } from '../uploads/tables';
 import { addressOf, isEditor, videoUrlOf } from './access';
-import { ITS_VIDEO, selectSummaries, SUMMARY, summaryOf } from './summaries';
+import { commonSummaryOf, ITS_VIDEO, selectSummaries, SUMMARY, summaryFor } from './summaries';
 import { contentFiles, contentItems as items, favourites } from './tables';
 
 export const NOT_FOUND = 'Tento obsah nie je dostupný.';
@@ -56,19 +55,15 @@ async function openItem(
   return row;
 }
 
-export async function describeContent(
-  deps: Deps,
-  viewer: Viewer,
-  id: string,
-): Promise<Sendable<ContentItem>> {
+export async function describeContent(deps: Deps, viewer: Viewer, id: string): Promise<ContentItem> {
   const row = await openItem(deps, viewer, id, wasReleased);
   const ids = [...row.easierIds, ...row.harderIds];
   const related = ids.length > 0 ? await selectSummaries(deps.db, { ids }) : [];
   const shown = related.filter((other) => other.status === 'published' || isEditor(deps, viewer));
-  const alternatives = (wanted: string[]): Sendable<ContentSummary>[] =>
-    wanted
-      .flatMap((one) => shown.filter((other) => other.id === one))
-      .map((other) => summaryOf(deps, viewer, other));
+  const summaryOf = (item: (typeof related)[number]): ContentSummary =>
+    summaryFor(deps, viewer, commonSummaryOf(deps, item));
+  const alternatives = (wanted: string[]): ContentSummary[] =>
+    wanted.flatMap((one) => shown.filter((other) => other.id === one)).map((other) => summaryOf(other));
   const files = (await selectFiles(deps.db, { id })).map((file) => ({
     ...file,
     name: file.name ?? '',
@@ -77,7 +72,7 @@ export async function describeContent(
 
   return {
     ...row,
-    ...summaryOf(deps, viewer, row),
+    ...summaryOf(row),
     videoUrl: videoUrlOf(deps, viewer, row),
     videoRatio: row.width && row.height ? row.width / row.height : null,
     files,

@@ -2,6 +2,7 @@ import { contentApi, type ContentFilters } from '@coaching/core/content/contract
 import { describe, expect, test } from 'vitest';
 import { sharedServer } from '../../testing/shared-server';
 import { exerciseCards, exercisesByTitle } from './exercises';
+import { listContent } from './lists';
 import { makeArticle, makeExercise } from './testing/builders';
 
 const server = await sharedServer();
@@ -67,6 +68,18 @@ describe('the list', () => {
     const { items } = await lapsed.call(contentApi.list);
     expect(items.filter((item) => !item.locked)).toMatchObject([{ id: free.id }]);
     expect(JSON.stringify(items)).not.toMatch(/Začnite|Držte/);
+  });
+
+  test('gives viewers who ask at once their own locks and favourites', async () => {
+    await member.call(contentApi.setFavourite, { params: back, body: { favourite: true } });
+    const askBoth = (query: ContentFilters) =>
+      Promise.all(
+        [member, lapsed].map(
+          async ({ viewer }) => (await listContent(server.deps, viewer, { ...query, limit: 20 })).items,
+        ),
+      );
+    expect(await askBoth({ q: 'chrbat' })).toMatchObject([[{ locked: false }], [{ locked: true }]]);
+    expect(await askBoth({ only: 'favourites' })).toMatchObject([[{ id: back.id }], []]);
   });
 
   test("shows the coach's drafts and retired exercises on request", async () => {

@@ -2,15 +2,15 @@ import type { ContentQuery } from '@coaching/core/content/contract';
 import type { ContentSummary } from '@coaching/core/content/item';
 import type { Page } from '@coaching/core/http/paging';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { coalesced } from '../../db/coalesced';
 import type { Db } from '../../db/database';
 import { mapPage, paged } from '../../db/paged';
 import type { Params } from '../../db/prepared';
 import type { Deps } from '../../deps';
-import type { Sendable } from '../../http/api';
 import type { Viewer } from '../account/sessions';
 import { uploads } from '../uploads/tables';
 import { searchOf, type Search } from './search';
-import { ITS_VIDEO, SUMMARY, summaryOf } from './summaries';
+import { commonSummaryOf, ITS_VIDEO, SUMMARY, summaryFor } from './summaries';
 import { contentItems as items, favourites } from './tables';
 
 interface Filters
@@ -59,21 +59,26 @@ function listBy(column: 'sortKey' | 'listedAt', order: 'asc' | 'desc') {
 
 const LISTS = { title: listBy('sortKey', 'asc'), newest: listBy('listedAt', 'desc') };
 
-export async function listContent(
-  deps: Deps,
-  viewer: Viewer,
-  query: ContentQuery,
-): Promise<Page<Sendable<ContentSummary>>> {
-  const { category, status, muscle, equipment, level } = query;
+const readPage = coalesced(async (deps, query: ContentQuery & Pick<Filters, 'favouredBy'>) => {
+  const { category, status, muscle, equipment, level, favouredBy } = query;
   const list = LISTS[query.sort ?? (category === 'exercise' ? 'title' : 'newest')];
   const page = await list(deps.db, query, {
     ...(status === 'usable' ? { usable: true } : { status }),
     ...(category === 'article' ? { articles: true } : { category }),
+    ...searchOf(query.q),
     muscle,
     equipment,
     level,
-    ...searchOf(query.q),
-    favouredBy: query.only && viewer.id,
+    favouredBy,
   });
-  return mapPage(page, (row) => summaryOf(deps, viewer, row));
+  return mapPage(page, (row) => commonSummaryOf(deps, row));
+});
+
+export async function listContent(
+  deps: Deps,
+  viewer: Viewer,
+  query: ContentQuery,
+): Promise<Page<ContentSummary>> {
+  const page = await readPage(deps, { ...query, favouredBy: query.only && viewer.id });
+  return mapPage(page, (common) => summaryFor(deps, viewer, common));
 }

@@ -2,7 +2,6 @@ import type { ContentSummary } from '@coaching/core/content/item';
 import { eq, sql } from 'drizzle-orm';
 import { prepared, type Params } from '../../db/prepared';
 import type { Deps } from '../../deps';
-import type { Sendable } from '../../http/api';
 import type { Viewer } from '../account/sessions';
 import { optionalFileUrl } from '../uploads/service';
 import { uploads } from '../uploads/tables';
@@ -36,17 +35,18 @@ export const selectSummaries = prepared((db, { ids }: Params<{ ids: string[] }>)
     .where(sql`${items.id} = any(${ids}::uuid[])`),
 );
 
+type CommonSummary = Omit<ContentSummary, 'locked'>;
 type SummaryRow = Awaited<ReturnType<typeof selectSummaries>>[number];
 
-export function summaryOf(deps: Deps, viewer: Viewer, row: SummaryRow): Sendable<ContentSummary> {
+/** The part that is the same for every viewer. */
+export function commonSummaryOf(deps: Deps, row: SummaryRow): CommonSummary {
   return {
     id: row.id,
     category: row.category,
     title: row.title,
     membersOnly: row.membersOnly,
-    locked: isLocked(deps, viewer, row),
     status: row.status,
-    publishedAt: row.everPublished ? row.listedAt : null,
+    publishedAt: row.everPublished ? row.listedAt.toISOString() : null,
     posterUrl: optionalFileUrl(deps, row.posterId),
     videoState: row.videoState,
     durationSeconds: row.durationSeconds,
@@ -54,4 +54,8 @@ export function summaryOf(deps: Deps, viewer: Viewer, row: SummaryRow): Sendable
     equipment: row.equipment,
     level: row.level,
   };
+}
+
+export function summaryFor(deps: Deps, viewer: Viewer, common: CommonSummary): ContentSummary {
+  return { locked: isLocked(deps, viewer, common), ...common };
 }
