@@ -20,7 +20,7 @@ export const MessageRow = memo(function MessageRow({ message, opensDay, opensRun
   const content = { text, imageUrl, time: formatTime(createdAt) };
   const isOwn = useMe().id === senderId;
   return (
-    <View style={opensRun ? styles.run : styles.next}>
+    <View style={[styles.row, opensRun && styles.run]}>
       {opensDay && (
         <Text variant="label" tone="muted" center style={styles.day}>
           {dayLabel(createdAt)}
@@ -49,7 +49,7 @@ export const MessageRow = memo(function MessageRow({ message, opensDay, opensRun
 export function WaitingRow({ post }: { post: WaitingPost }) {
   const { t } = useTranslation('community');
   return (
-    <Stack gap="xs" align="end" style={styles.next}>
+    <Stack gap="xs" align="end" style={styles.row}>
       <Bubble text={post.input.body.text || t('image')} />
       <PendingMark entry={post} />
     </Stack>
@@ -57,8 +57,8 @@ export function WaitingRow({ post }: { post: WaitingPost }) {
 }
 
 const styles = StyleSheet.create({
-  run: { paddingTop: 12 },
-  next: { paddingTop: spacing.xs },
+  row: { paddingBottom: 6 },
+  run: { paddingTop: spacing.sm },
   day: { paddingBottom: 12 },
   gutter: { width: sizes.target },
 });

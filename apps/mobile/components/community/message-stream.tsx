@@ -53,6 +53,7 @@ export function MessageStream({ history, waiting, onMenu }: Props) {
       }
       header={error && (data ? olderButton : <RefusalNotice refusal={error} onRetry={history.refresh} />)}
       ItemSeparatorComponent={null}
+      contentContainerStyle={undefined}
       maintainVisibleContentPosition={AS_CHAT}
       onStartReached={loadOlder}
       onStartReachedThreshold={0.5}

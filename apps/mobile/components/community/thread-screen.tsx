@@ -1,7 +1,7 @@
 import type { Message, Place } from '@coaching/core/community/message';
 import { useSelector } from '@legendapp/state/react';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
@@ -39,6 +39,8 @@ export function ThreadScreen({ roomId, conversationId, closed, subtitle, ...head
   const place = useMemo(() => ({ roomId, conversationId }), [roomId, conversationId]);
   const { history, waiting } = useThread(place);
   const [chosen, setChosen] = useState<Message>();
+  // Laying the messages out takes several passes, so the tap is answered with the screen's frame first.
+  const isOpened = useDeferredValue(true, false);
   const { divider } = useColors();
   const lineState = t(useOnline() ? 'reconnecting' : 'common:offline');
   const isRefused = history.error?.isTemporary === false;
@@ -52,7 +54,7 @@ export function ThreadScreen({ roomId, conversationId, closed, subtitle, ...head
       footer={!isRefused && <ComposerOrReason place={place} closed={closed} />}
     >
       <View style={[styles.stream, { borderColor: divider }]}>
-        <MessageStream history={history} waiting={waiting} onMenu={setChosen} />
+        {isOpened && <MessageStream history={history} waiting={waiting} onMenu={setChosen} />}
       </View>
       {chosen && <MessageMenu message={chosen} onClose={() => setChosen(undefined)} />}
     </Screen>
