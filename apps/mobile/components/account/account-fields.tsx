@@ -37,7 +37,7 @@ export function NewPasswordField<Values extends FieldValues>(props: Props<Values
   );
 }
 
-export function ConsentField<Values extends FieldValues>(props: Bound<Values>) {
+export function ConsentField<Values extends FieldValues>(props: Bound<Values> & { label?: string }) {
   const { t } = useTranslation('account');
   const termsUrl = useResource(serviceApi.info).data?.termsUrl;
   return (

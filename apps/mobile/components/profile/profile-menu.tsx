@@ -1,7 +1,10 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { MenuRow } from '@/components/ui/menu-row';
 import { Stack } from '@/components/ui/stack';
 import { LinkRow } from './link-row';
 import { SignOutRow } from './sign-out-row';
+import { SupportRow } from './support-row';
 
 export function ProfileMenu() {
   const { t } = useTranslation('profile');
@@ -11,7 +14,14 @@ export function ProfileMenu() {
       <LinkRow icon="briefcase-outline" label={t('lawyerSpace')} href="/lawyer" audience="lawyer" />
       <LinkRow icon="gift-outline" label={t('referrals')} href="/partner" />
       <LinkRow icon="ban-outline" label={t('blocked')} href="/blocked" />
+      <SupportRow />
       <SignOutRow />
+      <MenuRow
+        icon="trash-outline"
+        danger
+        label={t('deletion.title')}
+        onPress={() => router.push('/delete-account')}
+      />
     </Stack>
   );
 }

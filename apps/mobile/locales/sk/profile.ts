@@ -1,6 +1,6 @@
 export const profile = {
   appearance: 'Vzhľad',
-  theme: { system: 'Podľa systému', light: 'Svetlý', dark: 'Tmavý' },
+  theme: { system: 'Systém', light: 'Svetlý', dark: 'Tmavý' },
   coachSpace: 'Správa',
   coach: {
     publishing: 'Publikovanie',
@@ -20,6 +20,31 @@ export const profile = {
   lawyerSpace: 'Pracovisko právnika',
   referrals: 'Odporúčací program',
   blocked: 'Zablokovaní používatelia',
+  support: 'Podpora',
+  messenger: 'Messenger',
+  noSupport: 'Kontakt na podporu zatiaľ nie je nastavený.',
+  edit: {
+    title: 'Úprava profilu',
+    pickPhoto: 'Vybrať fotku',
+    removePhoto: 'Odstrániť fotku',
+    bio: 'O mne',
+    bioHint: 'Vidia to ostatní členovia v komunite.',
+  },
+  deletion: {
+    title: 'Vymazať účet',
+    billingTitle: 'Predplatné sa tým nezruší',
+    billing: 'Obchod s aplikáciami aj web vám ho budú účtovať ďalej, kým ho tam nezrušíte.',
+    unpaid: 'Máte nevyplatené provízie vo výške {{amount}}. Vymazaním účtu o ne prídete.',
+    goesTitle: 'Čo vymažeme',
+    goes: 'Profil a fotku, správy a obrázky v nich, tréningy, výsledky kalkulačky, otázky trénerke a partnerské údaje.',
+    staysTitle: 'Čo ostane',
+    stays:
+      'Právne otázky, už bez spojenia s vami, a sumy výplat. Zaplatený čas vám vrátime, ak sa znova zaregistrujete a overíte ten istý e-mail.',
+    sure: 'Naozaj vymazať účet?',
+    final: 'Tento krok sa nedá vrátiť.',
+    confirm: 'Vymazať natrvalo',
+    done: 'Účet je vymazaný',
+  },
   signOut: 'Odhlásiť sa',
   unsent: {
     title: 'Niečo ešte čaká na odoslanie',

@@ -95,6 +95,14 @@ export function forgetAccount(): Promise<void> {
   return leave((storage) => storage.names().filter((name) => !lasting.includes(name)));
 }
 
+export async function deleteAccount(): Promise<void> {
+  // Taken first: the closing socket may sign the device out before the reply is here.
+  const storage = accountStorage.peek();
+  await request(accountApi.close);
+  await forgetAccount();
+  await storage.remove(storage.names());
+}
+
 export async function signOut(): Promise<void> {
   const token = bearerToken.peek();
   await forgetAccount();

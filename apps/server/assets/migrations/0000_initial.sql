@@ -266,6 +266,46 @@ CREATE TABLE "training_plans" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "commissions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"partner_user_id" uuid NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"earned_at" timestamp (3) with time zone NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL,
+	"payout_id" uuid,
+	CONSTRAINT "commissions_paymentId_unique" UNIQUE("payment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "partners" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"full_name" text NOT NULL,
+	"iban" text NOT NULL,
+	"country" text NOT NULL,
+	"tax_id" text,
+	"code" text NOT NULL,
+	"status" text NOT NULL,
+	"payout_account_id" text,
+	"clicks" integer DEFAULT 0 NOT NULL,
+	"signups" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "partners_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"partner_user_id" uuid,
+	"amount_cents" integer NOT NULL,
+	"paid_at" timestamp (3) with time zone NOT NULL,
+	"reference" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "referrals" (
+	"referred_user_id" uuid PRIMARY KEY NOT NULL,
+	"partner_user_id" uuid NOT NULL,
+	"signed_up_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "plan_runs" (
 	"user_id" uuid NOT NULL,
 	"plan_id" uuid NOT NULL,
@@ -342,6 +382,13 @@ ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" F
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_id_users_id_fk" FOREIGN KEY ("reported_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_image_id_uploads_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commissions" ADD CONSTRAINT "commissions_partner_user_id_partners_user_id_fk" FOREIGN KEY ("partner_user_id") REFERENCES "public"."partners"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commissions" ADD CONSTRAINT "commissions_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commissions" ADD CONSTRAINT "commissions_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partners" ADD CONSTRAINT "partners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_partner_user_id_users_id_fk" FOREIGN KEY ("partner_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referred_user_id_users_id_fk" FOREIGN KEY ("referred_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_partner_user_id_partners_user_id_fk" FOREIGN KEY ("partner_user_id") REFERENCES "public"."partners"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_runs" ADD CONSTRAINT "plan_runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workout_logs" ADD CONSTRAINT "workout_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -384,6 +431,10 @@ CREATE INDEX "reports_reported_id_index" ON "reports" USING btree ("reported_id"
 CREATE INDEX "reports_image_id_index" ON "reports" USING btree ("image_id");--> statement-breakpoint
 CREATE INDEX "training_plans_status_published_at_id_index" ON "training_plans" USING btree ("status","published_at","id");--> statement-breakpoint
 CREATE INDEX "training_plans_updated_at_id_index" ON "training_plans" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "commissions_partner_user_id_earned_at_id_index" ON "commissions" USING btree ("partner_user_id","earned_at","id");--> statement-breakpoint
+CREATE INDEX "partners_status_created_at_user_id_index" ON "partners" USING btree ("status","created_at","user_id");--> statement-breakpoint
+CREATE INDEX "payouts_partner_user_id_paid_at_id_index" ON "payouts" USING btree ("partner_user_id","paid_at","id");--> statement-breakpoint
+CREATE INDEX "referrals_partner_user_id_index" ON "referrals" USING btree ("partner_user_id");--> statement-breakpoint
 CREATE INDEX "plan_runs_plan_id_index" ON "plan_runs" USING btree ("plan_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "workout_logs_slot" ON "workout_logs" USING btree ("plan_id","user_id","run","week","day_id");--> statement-breakpoint
 CREATE INDEX "workout_logs_user_id_done_at_id_index" ON "workout_logs" USING btree ("user_id","done_at","id");--> statement-breakpoint

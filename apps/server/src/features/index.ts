@@ -10,6 +10,7 @@ import { plansRoutes } from './plans/routes';
 import { realtimeRoutes } from './realtime/routes';
 import { communityRoutes } from './community/routes';
 import { moderationRoutes } from './moderation/routes';
+import { referralRoutes } from './referrals/routes';
 import { serviceRoutes } from './service/routes';
 import { trainingRoutes } from './training/routes';
 import { uploadRoutes } from './uploads/routes';
@@ -29,4 +30,5 @@ export const FEATURES: ((api: Api, deps: Deps) => void | Promise<void>)[] = [
   mealsRoutes,
   communityRoutes,
   moderationRoutes,
+  referralRoutes,
 ];

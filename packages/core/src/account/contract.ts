@@ -47,7 +47,7 @@ export const accountApi = {
       displayName,
       email,
       password: newPassword,
-      referralCode: v.optional(anyText(40)),
+      referralCode: v.optional(anyText(300)),
       consent: termsConsent,
     }),
     output: session,

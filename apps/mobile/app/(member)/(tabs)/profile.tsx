@@ -1,14 +1,19 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { MembershipCard } from '@/components/membership/membership-card';
 import { ProfileHead } from '@/components/profile/profile-head';
 import { ProfileMenu } from '@/components/profile/profile-menu';
 import { ThemeCard } from '@/components/profile/theme-card';
 import { Screen } from '@/components/ui/screen';
+import { TextLink } from '@/components/ui/text-link';
 
 export default function ProfileRoute() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('tabs.profile')}>
+    <Screen
+      title={t('tabs.profile')}
+      action={<TextLink label={t('edit')} onPress={() => router.push('/edit-profile')} />}
+    >
       <ProfileHead />
       <MembershipCard />
       <ThemeCard />

@@ -1,0 +1,68 @@
+import {
+  referralsApi,
+  type Commission,
+  type Dashboard,
+  type Payout,
+} from '@coaching/core/referrals/contract';
+import { formatCents, formatNumber } from '@coaching/core/text/numbers';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedList } from '@/components/data/paged-list';
+import { Banner } from '@/components/ui/banner';
+import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Segments } from '@/components/ui/segments';
+import { Row } from '@/components/ui/stack';
+import { Tile } from '@/components/ui/tile';
+import { useResource } from '@/hooks/use-resource';
+import { LinkCard } from './link-card';
+import { MoneyRow } from './money-row';
+
+const LISTS = ['commissions', 'payouts'] as const;
+
+export function PartnerDashboard({ partner }: { partner: Dashboard }) {
+  const { t } = useTranslation('referrals');
+  const [shown, setShown] = useState<(typeof LISTS)[number]>('commissions');
+  const list = useResource(referralsApi[shown]);
+  const empty = shown === 'commissions' ? 'noCommissions' : 'noPayouts';
+  const status = {
+    approved: <LinkCard {...partner} />,
+    pending: <Banner title={t('waiting.title')} text={t('waiting.text')} />,
+    rejected: <Banner tone="warning" text={t('form.rejected')} />,
+  };
+  const edit = (
+    <IconButton
+      icon="create-outline"
+      label={t('form.editTitle')}
+      onPress={() => router.push('/partner/details')}
+    />
+  );
+
+  return (
+    <Screen back title={t('title')} scroll={false} action={edit}>
+      <PagedList<Commission | Payout>
+        list={list}
+        row={(item) => <MoneyRow item={item} />}
+        empty={<Notice icon="wallet-outline" title={t(`${empty}.title`)} text={t(`${empty}.text`)} />}
+        header={
+          <>
+            {status[partner.status]}
+            <Row wrap>
+              <Tile label={t('clicks')} value={formatNumber(partner.clicks)} />
+              <Tile label={t('signups')} value={formatNumber(partner.signups)} />
+              <Tile label={t('pendingSum')} value={formatCents(partner.pendingCents)} />
+              <Tile label={t('balance')} value={formatCents(partner.balanceCents)} />
+            </Row>
+            <Segments
+              options={LISTS.map((value) => ({ value, label: t(value) }))}
+              value={shown}
+              onChange={setShown}
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

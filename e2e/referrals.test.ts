@@ -1,0 +1,72 @@
+import { DAY } from '@coaching/core/time/calendar';
+import { makePartner } from '../apps/server/src/features/referrals/testing/builders';
+import { expect, openAs, test } from './testing/fixtures';
+import { button, expectSoundScreen, field, tab, text } from './testing/screen';
+
+test('11. Referral form scrolls to the error', async ({ page, server }) => {
+  // As little room as an open keyboard leaves.
+  await page.setViewportSize({ width: 360, height: 380 });
+  await openAs(page, server, await server.member(), '/partner');
+  await field(page, 'Celé meno').fill('Jana Skúšobná');
+  await field(page, 'IBAN').fill('SK31 1200 0000 1987 4263 7542');
+  await page.getByRole('checkbox').click();
+  await expect(field(page, 'IBAN')).not.toBeInViewport({ ratio: 1 });
+
+  await button(page, 'Zaregistrovať sa').click();
+  await expect(field(page, 'IBAN')).toBeInViewport({ ratio: 1 });
+  await expect(field(page, 'IBAN')).toHaveAttribute('aria-invalid', 'true');
+  await expect(text(page, 'IBAN nie je platný')).toBeInViewport();
+  await page.setViewportSize({ width: 360, height: 740 });
+  await expectSoundScreen(page, 'partner-form');
+
+  await field(page, 'IBAN').fill('sk31 1200 0000 1987 4263 7541');
+  await button(page, 'Zaregistrovať sa').click();
+  await expect(text(page, 'Žiadosť čaká na schválenie')).toBeVisible();
+});
+
+test('12. Partner dashboard updates', async ({ page, server, newPhone }) => {
+  const partner = await makePartner(server);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openAs(page, server, partner, '/partner');
+  await button(page, 'Kopírovať').click();
+  await expect(text(page, 'Odkaz je skopírovaný')).toBeVisible();
+
+  const friend = await newPhone();
+  await friend.goto(await page.evaluate(() => navigator.clipboard.readText()));
+  await expect(field(friend, 'Odporúčací kód (nepovinný)')).toHaveValue(partner.code);
+  await field(friend, 'Meno').fill('Kamarátka');
+  await field(friend, 'E-mail').fill('kamaratka@example.com');
+  await field(friend, 'Heslo').fill('tajné-heslo');
+  await friend.getByRole('checkbox').click();
+  await button(friend, 'Vytvoriť účet').click();
+  await friend.getByRole('radio', { name: /1 rok/ }).click();
+  await button(friend, /Kúpiť|Predplatiť/).click();
+  await expect.poll(async () => (await partner.dashboard()).commissions).toHaveLength(1);
+
+  await page.reload();
+  await expect(page.getByText('33,98 €')).toHaveCount(2);
+  await expect(text(page, /^Čaká$/)).toBeVisible();
+  await expectSoundScreen(page, 'partner-dashboard');
+
+  server.clock.advance(31 * DAY);
+  const admin = await newPhone();
+  await openAs(admin, server, await server.admin(), '/coach/partners');
+  await tab(admin, 'Vyplatiť').click();
+  await button(admin, 'Zapísať výplatu').click();
+  await field(admin, 'Referencia prevodu').fill('VS 2027001');
+  await admin.getByRole('dialog').getByRole('button', { name: 'Zapísať výplatu' }).click();
+  await expect(text(admin, 'Nikto tu nie je')).toBeVisible();
+
+  await tab(page, 'Výplaty').click();
+  await expect(text(page, 'VS 2027001')).toBeVisible();
+});
+
+test('an admin approves a new partner', async ({ page, server }) => {
+  const partner = await makePartner(server, undefined, 'pending');
+  await openAs(page, server, await server.admin(), '/coach/partners');
+  await expect(text(page, 'SK31 1200 0000 1987 4263 7541')).toBeVisible();
+  await expectSoundScreen(page, 'partners');
+  await button(page, 'Schváliť').click();
+  await expect(text(page, 'Nikto tu nie je')).toBeVisible();
+  expect((await partner.dashboard()).status).toBe('approved');
+});
