@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
-import { inTransaction, type Deps } from '../../deps';
+import type { Deps } from '../../deps';
+import { inLedger } from '../membership/ledger';
 import { assertNotLastAdmin } from '../membership/roles';
 import { dropLinks } from './mailed-links';
 import { endSessions } from './sessions';
@@ -9,7 +10,8 @@ import { lockUser } from './users';
 
 /** Each feature clears or unlinks its own part on the hook, and the rest goes with the row. */
 export function closeAccount(deps: Deps, userId: string): Promise<void> {
-  return inTransaction(deps, async (tx) => {
+  // The ledger's lock before the user's row, in the order that a payment takes them.
+  return inLedger(deps, async (tx) => {
     await assertNotLastAdmin(tx, userId);
     const { email } = await lockUser(tx, userId);
     await tx.hooks.run(tx, accountClosing, { userId, email });

@@ -17,8 +17,8 @@ export function isEditor(deps: Deps, viewer: Viewer): boolean {
 
 /** For a viewer who may open the item. An address that rests on paid time ends with it. */
 export function addressOf(deps: Deps, viewer: Viewer, item: Guarded, uploadId: string): string {
-  const restsOnPaidTime = item.membersOnly && !isEditor(deps, viewer);
-  return fileUrl(deps, uploadId, restsOnPaidTime ? (viewer.membership?.expiresAt ?? deps.now()) : null);
+  if (!item.membersOnly || isEditor(deps, viewer)) return fileUrl(deps, uploadId);
+  return fileUrl(deps, uploadId, viewer.membership?.expiresAt ?? deps.now(), viewer.id);
 }
 
 export function videoUrlOf(

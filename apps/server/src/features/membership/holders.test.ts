@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { accountApi } from '@coaching/core/account/contract';
 import { memberAdminApi } from '@coaching/core/membership/admin-contract';
 import { expect, test } from 'vitest';
 import { sharedServer } from '../../testing/shared-server';
 import { importMembers } from './imported';
 import { localStoreOrders } from './local-store/tables';
 import { closedAccounts, ledgerEntries, payments, subscriptions } from './tables';
-import { closeAccount, membershipOf, proveAddress, registerUnproved } from './testing/accounts';
+import { membershipOf, proveAddress, registerUnproved } from './testing/accounts';
 import { buyPlan } from './testing/local-store';
 import { inDays, paid, sendFromWeb, SOURCE_SETTINGS, subscriptionOf } from './testing/sources';
 
@@ -32,7 +33,7 @@ test.each(Object.entries(SOURCES))(
     const user = await server.signUp();
     await give(user);
     const before = await membershipOf(user);
-    await closeAccount(server, user);
+    await user.call(accountApi.close);
 
     const tables = [subscriptions, ledgerEntries, payments, closedAccounts, localStoreOrders];
     const left = JSON.stringify(
@@ -50,6 +51,14 @@ test.each(Object.entries(SOURCES))(
 
 test('ended time does not come back', async () => {
   const user = await server.lapsed();
-  await closeAccount(server, user);
+  await user.call(accountApi.close);
   expect(await membershipOf(await proveAddress(server, user.email))).toBeNull();
+});
+
+test('a payment that arrives while the account is being deleted is stored, and waits for the address', async () => {
+  for (let round = 0; round < 5; round++) {
+    const user = await server.signUp();
+    await Promise.all([SOURCES.website(user), user.call(accountApi.close)]);
+    expect(await membershipOf(await proveAddress(server, user.email))).toMatchObject({ status: 'active' });
+  }
 });

@@ -1,7 +1,9 @@
+import { assertAdmitted } from '@coaching/core/http/audience';
 import { asOf } from '@coaching/core/membership/access';
 import { mergeTerms, type HeldTerms, type Merged } from '@coaching/core/membership/merge';
 import { eq, inArray } from 'drizzle-orm';
 import { publishEach } from '../../adapters/events';
+import { prepared, type Params } from '../../db/prepared';
 import { incoming } from '../../db/upsert';
 import type { Deps } from '../../deps';
 import { standingChanged } from '../account/topics';
@@ -44,7 +46,16 @@ export async function refreshMemberships(tx: Deps, userIds: string[]): Promise<v
   );
 }
 
+const selectMembership = prepared((db, { userId }: Params<{ userId: string }>) =>
+  db.select().from(memberships).where(eq(memberships.userId, userId)),
+);
+
 export async function findMembership(deps: Deps, userId: string): Promise<Merged | null> {
-  const [membership = null] = await deps.db.select().from(memberships).where(eq(memberships.userId, userId));
+  const [membership = null] = await selectMembership(deps.db, { userId });
   return asOf(membership, deps.now());
+}
+
+/** For what is opened without a token, and so passes no audience check. */
+export async function assertPaidUp(deps: Deps, userId: string): Promise<void> {
+  assertAdmitted({ roles: [], membership: await findMembership(deps, userId) }, 'member', deps.now());
 }

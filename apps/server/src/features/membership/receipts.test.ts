@@ -1,4 +1,5 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
+import { accountApi } from '@coaching/core/account/contract';
 import { membershipApi } from '@coaching/core/membership/contract';
 import { localStoreApi } from '@coaching/core/membership/local-store-contract';
 import { expect, onTestFinished, test } from 'vitest';
@@ -6,7 +7,7 @@ import { readSettings } from '../../settings';
 import { startServer } from '../../testing/server';
 import { sharedServer } from '../../testing/shared-server';
 import { localStoreKey } from './local-store/signing';
-import { closeAccount, isLetIn, membershipOf } from './testing/accounts';
+import { isLetIn, membershipOf } from './testing/accounts';
 import { inDays, paid, receiptFor, sendFromWeb, SOURCE_SETTINGS, subscriptionOf } from './testing/sources';
 
 const server = await sharedServer({ mode: 'real', env: SOURCE_SETTINGS });
@@ -66,7 +67,7 @@ test('a receipt is refused on a second account, before and after the first has s
 test('a deleted account’s receipt can be restored by one other account, which then gets the renewals', async () => {
   const { user, store, receipt } = await buyer();
   await user.call(sendReceipt, receipt);
-  await closeAccount(server, user);
+  await user.call(accountApi.close);
   const heirs = [await server.signUp(), await server.signUp()];
   const replies = await Promise.all(heirs.map((heir) => heir.attempt(sendReceipt, receipt)));
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 403]);
@@ -80,7 +81,7 @@ test('deleting the account does not forget a refund', async () => {
   const [{ user, store, receipt }, next] = [await buyer(), await server.signUp()];
   await user.call(sendReceipt, receipt);
   await server.visitor.call(storeEvent, await receiptFor(store.refunded('p1')));
-  await closeAccount(server, user);
+  await user.call(accountApi.close);
   await next.call(sendReceipt, receipt);
   expect(await isLetIn(next)).toBe(false);
 });

@@ -7,7 +7,7 @@ import { readyVideo } from '../uploads/testing/uploads';
 import { mailReminder, queueReminders } from './reminders';
 import { expiryReminders } from './tables';
 import { membershipOf } from './testing/accounts';
-import { sendFromWeb, SOURCE_SETTINGS, subscriptionOf } from './testing/sources';
+import { paid, sendFromWeb, SOURCE_SETTINGS, subscriptionOf } from './testing/sources';
 
 const server = await sharedServer({ env: SOURCE_SETTINGS });
 const { id } = await makeExercise(await server.coach(), { videoId: (await readyVideo(server.deps)).id });
@@ -36,6 +36,18 @@ test.each([
     server.clock.stopAt(Date.parse(end) + late);
     expect([...(await statuses()), (await fetch(videoUrl!)).status]).toEqual([403, 'expired', 403]);
   }
+});
+
+test('a refund stops a video address that was already handed out, and a reversal lets it play again', async () => {
+  const user = await server.signUp();
+  const web = subscriptionOf({ email: user.email });
+  await sendFromWeb(server, web.updated({ payment: paid('p1') }));
+  const { videoUrl } = await user.call(contentApi.detail, { params: { id } });
+  const statusOf = async (url = videoUrl!) => (await fetch(url, { method: 'HEAD' })).status;
+  await sendFromWeb(server, web.refunded('p1'));
+  expect([await statusOf(), await statusOf(videoUrl!.replace(`&payer=${user.id}`, ''))]).toEqual([403, 403]);
+  await sendFromWeb(server, web.reversed('p1'));
+  expect(await statusOf()).toBe(200);
 });
 
 const END = Date.parse('2040-05-20T10:00:00Z');

@@ -9,14 +9,18 @@ export const FILES_PATH = `${API_PREFIX}/files`;
 /** An address stays the same for one window, so that caches work, and then lasts for one more. */
 const WINDOW = 3 * HOUR;
 
-const signatureOf = (deps: Deps, id: string, expires: number): string =>
-  deps.sign('file', `${id}\n${expires}`);
+const signatureOf = (deps: Deps, id: string, expires: number, payerId: unknown = ''): string =>
+  deps.sign('file', `${id}\n${expires}\n${payerId}`);
 
-/** A signed address that needs no header. It never works at or after `until`: the end of the reader's paid time. */
-export function fileUrl(deps: Deps, uploadId: string, until?: Moment | null): string {
+/**
+ * A signed address that needs no header. It never works at or after `until`: the end of the reader's paid time.
+ * With `payerId` it also stops when that member's access is cut short, as by a refund.
+ */
+export function fileUrl(deps: Deps, uploadId: string, until?: Moment | null, payerId?: string): string {
   const usualEnd = (Math.floor(deps.now().getTime() / WINDOW) + 2) * WINDOW;
   const expires = Math.min(usualEnd, new Date(until ?? usualEnd).getTime());
-  return `${deps.publicUrl()}${FILES_PATH}/${uploadId}?expires=${expires}&signature=${signatureOf(deps, uploadId, expires)}`;
+  const query = `expires=${expires}${payerId ? `&payer=${payerId}` : ''}&signature=${signatureOf(deps, uploadId, expires, payerId)}`;
+  return `${deps.publicUrl()}${FILES_PATH}/${uploadId}?${query}`;
 }
 
 export function optionalFileUrl(
@@ -31,7 +35,7 @@ export function optionalFileUrl(
 export function timeLeftOf(deps: Deps, id: string, query: Record<string, unknown>): number {
   const expires = Number(query.expires);
   const timeLeft = expires - deps.now().getTime();
-  if (isSameSignature(String(query.signature), signatureOf(deps, id, expires)) && timeLeft > 0)
+  if (isSameSignature(String(query.signature), signatureOf(deps, id, expires, query.payer)) && timeLeft > 0)
     return timeLeft;
   throw new Refusal('forbidden', 'Odkaz na súbor už neplatí. Otvorte súbor znova v aplikácii.');
 }

@@ -2,6 +2,7 @@ import { found } from '@coaching/core/http/refusal';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import type { Deps } from '../../deps';
+import { assertPaidUp } from '../membership/merged';
 import { FILES_PATH, timeLeftOf } from './addresses';
 import { filesDir, storedName } from './disk';
 import { dispositionOf } from './names';
@@ -44,6 +45,7 @@ export async function fileRoutes(app: FastifyInstance, deps: Deps): Promise<void
   };
   app.get<FileRequest>(`${FILES_PATH}/:id`, { schema }, async ({ params, query }, reply) => {
     const timeLeft = timeLeftOf(deps, params.id, query);
+    if (query.payer) await assertPaidUp(deps, String(query.payer));
     const upload = found(await findReadyUpload(deps, params.id), 'Súbor sa nenašiel.');
     // A player may hold one reply open for a whole video, and that must end with the address too.
     const cutOff = setTimeout(() => reply.raw.destroy(), timeLeft).unref();

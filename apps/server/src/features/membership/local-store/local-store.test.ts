@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { accountApi } from '@coaching/core/account/contract';
 import { membershipApi } from '@coaching/core/membership/contract';
 import { localStoreApi } from '@coaching/core/membership/local-store-contract';
 import { DAY } from '@coaching/core/time/calendar';
 import { expect, test } from 'vitest';
 import { sharedServer } from '../../../testing/shared-server';
-import { closeAccount, isLetIn, membershipOf } from '../testing/accounts';
+import { isLetIn, membershipOf } from '../testing/accounts';
 import { buyPlan, pressInStore } from '../testing/local-store';
 import { renewDueOrders } from './orders';
 
@@ -72,7 +73,7 @@ test('Restore under another account does not move the purchase until the first i
     return (await second.attempt(membershipApi.sendReceipt, { body: { receipt: receipts[0] } })).status;
   }
   expect([await restore(), await isLetIn(first)]).toEqual([403, true]);
-  await closeAccount(server, first);
+  await first.call(accountApi.close);
   expect([await restore(), await isLetIn(second)]).toEqual([200, true]);
 });
 

@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { accountApi } from '@coaching/core/account/contract';
 import { plansApi } from '@coaching/core/plans/contract';
-import { eq } from 'drizzle-orm';
-import { inTransaction } from '../../../deps';
 import { createClient, type Client } from '../../../testing/client';
 import type { TestServer } from '../../../testing/server';
-import { users } from '../../account/tables';
-import { accountClosing } from '../../account/topics';
 
 const DETAILS = { displayName: 'Skúšobný účet', password: 'tajne-heslo', consent: true };
 
@@ -35,12 +31,4 @@ export async function isLetIn(user: Client) {
   const { status } = await user.attempt(plansApi.detail, { params: { id: randomUUID() } });
   if (status !== 404 && status !== 403) throw new Error(`Unexpected status ${status}`);
   return status === 404;
-}
-
-/** What deleting an account does, as far as the ledger can tell. */
-export function closeAccount({ deps }: TestServer, { id, email }: { id: string; email: string }) {
-  return inTransaction(deps, async (tx) => {
-    await tx.hooks.run(tx, accountClosing, { userId: id, email });
-    await tx.db.delete(users).where(eq(users.id, id));
-  });
 }
