@@ -171,10 +171,17 @@ it('gives access only for a status that it knows to be paid', async () => {
   expect(
     (
       await read(
-        csv('E-mail;Zaplatené;Platí do', 'a@b.sk;áno;31.3.2027', 'c@b.sk;nie;31.3.2027', 'd@b.sk;;31.3.2027'),
+        csv(
+          'E-mail;Zaplatené;Platí do',
+          'a@b.sk;áno;31.3.2027',
+          'b@b.sk;19,90 €;do 31.3.2027',
+          'e@b.sk;0,00;31.3.2027',
+          'c@b.sk;nie;31.3.2027',
+          'd@b.sk;;31.3.2027',
+        ),
       )
     ).members,
-  ).toEqual([untilEndOfMarch()]);
+  ).toEqual([untilEndOfMarch(), untilEndOfMarch('b@b.sk')]);
 });
 
 it('reports each bad row by its line and reads the rest', async () => {

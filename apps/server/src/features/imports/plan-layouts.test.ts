@@ -81,6 +81,29 @@ describe('every way to lay out the same two weeks', () => {
       csv('Týždeň;Deň;Cviky', '1;1;Drep 3x8, Kľuk 2x9', '1;2;"- Zhyb 4x5\n"', '2;1;Drep (4x6)'),
     ],
     [
+      'a space before each quote',
+      csv('Týždeň, Deň, Cviky', '1, 1, "Drep 3x8, Kľuk 2x9"', '1,2,Zhyb 4x5', '2, 1, "Drep 4x6"'),
+    ],
+    [
+      'a list that runs over its cell',
+      csv('Týždeň;Deň;Cviky', '1;1;Drep 3x8; Kľuk 2x9', '1;2;Zhyb 4x5', '2;1;Drep 4x6'),
+    ],
+    [
+      'one column',
+      csv('Cviky', 'Týždeň 1', 'Deň 1', 'Drep 3x8', 'Kľuk 2x9', 'Deň 2', 'Zhyb 4x5', 'Týždeň 2', 'Drep 4x6'),
+    ],
+    [
+      'headings on two rows',
+      csv(
+        'Týždeň;Deň;Cvik;Plán;',
+        ';;;Série;Opak.',
+        '1;1;Drep;3;8',
+        ';;Kľuk;2;9',
+        ';2;Zhyb;4;5',
+        '2;1;Drep;4;6',
+      ),
+    ],
+    [
       'a sheet per week',
       workbook({
         Pokyny: [['Pite vodu']],
@@ -145,6 +168,13 @@ describe('days with names', () => {
     ['as sheets', workbook({ Nohy: [HEADS, ['Drep', 3, 8]], Chrbát: [HEADS, ['Zhyb', 4, 5]] })],
   ])('%s', async (_, file) => {
     expect(await outline(file)).toEqual(['*/1 Nohy: Drep 3×8', '*/2 Chrbát: Zhyb 4×5']);
+  });
+
+  it('may be dates', async () => {
+    expect(await outline(csv(`Dátum;${HEAD}`, '4.1.2027;A;1;1', '6.1.2027;B;1;1'))).toEqual([
+      '*/1 4.1.2027: A 1×1',
+      '*/2 6.1.2027: B 1×1',
+    ]);
   });
 
   it('number weekdays from Monday', async () => {
@@ -216,6 +246,11 @@ it.each([
   ['no headings', csv('Drep;3;8'), /hlavička.*šablóna/],
   ['days as columns', csv('Pondelok;Streda', 'Drep 3x8;Zhyb 3x5'), /hlavička.*šablóna/],
   ['tables side by side', csv(`${HEAD};;${HEAD}`, 'Drep;3;8;;Zhyb;3;5'), /^Riadok 1: .*vedľa seba/],
+  [
+    'sets and reps under each week',
+    csv('Cvik;Týždeň 1;;Týždeň 2;', ';Série;Opak.;Série;Opak.', 'Drep;3;8;4;6'),
+    /vedľa seba/,
+  ],
   ['a row per set', csv('Cvik;Séria;Opakovania', 'Drep;1;8', 'Drep;2;8'), /každú sériu/],
   ['no exercises', csv(HEAD), /žiadny cvik/],
   ['an endless day', csv(HEAD, ...Array(41).fill('Drep;3;8')), /^Riadok 42: .*40 cvikov/],

@@ -2,6 +2,7 @@ import { MEMBER_SHEET_LIMITS, PLAN_SHEET_LIMITS } from '@coaching/core/imports/l
 import { countMemberHeadings } from '@coaching/core/imports/members/columns';
 import type { MemberListOptions } from '@coaching/core/imports/members/options';
 import { readMembers, type MemberList } from '@coaching/core/imports/members/read-members';
+import { memberRowThinner } from '@coaching/core/imports/members/thinning';
 import { countPlanHeadings } from '@coaching/core/imports/plans/columns';
 import { readPlan, type PlanReading } from '@coaching/core/imports/plans/read-plan';
 import { tidyCell } from '@coaching/core/imports/sheet';
@@ -23,6 +24,10 @@ export async function readMemberFile(
   options: MemberListOptions,
   now: Date,
 ): Promise<MemberList> {
-  const sheets = await readSheets(bytes, { limits: MEMBER_SHEET_LIMITS, countHeadings: countMemberHeadings });
+  const sheets = await readSheets(bytes, {
+    limits: MEMBER_SHEET_LIMITS,
+    countHeadings: countMemberHeadings,
+    thinner: memberRowThinner,
+  });
   return readMembers(sheets, options, now);
 }

@@ -12,7 +12,7 @@ const HEADINGS = {
     /^(stav|status|state)$/,
     /^((payment|order|member) status|stav (platby|objednavky|uhrady))$/,
   ],
-  /** Either a yes or no, or the day of the payment. */
+  /** A yes or no, or the day or amount of the payment. */
   paid: [/^(zaplatene|uhradene|zaplaceno|uhrazeno|paid|aktivn[ye]|active)( dna| dne| on| at)?$/],
   paidOn: [/^(datum (platby|uhrady|zaplatenia)|payment date|date paid)$/],
   paidUntil: [

@@ -10,6 +10,8 @@ const NO_DATE =
   /^(0|0000 00 00.*|n a|na|null|none|never|nikdy|lifetime|unlimited|neobmedzen\w+|neomezen\w+|navzdy|dozivotn\w+)$/;
 const LAST_LIKELY_DAY = '2100-12-31';
 
+export const MAY_BE_EITHER_ORDER = /^\s*\d\d? ?[/-] ?\d\d? ?[/-]/;
+
 export interface DateStyle {
   order: DateOrder | undefined;
   inUtc: boolean;
@@ -24,7 +26,7 @@ export function provenDateOrder(rows: SheetRow[]): DateOrder | undefined {
   const proven = new Set<DateOrder>();
   for (const { cells } of rows) {
     for (const cell of cells) {
-      const date = /^\d\d? ?[/-] ?\d\d? ?[/-]/.test(cell) && readWrittenDate(cell);
+      const date = MAY_BE_EITHER_ORDER.test(cell) && readWrittenDate(cell);
       if (date && !(date.dayFirst && date.monthFirst)) proven.add(date.dayFirst ? 'dmy' : 'mdy');
     }
   }
@@ -38,7 +40,7 @@ interface ReadDate {
 }
 
 export function readDate(cell: string, { order, inUtc }: DateStyle): ReadDate | RowFault {
-  const written = readWrittenDate(cell);
+  const written = readWrittenDate(cell.replace(/^do /i, ''));
   if (!written) return new RowFault(`${quoted(cell)} nie je platný dátum. Napíšte ho v tvare 31. 3. 2027.`);
   const { dayFirst, monthFirst, time } = written;
   if (dayFirst && monthFirst && dayFirst !== monthFirst && !order) {

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { email } from '../../http/fields';
+import { parseDecimal } from '../../text/numbers';
 import { isBlank, quoted } from '../sheet';
 import { readWrittenDate } from '../written-date';
 import { boughtEnd } from './bought-period';
@@ -31,14 +32,18 @@ function addressOf(cells: string[], columns: MemberColumns): string | RowFault {
   return address.success ? address.output : new RowFault(`${quoted(cell)} nie je platný e-mail.`);
 }
 
+/** The day of a payment, or its amount. */
+function isPayment(cell: string): boolean {
+  return readWrittenDate(cell) !== null || (parseDecimal(cell.replace(/€|eur/i, '')) ?? 0) > 0;
+}
+
 /** The status column and a "paid" column must both agree that the row is paid. A list with neither is of paying members. */
 function statusOf(cells: string[], columns: MemberColumns): { standing: Standing; cell: string } | RowFault {
   for (const column of [columns.status[0], columns.paid[0]]) {
     if (column === undefined) continue;
     const cell = cells[column] ?? '';
     if (isBlank(cell)) return new RowFault('Chýba stav alebo údaj o zaplatení, preto riadok nedáva prístup.');
-    const standing =
-      standingOf(cell) ?? (column === columns.paid[0] && readWrittenDate(cell) ? 'paid' : null);
+    const standing = standingOf(cell) ?? (column === columns.paid[0] && isPayment(cell) ? 'paid' : null);
     if (!standing) {
       return new RowFault(`Stav ${quoted(cell)} nepoznáme. Ak je členstvo zaplatené, napíšte „aktívne“.`);
     }

@@ -6,7 +6,7 @@ export type Standing = 'paid' | 'ended' | 'unpaid';
 const STANDINGS: [Standing, RegExp][] = [
   [
     'paid',
-    /^(active|pending cancel\w*|completed?|confirmed|paid|success(ful)?|succeeded|aktivn\w+|zaplaten\w+|zaplacen\w+|uhraden\w+|uhrazen\w+|platn\w|plati|dokoncen\w+|ano|yes|true|pravda|1|x|ok)$/,
+    /^(active|grace|pending cancel\w*|completed?|confirmed|paid|success(ful)?|succeeded|aktivn\w+|zaplaten\w+|zaplacen\w+|uhraden\w+|uhrazen\w+|platn\w|plati|dokoncen\w+|ano|yes|true|pravda|1|x|ok)$/,
   ],
   [
     'ended',

@@ -80,20 +80,26 @@ function placeMarkers(columns: PlanColumns): void {
   });
 }
 
+/** Without a day column, the workout's name or its date tells the days apart. */
+function findDayColumn(columns: PlanColumns): void {
+  const { of, unknown, headings } = columns;
+  const headed = (form: RegExp) => (column: number) => form.test(wordsOf(headings[column] ?? ''));
+  const day = of.dayTitle.find(headed(/^(?!.*(zameranie|focus))/)) ?? unknown.find(headed(/^(datum|date)$/));
+  if (day === undefined) return;
+  of.day = [day];
+  of.dayTitle = of.dayTitle.filter((column) => column !== day);
+  columns.unknown = unknown.filter((column) => column !== day);
+}
+
 /** Null unless the row heads a table of exercises or of days. */
 export function planColumnsOf(cells: string[]): PlanColumns | null {
   if (cells.some((cell) => /^[\d.,]+$/.test(cell)) || countPlanHeadings(cells) === 0) return null;
   const columns = sorted(cells);
   const { of } = columns;
   placeMarkers(columns);
-  if (of.day.length === 0) {
-    of.day = of.dayTitle
-      .filter((column) => !wordsOf(cells[column] ?? '').match(/zameranie|focus/))
-      .slice(0, 1);
-    of.dayTitle = of.dayTitle.filter((column) => !of.day.includes(column));
-  }
-  if (cells.filter(Boolean).length < 2) return null;
+  if (of.day.length === 0) findDayColumn(columns);
   if (of.name.length > 0) return columns;
+  if (cells.filter(Boolean).length < 2) return null;
   return of.day.length > 0 && of.sets.length + of.reps.length === 0 ? columns : null;
 }
 

@@ -24,10 +24,14 @@ export interface ListColumn {
 
 /** The columns of a table that has a row per day, or null for one that has a row per exercise. */
 export function listColumnsOf(columns: PlanColumns, rows: SheetRow[]): ListColumn[] | null {
-  const { of, headings, unknown, weekly } = columns;
+  const { of, headings, weekly } = columns;
   if (of.sets.length + of.reps.length + of.scheme.length + weekly.length > 0) return null;
   const most = (column: number): number =>
     rows.reduce((count, { cells }) => Math.max(count, countSchemes(cells[column] ?? '')), 0);
+  // A list typed into a CSV file without quotes runs on into columns that have no heading.
+  const width = Math.max(0, ...rows.map(({ cells }) => cells.length));
+  const unheaded = Array.from({ length: width }, (_, column) => column).filter((column) => !headings[column]);
+  const unknown = [...columns.unknown, ...unheaded];
   const [name] = of.name;
   if (name !== undefined && most(name) <= 1 && !unknown.some(most)) return null;
 

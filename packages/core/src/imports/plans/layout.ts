@@ -1,6 +1,6 @@
 import { HEADING_DEPTH, isBlank, type Sheet, type SheetRow } from '../sheet';
 import { oneLine } from './cell-text';
-import { planColumnsOf, type PlanColumns } from './columns';
+import { countPlanHeadings, planColumnsOf, type PlanColumns } from './columns';
 import { listColumnsOf } from './day-row';
 import { detailIn } from './front-matter';
 import { countSchemes } from './scheme';
@@ -20,12 +20,23 @@ function startsTable(columns: PlanColumns, cells: string[], previous: Table | un
   return known > 1 || cells.join() === previous.heading.cells.join();
 }
 
+/** Headings on two rows: `Série` and `Opakovania` under a shared caption. */
+function joinLowerHeadings(table: Table, cells: string[]): boolean {
+  const count = cells.filter(Boolean).length;
+  if (table.rows.length > 0 || count < 2 || countPlanHeadings(cells) < count) return false;
+  const upper = table.heading.cells;
+  const joined = (cells.length > upper.length ? cells : upper).map((_, at) => cells[at] || upper[at] || '');
+  table.columns = planColumnsOf(joined) ?? table.columns;
+  return true;
+}
+
 export function layoutOf(sheet: Sheet): Layout {
   const { above, tables }: Layout = { above: [], tables: [] };
   for (const { row, cells: written } of sheet.rows) {
     const cells = written.map((cell) => (isBlank(cell) ? '' : cell));
     const table = tables.at(-1);
     const columns = table || above.length < HEADING_DEPTH ? planColumnsOf(cells) : null;
+    if (!columns && table && joinLowerHeadings(table, cells)) continue;
     if (!columns || !startsTable(columns, cells, table)) {
       (table?.rows ?? above).push({ row, cells });
       continue;

@@ -1,55 +1,83 @@
 import { Refusal } from '@coaching/core/http/refusal';
 import { HEADING_DEPTH, tidyCell } from '@coaching/core/imports/sheet';
 import { chardet } from 'jschardet';
+import { Readable } from 'node:stream';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import Papa from 'papaparse';
 
 const ENCODINGS = ['UTF-8', 'windows-1250', 'UTF-16'];
-const DELIMITERS = [';', ',', '\t', '|'];
-const HEAD_LENGTH = 64 * 1024;
+const DELIMITERS = ['; ', ', ', ';', ',', '\t', '|'];
+const PIECE_BYTES = 256 * 1024;
 
-function decode(bytes: Uint8Array): string {
+/** The text in pieces of whole lines, so that a large file is never held as one string. */
+function* decodedPieces(bytes: Uint8Array): Generator<string, undefined> {
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
   if (!encoding) {
     throw new Refusal('invalid', 'Súbor nie je tabuľka CSV ani XLSX. Uložte ho v jednom z týchto formátov.');
   }
-  return new TextDecoder(encoding).decode(bytes);
+  const decoder = new TextDecoder(encoding);
+  let rest = '';
+  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+    const stream = start + PIECE_BYTES < bytes.length;
+    const text = rest + decoder.decode(bytes.subarray(start, start + PIECE_BYTES), { stream });
+    const end = stream ? text.lastIndexOf('\n') + 1 : text.length;
+    rest = text.slice(end);
+    if (end > 0) yield text.slice(0, end).replace(/\r\n?/g, '\n');
+  }
 }
 
 /** The one that splits some row into the most known headings. Counting fields is misled by a title, or by lists in cells. */
-function delimiterOf(text: string, countHeadings: (cells: string[]) => number): string | undefined {
-  const head = text.slice(0, HEAD_LENGTH);
+function delimiterOf(head: string, countHeadings: (cells: string[]) => number): string {
   const scores = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(head, { delimiter, newline: '\n', skipEmptyLines: 'greedy' });
+    const { data } = Papa.parse<string[]>(head.slice(0, PIECE_BYTES / 4), {
+      delimiter,
+      newline: '\n',
+      skipEmptyLines: 'greedy',
+    });
     const split = data.slice(0, HEADING_DEPTH).filter((cells) => cells.length > 1);
     return Math.max(0, ...split.map((cells) => countHeadings(cells.map(tidyCell))));
   });
-  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+  const best = Math.max(...scores);
+  return (best > 0 && DELIMITERS[scores.indexOf(best)]) || ';';
 }
 
 /** Hands over each row as it is read, so that a file past its limits is refused without being held. */
-export function readCsv(
+export async function readCsv(
   bytes: Uint8Array,
   countHeadings: (cells: string[]) => number,
   onRow: (cells: string[]) => void,
-): void {
-  const text = decode(bytes)
-    .replace(/\r\n?/g, '\n')
-    // Excel's note of the delimiter and a chat's code fence are not part of the table.
-    .replace(/^(?:"?sep=."?|```\w*)(?=\n)|\n```\n*$/g, '');
+): Promise<void> {
+  const pieces = decodedPieces(bytes);
+  // Excel's note of the delimiter and a chat's code fence are not part of the table.
+  const head = (pieces.next().value ?? '').replace(/^(?:"?sep=."?|```\w*)(?=\n)|\n```\s*$/g, '');
+  const spaced = delimiterOf(head, countHeadings);
+
+  async function* text(): AsyncGenerator<string> {
+    for (let piece: string | undefined = head; piece !== undefined; piece = pieces.next().value) {
+      // Someone who types a space after each delimiter may forget one, and a quote counts only right after a delimiter.
+      yield spaced.length > 1 ? piece.replace(/([;,]) +"(?!")/g, '$1"') : piece;
+      await letOthersRun();
+    }
+  }
+
+  const source = Readable.from(text());
   let row = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: delimiterOf(text, countHeadings),
-    newline: '\n',
-    fastMode: false,
-    step({ data, errors }) {
-      row += 1;
-      if (errors.length > 0) {
-        throw new Refusal(
-          'invalid',
-          `Riadok ${row}: Úvodzovky v bunke nie sú uzavreté, preto sa zvyšok súboru nedá prečítať.`,
-        );
-      }
-      onRow(data);
-    },
-  });
+  await new Promise((complete, error) => {
+    Papa.parse<string[]>(source, {
+      delimiter: spaced.charAt(0),
+      newline: '\n',
+      complete,
+      error,
+      step({ data, errors }) {
+        row += 1;
+        if (errors.length > 0) {
+          throw new Refusal(
+            'invalid',
+            `Riadok ${row}: Úvodzovky v bunke nie sú uzavreté, preto sa zvyšok súboru nedá prečítať.`,
+          );
+        }
+        onRow(data);
+      },
+    });
+  }).finally(() => source.destroy());
 }

@@ -38,6 +38,7 @@ describe('a CSV file', () => {
     ['Windows-1250', windows1250(TEXT)],
     ['UTF-16 with tabs', Buffer.from(`\ufeff${TEXT.replaceAll(';', '\t')}`, 'utf16le')],
     ['commas', TEXT.replaceAll(';', ',')],
+    ['quotes', TEXT.replace(/[^;\r\n]+/g, '"$&"')],
     ['mixed line ends', TEXT.replace('\r\n', '\r').replace('\r\n', '\n')],
     ['separate accents', TEXT.normalize('NFD')],
     ['odd spaces', TEXT.replace(' ', '\u00a0').replaceAll(';', ' ; ')],
@@ -52,6 +53,15 @@ describe('a CSV file', () => {
     const late = `Cvik;Serie\n${`${'a'.repeat(100)};1\n`.repeat(3000)}Kľuk;4`;
     for (const bytes of [late, windows1250(late)])
       expect((await cellsOf(bytes))?.at(-1)).toEqual(['Kľuk', '4']);
+  });
+
+  it('keeps every row of a long file whole, with quoted line breaks and two-byte letters', async () => {
+    const note = 'ťž;\n'.repeat(40);
+    const [sheet] = await read(`Cvik;Poznámka\r\n${`Kľuk;"${note}"\r\n`.repeat(5000)}`);
+    expect(new Set(sheet?.rows.slice(1).map(({ cells }) => cells.join('|')))).toEqual(
+      new Set([`Kľuk|${note.trim()}`]),
+    );
+    expect(sheet?.rows.at(-1)?.row).toBe(5001);
   });
 
   it('is split by what separates its headings, not by what is commonest', async () => {

@@ -8,10 +8,15 @@ export interface SheetKind {
   limits: SheetLimits;
   /** How many of a row's cells are column headings of this kind of table. */
   countHeadings(cells: string[]): number;
+  /** Called once for each sheet, to empty the cells that nobody will read. */
+  thinner?(): (cells: string[]) => string[];
 }
 
+/** A cell is a slice of the file's text, and would keep all of that in memory. */
+const detached = (cells: string[]): string[] => JSON.parse(JSON.stringify(cells));
+
 /** Starts sheets that take their rows one by one, and share the file's limits. */
-function sheetCollector(limits: SheetLimits): {
+function sheetCollector({ limits, thinner }: SheetKind): {
   sheets: Sheet[];
   start(name: string | null): (cells: string[]) => void;
 } {
@@ -21,13 +26,14 @@ function sheetCollector(limits: SheetLimits): {
     sheets,
     start(name) {
       const sheet: Sheet = { name, rows: [] };
+      const thin = thinner?.();
       let row = 0;
       sheets.push(sheet);
       return (written) => {
         row += 1;
         cellCount += written.length;
         if (cellCount > limits.cells) throw tooManyCells(limits);
-        const cells = written.map(tidyCell);
+        const cells = (thin ? detached(thin(written)) : written).map(tidyCell);
         if (!cells.some(Boolean)) return;
         rowCount += 1;
         if (rowCount > limits.rows) throw tooManyRows(limits);
@@ -38,9 +44,10 @@ function sheetCollector(limits: SheetLimits): {
 }
 
 /** A CSV file or an XLSX workbook, told apart by its bytes, as sheets of text. */
-export async function readSheets(bytes: Uint8Array, { limits, countHeadings }: SheetKind): Promise<Sheet[]> {
+export async function readSheets(bytes: Uint8Array, kind: SheetKind): Promise<Sheet[]> {
+  const { limits, countHeadings } = kind;
   if (bytes.length > limits.bytes) throw fileTooLarge(limits);
-  const { sheets, start } = sheetCollector(limits);
+  const { sheets, start } = sheetCollector(kind);
   const container = (await fileTypeFromBuffer(bytes.subarray(0, 8)))?.ext;
 
   if (container === 'cfb') {
@@ -56,7 +63,7 @@ export async function readSheets(bytes: Uint8Array, { limits, countHeadings }: S
       for (const values of data) addRow(values.map(cellText));
     }
   } else if (bytes.length > 0) {
-    (await import('./csv')).readCsv(bytes, countHeadings, start(null));
+    await (await import('./csv')).readCsv(bytes, countHeadings, start(null));
   }
 
   if (sheets.every(({ rows }) => rows.length === 0)) throw new Refusal('invalid', 'Súbor je prázdny.');
