@@ -75,7 +75,7 @@ export function EditorScreen({ shelf, item, onEdit }: Props) {
       }
       footer={<SaveButtons form={form} status={item?.status} uploading={uploading} />}
     >
-      <LeaveGuard form={form} />
+      <LeaveGuard form={form} uploading={uploading} />
       <FormText form={form} name="title" label={t('editor.title')} />
       <FormField form={form} name="videoId">
         {({ value, onChange, error }) => (

@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import type { CheckedForm } from '@/hooks/use-checked-form';
 import { confirm } from '@/services/confirm';
 
-/** Asks before a screen with unsaved typing is left. Put it anywhere inside the form's screen. */
-export function LeaveGuard<Values extends FieldValues>({ form }: { form: CheckedForm<Values> }) {
+type Props<Values extends FieldValues> = { form: CheckedForm<Values>; uploading?: boolean };
+
+/** Asks before a screen with unsaved typing or an unfinished upload is left. Put it anywhere inside the form's screen. */
+export function LeaveGuard<Values extends FieldValues>({ form, uploading = false }: Props<Values>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
 
-  usePreventRemove(isDirty, async ({ data }) => {
+  usePreventRemove(isDirty || uploading, async ({ data }) => {
     const question = {
       title: t('unsaved.title'),
       text: t('unsaved.text'),

@@ -22,7 +22,9 @@ export function AttachmentField({ attachments, label, hint, error, children }: P
   const shared = { size: 'sm', variant: 'ghost', disabled: attachments.isFull } as const;
   return (
     <Stack gap="sm" role="group" aria-label={label}>
-      <Text variant="label">{label}</Text>
+      <Text variant="label" tone="secondary">
+        {label}
+      </Text>
       {children}
       <AttachmentList attachments={attachments} />
       <Row wrap>

@@ -36,7 +36,9 @@ export function VideoField({ value, onChange, onIncompleteChange, error }: Props
   );
   return (
     <Stack gap="sm">
-      <Text variant="label">{t('video.label')}</Text>
+      <Text variant="label" tone="secondary">
+        {t('video.label')}
+      </Text>
       {value ? <VideoRow key={value} id={value} posterChoice="always" trailing={removal} /> : null}
       <AttachmentList attachments={picked} />
       {!picked.isSending && (

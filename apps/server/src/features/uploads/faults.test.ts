@@ -29,7 +29,19 @@ vi.mock('node:fs/promises', async (original) => {
     (step: string, call) =>
     (...args) =>
       disk.fullAt === step ? Promise.reject(disk.error()) : call(...args);
-  return { ...fs, writeFile: failing('cleaning', fs.writeFile), rename: failing('keeping', fs.rename) };
+  async function open(path: string, flags?: string) {
+    const file = await fs.open(path, flags);
+    if (disk.fullAt !== 'remuxing' || flags !== 'w') return file;
+    let room = 5000;
+    async function write(_data, _offset, length: number) {
+      if (room === 0) throw disk.error();
+      const bytesWritten = Math.min(room, length);
+      room -= bytesWritten;
+      return { bytesWritten };
+    }
+    return Object.assign(file, { write });
+  }
+  return { ...fs, open, writeFile: failing('cleaning', fs.writeFile), rename: failing('keeping', fs.rename) };
 });
 
 const server = await sharedServer();
@@ -68,6 +80,13 @@ test.each(['receiving', 'cleaning', 'keeping'])(
     expect((await upload(member, 'legal', picture)).mime).toBe('image/png');
   },
 );
+
+test('a disk that takes only part of a video says so', async () => {
+  const before = await stock();
+  disk.fullAt = 'remuxing';
+  expect((await attemptUpload(coach, 'video', await sampleClip())).status).toBe(507);
+  expect(await stock()).toEqual(before);
+});
 
 describe.each([
   ['multipart', MULTIPART, PART_HEAD],

@@ -14,6 +14,8 @@ const MOST_DAMAGED = 0.02;
 /** Headers round a track's length, and some count the sound's lead-in as well. */
 const LENGTH_SLACK_SECONDS = 1;
 
+const LONGEST_TURN_MS = 0.2;
+
 export interface Source {
   track: InputTrack;
   count: number;
@@ -21,9 +23,12 @@ export interface Source {
 
 /** The reader works from its cache without a break, which would keep members' requests waiting. */
 async function* paced(track: InputTrack, options?: PacketRetrievalOptions): AsyncGenerator<EncodedPacket> {
+  let restedAt = performance.now();
   for await (const packet of new EncodedPacketSink(track).packets(undefined, undefined, options)) {
     yield packet;
+    if (performance.now() - restedAt < LONGEST_TURN_MS) continue;
     await setImmediate();
+    restedAt = performance.now();
   }
 }
 
