@@ -1,11 +1,13 @@
+import { contentApi } from '@coaching/core/content/contract';
 import type { ContentSummary } from '@coaching/core/content/item';
 import { formatClock } from '@coaching/core/time/clock-face';
 import { router, type Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BadgeProps } from '@/components/ui/badge';
 import { MediaRow } from '@/components/ui/media-row';
 import { useAdmitted } from '@/hooks/use-admitted';
+import { resourceOf } from '@/services/offline/resources';
 
 const ICONS = {
   mindset: 'bulb-outline',
@@ -18,6 +20,12 @@ export function contentHref({ id, category }: Pick<ContentSummary, 'id' | 'categ
   return category === 'exercise' ? `/exercises/${id}` : `/content/${id}`;
 }
 
+/** The request leaves first, so that it travels while the screen is drawn. */
+function open(item: ContentSummary): void {
+  void resourceOf(contentApi.detail, { params: { id: item.id } }).load();
+  setTimeout(() => router.push(contentHref(item)));
+}
+
 type Props = {
   item: ContentSummary;
   /** In place of opening the item. */
@@ -26,7 +34,7 @@ type Props = {
   trailing?: ReactNode;
 };
 
-export function ContentRow({ item, onPress, badges = [], trailing }: Props) {
+export const ContentRow = memo(function ContentRow({ item, onPress, badges = [], trailing }: Props) {
   const { t } = useTranslation(['content', 'exercises']);
   // Not `item.locked`, which is as old as the cached list.
   const admitted = useAdmitted('member');
@@ -57,7 +65,7 @@ export function ContentRow({ item, onPress, badges = [], trailing }: Props) {
       badges={shownBadges}
       locked={locked}
       trailing={trailing}
-      onPress={onPress ?? (() => router.push(locked ? '/paywall' : contentHref(item)))}
+      onPress={onPress ?? (() => (locked ? router.push('/paywall') : open(item)))}
     />
   );
-}
+});

@@ -1,7 +1,13 @@
 import type { ContentItem } from '@coaching/core/content/item';
 import { VideoPlayer } from '@/components/player/video-player';
 
-export function ContentVideo({ item }: { item: ContentItem }) {
+export function ContentVideo({ item, onFirstFrame }: { item: ContentItem; onFirstFrame?: () => void }) {
   if (!item.videoId) return null;
-  return <VideoPlayer video={item} mode={item.category === 'exercise' ? 'exercise' : 'lesson'} />;
+  return (
+    <VideoPlayer
+      video={item}
+      onFirstFrame={onFirstFrame}
+      mode={item.category === 'exercise' ? 'exercise' : 'lesson'}
+    />
+  );
 }

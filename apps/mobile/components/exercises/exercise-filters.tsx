@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
 import { Row, Stack } from '@/components/ui/stack';
-import { FilterChip } from './filter-chip';
+import { FilterMenu } from './filter-menu';
 import { EQUIPMENT_OPTIONS, LEVEL_OPTIONS, MUSCLE_OPTIONS } from './trait-options';
 
 type Props = { filters: ContentFilters; onChange: (filters: ContentFilters) => void };
@@ -33,19 +33,19 @@ export function ExerciseFilters({ filters, onChange }: Props) {
         />
       </Row>
       <Row wrap>
-        <FilterChip
+        <FilterMenu
           label={t('filters.muscle')}
           options={MUSCLE_OPTIONS}
           value={filters.muscle}
           onChange={(muscle) => set({ muscle })}
         />
-        <FilterChip
+        <FilterMenu
           label={t('filters.equipment')}
           options={EQUIPMENT_OPTIONS}
           value={filters.equipment}
           onChange={(equipment) => set({ equipment })}
         />
-        <FilterChip
+        <FilterMenu
           label={t('filters.level')}
           options={LEVEL_OPTIONS}
           value={filters.level}

@@ -12,6 +12,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
 import { Row, Stack } from '@/components/ui/stack';
+import { useHold } from '@/hooks/player/use-hold';
 import { CueList } from './cue-list';
 
 type Props = {
@@ -20,32 +21,11 @@ type Props = {
   children?: ReactNode;
 };
 
-export function ExerciseGuide({ exercise, children }: Props) {
+function BelowTheFold({ exercise, children }: Props) {
   const { t } = useTranslation('exercises');
-  const { muscles, equipment, level, cues, mistakes } = exercise;
+  const { mistakes } = exercise;
   return (
-    <Stack gap="lg">
-      <Stack>
-        {exercise.status === 'retired' && <Banner text={t('retired')} />}
-        <ContentVideo item={exercise} />
-        {(muscles.length > 0 || equipment.length > 0 || level) && (
-          <Row gap="xs" wrap>
-            {muscles.map((muscle) => (
-              <Badge key={muscle} tone="primary" label={t(`muscle.${muscle}`)} />
-            ))}
-            {equipment.map((piece) => (
-              <Badge key={piece} icon="barbell-outline" label={t(`equipment.${piece}`)} />
-            ))}
-            {level && <Badge icon="speedometer-outline" label={t(`level.${level}`)} />}
-          </Row>
-        )}
-        <ArticleText body={exercise.body} />
-      </Stack>
-      {cues.length > 0 && (
-        <Section title={t('cues')}>
-          <CueList cues={cues} />
-        </Section>
-      )}
+    <>
       {mistakes.length > 0 && (
         <Section title={t('mistakes')}>
           <Card gap="md">
@@ -67,6 +47,38 @@ export function ExerciseGuide({ exercise, children }: Props) {
             </Section>
           ),
       )}
+    </>
+  );
+}
+
+export function ExerciseGuide({ exercise, children }: Props) {
+  const { t } = useTranslation('exercises');
+  const { muscles, equipment, level, cues } = exercise;
+  const { isHeld, release } = useHold(exercise.videoUrl !== null);
+  return (
+    <Stack gap="lg">
+      <Stack>
+        {exercise.status === 'retired' && <Banner text={t('retired')} />}
+        <ContentVideo item={exercise} onFirstFrame={release} />
+        {(muscles.length > 0 || equipment.length > 0 || level) && (
+          <Row gap="xs" wrap>
+            {muscles.map((muscle) => (
+              <Badge key={muscle} tone="primary" label={t(`muscle.${muscle}`)} />
+            ))}
+            {equipment.map((piece) => (
+              <Badge key={piece} icon="barbell-outline" label={t(`equipment.${piece}`)} />
+            ))}
+            {level && <Badge icon="speedometer-outline" label={t(`level.${level}`)} />}
+          </Row>
+        )}
+        <ArticleText body={exercise.body} />
+      </Stack>
+      {cues.length > 0 && (
+        <Section title={t('cues')}>
+          <CueList cues={cues} />
+        </Section>
+      )}
+      {!isHeld && <BelowTheFold exercise={exercise}>{children}</BelowTheFold>}
     </Stack>
   );
 }

@@ -34,10 +34,10 @@ export function fileOf({ id, videoUrl }: Video): string {
   return videoUrl ? pictureSource(videoUrl).cacheKey : id;
 }
 
-type Props = { video: Video; mode: PlayerMode; hidden: boolean; watched: boolean };
+type Props = { video: Video; mode: PlayerMode; hidden: boolean; watched: boolean; onFirstFrame?: () => void };
 
 /** Holds what must outlast a change of address: the viewer's settings and place. */
-export function PlayerSlot({ video, mode, hidden, watched }: Props) {
+export function PlayerSlot({ video, mode, hidden, watched, onFirstFrame }: Props) {
   const { t } = useTranslation('player');
   const { url, trouble, retry, reportFailure } = useVideoAddress(video.id, video.videoUrl, watched);
   const [settings, setSettings] = useState<PlaybackSettings>(MODES[mode]);
@@ -54,7 +54,7 @@ export function PlayerSlot({ video, mode, hidden, watched }: Props) {
     <Card label={t('label', { title: video.title })} style={[styles.card, hidden && styles.hidden]}>
       {url ? (
         <PlayingVideo
-          {...{ video, url, watched, compact, settings }}
+          {...{ video, url, watched, compact, settings, onFirstFrame }}
           onSettings={(change) => setSettings((last) => ({ ...last, ...change }))}
           startAt={() => position.current ?? resumePosition(file)}
           onProgress={(seconds, duration) => {

@@ -16,17 +16,18 @@ import { Timeline } from './timeline';
 type Props = PlaybackOptions & {
   video: Video;
   compact: boolean;
+  onFirstFrame?: () => void;
   onProgress: (seconds: number, duration: number) => void;
 };
 
-export function PlayingVideo({ video, compact, onProgress, ...options }: Props) {
+export function PlayingVideo({ video, compact, onProgress, onFirstFrame, ...options }: Props) {
   const { t } = useTranslation('player');
   const colors = useColors();
   const playback = usePlayback(options);
   const { player, viewRef, playing, buffering, toggle } = playback;
   const [fullScreen, setFullScreen] = useState(false);
   const [hasFrame, setHasFrame] = useState(false);
-  const [started, setStarted] = useState(false);
+  const [started, setStarted] = useState(!options.settings.paused);
   if (playing && !started) setStarted(true);
 
   const running = playing || buffering;
@@ -90,7 +91,10 @@ export function PlayingVideo({ video, compact, onProgress, ...options }: Props) 
           }}
           onFullscreenEnter={() => setFullScreen(true)}
           onFullscreenExit={() => setFullScreen(false)}
-          onFirstFrameRender={() => setHasFrame(true)}
+          onFirstFrameRender={() => {
+            setHasFrame(true);
+            onFirstFrame?.();
+          }}
           style={styles.video}
         />
       </Stage>

@@ -1,4 +1,4 @@
-import { useRef, useState, type KeyboardEvent } from 'react';
+import { useRef, type KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Row } from '@/components/ui/stack';
@@ -24,13 +24,13 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export function SeekBar({ position, duration, onSeek }: Props) {
   const { t } = useTranslation('player');
   const colors = useColors();
-  const [width, setWidth] = useState(1);
+  const width = useRef(1);
   // A drag can leave the bar, where `locationX` belongs to whatever lies under the finger.
   const leftEdge = useRef(0);
 
   const seek = (seconds: number) => onSeek(Math.min(Math.max(seconds, 0), duration));
   const follow = ({ nativeEvent }: GestureResponderEvent) =>
-    seek(((nativeEvent.pageX - leftEdge.current) / width) * duration);
+    seek(((nativeEvent.pageX - leftEdge.current) / width.current) * duration);
   const grab = (event: GestureResponderEvent) => {
     leftEdge.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
     follow(event);
@@ -59,7 +59,7 @@ export function SeekBar({ position, duration, onSeek }: Props) {
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
         {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown })}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || 1)}
+        onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width || 1)}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
         onResponderGrant={grab}

@@ -7,10 +7,11 @@ type Props = {
   /** Loads out of sight, and starts at once when it becomes `video`. Keep the player mounted, with no `key`. */
   next?: Video | null;
   mode: PlayerMode;
+  onFirstFrame?: () => void;
 };
 
 /** The app's one player. An exercise card and a content item both serve as a `Video`. */
-export function VideoPlayer({ video, next, mode }: Props) {
+export function VideoPlayer({ video, next, mode, onFirstFrame }: Props) {
   const focused = useIsFocused();
   const videos = next?.videoUrl && fileOf(next) !== fileOf(video) ? [video, next] : [video];
   return (
@@ -20,6 +21,7 @@ export function VideoPlayer({ video, next, mode }: Props) {
           key={fileOf(one)}
           video={one}
           mode={mode}
+          onFirstFrame={onFirstFrame}
           hidden={one !== video}
           watched={focused && one === video}
         />

@@ -56,6 +56,7 @@ export function usePlayback({
 }: PlaybackOptions): Playback {
   const { muted, loop, speed, paused } = settings;
   const viewRef = useRef<VideoView>(null);
+  const hasLoaded = useRef(false);
   const [loaded, setLoaded] = useState(false);
   const [playing, setPlaying] = useState(false);
   const [ready, setReady] = useState(false);
@@ -68,21 +69,29 @@ export function usePlayback({
   const onStatus = useEffectEvent((status: VideoPlayer['status']) => {
     if (status === 'error') return onFailure();
     setReady(status === 'readyToPlay');
-    if (status !== 'readyToPlay' || loaded) return;
+    if (status !== 'readyToPlay' || hasLoaded.current) return;
+    hasLoaded.current = true;
     if (startAt() > 0) seekTo(player, startAt());
     setLoaded(true);
+    setPlaying(player.playing);
+  });
+  // A browser reports playing before it has any data, and drawing that would only hold the first frame back.
+  const onPlaying = useEffectEvent((isPlaying: boolean) => {
+    if (hasLoaded.current) setPlaying(isPlaying);
   });
   // In full screen, the system's own controls are in charge.
-  const adopt = useEffectEvent(onSettings);
+  const adopt = useEffectEvent((name: keyof PlaybackSettings, value: boolean | number) => {
+    if (settings[name] !== value) onSettings({ [name]: value });
+  });
 
   useEffect(() => {
     onStatus(player.status);
     const subscriptions = [
       player.addListener('statusChange', ({ status }) => onStatus(status)),
-      player.addListener('playingChange', ({ isPlaying }) => setPlaying(isPlaying)),
-      player.addListener('mutedChange', () => adopt({ muted: player.muted })),
-      player.addListener('playbackRateChange', () => adopt({ speed: player.playbackRate })),
-      player.addListener('playToEnd', () => player.loop || adopt({ paused: true })),
+      player.addListener('playingChange', ({ isPlaying }) => onPlaying(isPlaying)),
+      player.addListener('mutedChange', () => adopt('muted', player.muted)),
+      player.addListener('playbackRateChange', () => adopt('speed', player.playbackRate)),
+      player.addListener('playToEnd', () => player.loop || adopt('paused', true)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
     // eslint-disable-next-line react-hooks/exhaustive-deps -- the rule predates effect events

@@ -13,7 +13,7 @@ type Props<T> = {
 };
 
 /** Shows its name until something is chosen, and then the choice. */
-export function FilterChip<T>({ label, options, value, onChange }: Props<T>) {
+export function FilterMenu<T>({ label, options, value, onChange }: Props<T>) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
