@@ -37,7 +37,6 @@ export function AmountFields({ form: { typed, errors, change } }: { form: Calcul
               enterKeyHint={name === 'weightKg' ? 'done' : 'next'}
               autoComplete="off"
               maxLength={12}
-              selectTextOnFocus
               value={typed[name]}
               invalid={Boolean(errorOf(name))}
               onChangeText={(text) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { useCalculatorForm } from '@/hooks/calculator/use-calculator-form';
 import { useSavedResults } from '@/hooks/calculator/use-saved-results';
 import { useMealPlans } from '@/hooks/use-meal-plans';
@@ -12,7 +12,7 @@ import { AmountFields } from './amount-fields';
 import { Cautions } from './cautions';
 import { ActivityChoice, SexChoice } from './choices';
 import { GoalChoice } from './goal-choice';
-import { HistoryShortcuts } from './history-shortcuts';
+import { LastWeight } from './last-weight';
 import { LiveResult } from './live-result';
 import { ResultDetails } from './result-details';
 import { SaveButton } from './save-button';
@@ -40,9 +40,10 @@ export function CalculatorPane() {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         showsVerticalScrollIndicator={false}
+        style={styles.underResult}
       >
         <Stack ref={contentRef} collapsable={false} style={styles.content}>
-          {latest && <HistoryShortcuts latest={latest} />}
+          {latest && <LastWeight latest={latest} />}
           <SexChoice value={typed.sex} change={change} />
           <AmountFields form={form} />
           <ActivityChoice value={typed.activity} change={change} />
@@ -61,4 +62,7 @@ export function CalculatorPane() {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: spacing.md, paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({
+  underResult: { marginTop: -radius.card },
+  content: { paddingTop: radius.card + spacing.md, paddingBottom: spacing.lg },
+});

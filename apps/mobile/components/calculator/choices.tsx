@@ -1,10 +1,14 @@
 import { ACTIVITIES, SEXES, type Activity, type Sex } from '@coaching/core/calculator/inputs';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Choice } from '@/components/ui/choice';
-import { Row } from '@/components/ui/stack';
+import { Icon } from '@/components/ui/icon';
+import { Row, Stack } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { radius } from '@/constants/theme';
 import type { CalculatorForm } from '@/hooks/calculator/use-calculator-form';
 import { describeActivity } from './words';
 
@@ -28,17 +32,51 @@ export const SexChoice = memo(function SexChoice({ value, change }: Props<Sex>) 
   );
 });
 
+/** A prefilled level is folded into one row, so that a returning user sees the whole form at once. */
 export const ActivityChoice = memo(function ActivityChoice({ value, change }: Props<Activity>) {
   const { t } = useTranslation('calculator');
+  const [unfolded, setUnfolded] = useState(false);
+
+  if (value && !unfolded) {
+    const { label, description } = describeActivity(value);
+    return (
+      <Stack gap="sm">
+        <Text variant="label" tone="secondary">
+          {t('fields.activity')}
+        </Text>
+        <Card
+          label={t('activity.change', { level: label })}
+          aria-expanded={false}
+          onPress={() => setUnfolded(true)}
+          style={styles.folded}
+        >
+          <Stack gap="none" grow>
+            <Text style={styles.level}>{label}</Text>
+            <Text variant="meta" tone="secondary">
+              {description}
+            </Text>
+          </Stack>
+          <Icon name="chevron-down" size={20} tone="primary" />
+        </Card>
+      </Stack>
+    );
+  }
   return (
     <Choice
       label={t('fields.activity')}
       layout="cards"
       options={ACTIVITIES.map((factor) => ({ value: factor, ...describeActivity(factor) }))}
       value={value}
-      onChange={(factor) => change('activity', factor)}
+      onChange={(factor) => {
+        setUnfolded(true);
+        change('activity', factor);
+      }}
     />
   );
 });
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+  folded: { flexDirection: 'row', alignItems: 'center', padding: 12, borderRadius: radius.control },
+  level: { fontWeight: '600' },
+});

@@ -13,6 +13,9 @@ import { useColors } from '@/hooks/use-colors';
 import { AMOUNTS } from '@/services/calculator/draft';
 import { MACRO_COLORS } from './words';
 
+/** The card is pinned, so at the system's largest text it would leave the form no room. */
+const MOST_SCALE = 1.3;
+
 export function LiveResult({ form }: { form: CalculatorForm }) {
   const { t } = useTranslation('calculator');
   return (
@@ -23,8 +26,10 @@ export function LiveResult({ form }: { form: CalculatorForm }) {
         <Row gap="md">
           <Icon name="calculator-outline" size={32} tone="primary" />
           <Stack gap="none" grow>
-            <Text variant="cardTitle">{t('result.incomplete')}</Text>
-            <Text variant="meta">
+            <Text variant="cardTitle" maxFontSizeMultiplier={MOST_SCALE}>
+              {t('result.incomplete')}
+            </Text>
+            <Text variant="meta" maxFontSizeMultiplier={MOST_SCALE}>
               {AMOUNTS.some((name) => form.typed[name])
                 ? t('result.missing', {
                     fields: (Object.keys(form.errors) as FieldName[])
@@ -80,12 +85,16 @@ function Headline({ figures }: { figures: Figures }) {
   );
 }
 
-/** The card is pinned, so at the system's largest text it would leave the form no room. */
-const MOST_SCALE = 1.3;
-
 const styles = StyleSheet.create({
-  // One height with and without a result, so that the field being typed in stays put.
-  card: { minHeight: 102, justifyContent: 'center', paddingVertical: 12, gap: spacing.xs },
+  // The form slides under it. It has one height with and without a result, so that the field being typed in stays put.
+  card: {
+    minHeight: 102,
+    justifyContent: 'center',
+    paddingVertical: 12,
+    gap: spacing.xs,
+    zIndex: 1,
+    boxShadow: '0 6px 14px -4px rgba(15, 23, 42, 0.22)',
+  },
   bases: { paddingBottom: 6 },
   figure: { fontVariant: ['tabular-nums'] },
   bar: { flexDirection: 'row', gap: 2, height: spacing.sm, borderRadius: radius.pill, overflow: 'hidden' },

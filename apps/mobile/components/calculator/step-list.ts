@@ -17,6 +17,7 @@ export function stepsOf(inputs: CalculatorInputs): Step[] {
   const { figures, workings } = workOut(inputs);
   const weight = formatAmount(weightKg, 'kg');
   const target = exact(figures.targetKcal);
+  const unrounded = workings.exactBmr === figures.bmr ? '' : ` = ${exact(workings.exactBmr)}`;
   const floor = {
     title: t(`floor_${sex}`),
     sum: `${exact(workings.adjustedKcal)} < ${target}`,
@@ -25,7 +26,7 @@ export function stepsOf(inputs: CalculatorInputs): Step[] {
   return [
     {
       title: t('bmr'),
-      sum: `10 × ${weight} + 6,25 × ${formatAmount(heightCm, 'cm')} − 5 × ${age} ${term(SEX_TERM[sex])} = ${exact(workings.exactBmr)}`,
+      sum: `10 × ${weight} + 6,25 × ${formatAmount(heightCm, 'cm')} − 5 × ${age} ${term(SEX_TERM[sex])}${unrounded}`,
       outcome: kcal(figures.bmr),
     },
     {

@@ -16,7 +16,7 @@ import { saveResult } from '@/services/calculator/results';
 import { showToast } from '@/services/toast';
 import { Cautions } from './cautions';
 
-type Props = { latest: ShownResult } & Pick<ComponentProps<typeof Button>, 'size' | 'variant' | 'style'>;
+type Props = { latest: ShownResult } & Pick<ComponentProps<typeof Button>, 'size' | 'variant'>;
 
 /** Saves a new result from the latest one, with only the weight typed. */
 export function WeighInButton({ latest, ...look }: Props) {

@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import { lazy, type ReactNode } from 'react';
 import { NextWorkoutCard } from './next-workout-card';
 
@@ -18,11 +19,13 @@ export interface FitnessPane {
   /** False for a list, which scrolls itself. */
   scroll: boolean;
   content: ReactNode;
+  /** Where the header's History leads, if not to the workouts. */
+  history?: Href;
 }
 
 export const FITNESS_PANES: [FitnessPane, ...FitnessPane[]] = [
   { section: 'exercises', scroll: false, content: <ExerciseLibrary header={<NextWorkoutCard />} /> },
   { section: 'plans', scroll: false, content: <PlanList header={<NextWorkoutCard invites={false} />} /> },
-  { section: 'calculator', scroll: false, content: <CalculatorPane /> },
+  { section: 'calculator', scroll: false, content: <CalculatorPane />, history: '/calculator/history' },
   { section: 'meals', scroll: false, content: <MealPlansPane /> },
 ];

@@ -11,6 +11,7 @@ export const calculator = {
   sex: { female: 'Žena', male: 'Muž' },
   goal: { lose: 'Chudnutie', keep: 'Udržanie', gain: 'Priberanie' },
   activity: {
+    change: 'Zmeniť aktivitu: {{level}}',
     option: '{{name}} ({{factor}})',
     sedentary: { name: 'Sedavá', example: 'Práca za stolom, takmer žiadne cvičenie' },
     light: { name: 'Ľahká', example: 'Prechádzky, tréning 1–3× týždenne' },
@@ -67,6 +68,7 @@ export const calculator = {
   },
   weighIn: {
     title: 'Zapísať hmotnosť',
+    last: 'Naposledy {{date}}',
     field: 'Dnešná hmotnosť',
     hint: 'Naposledy {{weight}}, {{date}}. Ostatné údaje preberieme z tohto výsledku.',
     saved: 'Zapísané. Denný cieľ: {{target}}',
@@ -102,7 +104,7 @@ export const calculator = {
     planned: 'Podľa cieľov',
     perWeek: 'za týždeň',
     basis:
-      'Obdobie od {{from}} do {{to}}. Predpoveď je hrubá: ráta so 7\u00a0700\u00a0kcal na kilogram. Váš cieľ sami nikdy nemeníme.',
+      'Obdobie od {{from}} do {{to}}. Predpoveď je hrubá: ráta so 7\u00a0700\u00a0kcal na kilogram. Cieľ vám nikdy nezmeníme automaticky.',
     onCourse: 'Idete podľa plánu',
     slower: 'Ide to pomalšie, než cieľ predpokladal',
     faster: 'Ide to rýchlejšie, než cieľ predpokladal',

@@ -21,7 +21,7 @@ export default function FitnessRoute() {
           variant="ghost"
           icon="stats-chart"
           label={t('history.title')}
-          onPress={() => router.push('/history')}
+          onPress={() => router.push(pane.history ?? '/history')}
         />
       }
     >
