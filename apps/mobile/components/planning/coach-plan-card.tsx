@@ -1,5 +1,6 @@
 import type { CoachPlanSummary } from '@coaching/core/plans/contract';
 import { formatNumber } from '@coaching/core/text/numbers';
+import { useSelector } from '@legendapp/state/react';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,6 @@ import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
 import { usePlanWords } from '@/hooks/planning/use-plan-words';
 import { useColors } from '@/hooks/use-colors';
-import { useKept } from '@/hooks/use-kept';
 import { planDraft } from '@/services/planning/drafts';
 import { PlanStatusBadges } from './plan-status';
 
@@ -19,7 +19,7 @@ export function CoachPlanCard({ plan }: { plan: CoachPlanSummary }) {
   const { t } = useTranslation('planning');
   const words = usePlanWords();
   const { divider } = useColors();
-  const unsaved = useKept(planDraft(plan.id)) !== null;
+  const unsaved = useSelector(() => planDraft(plan.id).get() !== null);
   return (
     <Card onPress={() => router.push(`/coach/plans/${plan.id}`)} style={styles.card}>
       <Row style={styles.head}>

@@ -5,27 +5,37 @@ import type { PlanDay, PlanExercise } from '@coaching/core/plans/plan';
 import { PLAN_LIMITS } from '@coaching/core/plans/plan-input';
 import { supersetsOf } from '@coaching/core/training/steps';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ExercisePicker } from '@/components/exercises/exercise-picker';
 import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
 import { useColors } from '@/hooks/use-colors';
 import type { PlanEditor } from '@/hooks/planning/use-plan-editor';
-import { ExerciseRow } from './exercise-row';
-import type { EditRows } from './row-editing';
+import { ExerciseFields } from './exercise-fields';
+import { ExerciseRow, type EditRows } from './exercise-row';
+
+const FIRST_GROUPS = 2;
 
 export function DayExercises({ editor, day }: { editor: PlanEditor; day: PlanDay }) {
   const { t } = useTranslation('planning');
   const { divider } = useColors();
   /** While the picker is open: the rows from before, which a second tap must not take away. */
   const [earlier, setEarlier] = useState<PlanExercise[]>();
-  const added = day.exercises.filter((row) => !earlier?.some(({ id }) => id === row.id));
-  const editRows: EditRows = (change, typingIn) =>
-    editor.editDays(
-      (days) => changeDay(days, day, (each) => ({ ...each, exercises: change(each.exercises) })),
-      typingIn && `${day.week} ${typingIn}`,
-    );
+  const added = day.exercises.filter((row) => !earlier?.some((old) => old.id === row.id));
+  const [editedId, setEditedId] = useState<string>();
+  const edited = day.exercises.find((row) => row.id === editedId);
+  const { editDays, cards } = editor;
+  const { week, id } = day;
+  const editRows = useCallback<EditRows>(
+    (change, typingIn) =>
+      editDays(
+        (days) => changeDay(days, { week, id }, (each) => ({ ...each, exercises: change(each.exercises) })),
+        typingIn && `${week} ${typingIn}`,
+      ),
+    [editDays, week, id],
+  );
 
   function toggle(exercise: ContentSummary) {
     const row = added.find(({ contentId }) => contentId === exercise.id);
@@ -33,14 +43,17 @@ export function DayExercises({ editor, day }: { editor: PlanEditor; day: PlanDay
     editor.learn(exercise);
   }
 
-  const groups = supersetsOf(day.exercises);
+  // The tap that opens the day is answered with what fits a phone's screen, and the other rows follow.
+  const isWhole = useDeferredValue(true, false);
+  const groups = supersetsOf(day.exercises).slice(0, isWhole ? undefined : FIRST_GROUPS);
   return (
     <>
       {groups.flatMap((group, place) =>
         group.map((row, index) => (
           <ExerciseRow
             key={row.id}
-            editor={editor}
+            cards={cards}
+            onMore={setEditedId}
             row={row}
             editRows={editRows}
             superset={group.length > 1 ? `${index + 1}/${group.length}` : undefined}
@@ -59,6 +72,21 @@ export function DayExercises({ editor, day }: { editor: PlanEditor; day: PlanDay
           onPress={() => setEarlier(day.exercises)}
         />
       </View>
+      {edited && (
+        <Sheet
+          open
+          onClose={() => setEditedId(undefined)}
+          title={cards.get(edited.contentId)?.title ?? t('exercise.unknown')}
+        >
+          <ExerciseFields
+            editor={editor}
+            row={edited}
+            editRows={editRows}
+            isLast={edited === day.exercises.at(-1)}
+            onDone={() => setEditedId(undefined)}
+          />
+        </Sheet>
+      )}
       <ExercisePicker
         open={earlier !== undefined}
         title={t('exercise.add')}

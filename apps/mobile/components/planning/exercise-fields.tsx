@@ -11,10 +11,19 @@ import { Chip } from '@/components/ui/chip';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Row, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import type { PlanEditor } from '@/hooks/planning/use-plan-editor';
+import type { EditRows } from './exercise-row';
 import { LiveText } from './live-text';
-import type { RowProps } from './row-editing';
 
-export function ExerciseFields({ editor, row, editRows, isLast, onDone }: RowProps & { onDone: () => void }) {
+type Props = {
+  editor: PlanEditor;
+  row: PlanExercise;
+  editRows: EditRows;
+  isLast: boolean;
+  onDone: () => void;
+};
+
+export function ExerciseFields({ editor, row, editRows, isLast, onDone }: Props) {
   const { t } = useTranslation(['planning', 'common']);
   const [picking, setPicking] = useState<'substitute' | 'replacement'>();
   const change = (fields: Partial<PlanExercise>, typingIn?: string) =>
@@ -51,7 +60,7 @@ export function ExerciseFields({ editor, row, editRows, isLast, onDone }: RowPro
         </Text>
         <Row wrap>
           {row.substituteIds.map((id) => {
-            const name = editor.cardOf(id)?.title ?? t('exercise.unknown');
+            const name = editor.cards.get(id)?.title ?? t('exercise.unknown');
             return (
               <Chip
                 key={id}
@@ -77,7 +86,10 @@ export function ExerciseFields({ editor, row, editRows, isLast, onDone }: RowPro
           icon="trash-outline"
           danger
           label={t('exercise.remove')}
-          onPress={() => editRows((rows) => removeExercise(rows, row.id))}
+          onPress={() => {
+            onDone();
+            editRows((rows) => removeExercise(rows, row.id));
+          }}
         />
       </Stack>
       <Button label={t('common:done')} onPress={onDone} />

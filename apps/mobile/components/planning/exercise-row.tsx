@@ -1,28 +1,44 @@
+import type { ExerciseCard } from '@coaching/core/content/exercise-card';
 import { changeExercise, moveExercise } from '@coaching/core/plans/edit-exercises';
-import { useState } from 'react';
+import type { PlanExercise } from '@coaching/core/plans/plan';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
-import { Sheet } from '@/components/ui/sheet';
 import { Row, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
 import { sizes, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import { ExerciseFields } from './exercise-fields';
 import { PrescriptionCells } from './prescription-cells';
-import type { RowProps } from './row-editing';
 
-type Props = RowProps & { superset: string | undefined; isFirst: boolean };
+export type EditRows = (change: (rows: PlanExercise[]) => PlanExercise[], typingIn?: string) => void;
 
-export function ExerciseRow({ superset, isFirst, ...props }: Props) {
-  const { editor, row, editRows, isLast } = props;
+type Props = {
+  row: PlanExercise;
+  cards: Map<string, ExerciseCard>;
+  /** Its place in one, as `1/2`. */
+  superset: string | undefined;
+  isFirst: boolean;
+  isLast: boolean;
+  editRows: EditRows;
+  onMore: (rowId: string) => void;
+};
+
+export const ExerciseRow = memo(function ExerciseRow({
+  row,
+  cards,
+  superset,
+  isFirst,
+  isLast,
+  editRows,
+  onMore,
+}: Props) {
   const { t } = useTranslation('planning');
   const colors = useColors();
-  const [editing, setEditing] = useState(false);
-  const card = editor.cardOf(row.contentId);
+  const card = cards.get(row.contentId);
   const name = card?.title ?? t('exercise.unknown');
-  const substitutes = row.substituteIds.map((id) => editor.cardOf(id)?.title).join(', ');
+  const substitutes = row.substituteIds.map((id) => cards.get(id)?.title).join(', ');
   const move = (step: -1 | 1) => () => editRows((rows) => moveExercise(rows, row.id, step));
 
   return (
@@ -68,7 +84,7 @@ export function ExerciseRow({ superset, isFirst, ...props }: Props) {
             size={20}
             tone="secondary"
             label={t('exercise.more')}
-            onPress={() => setEditing(true)}
+            onPress={() => onMore(row.id)}
           />
         }
       />
@@ -77,12 +93,9 @@ export function ExerciseRow({ superset, isFirst, ...props }: Props) {
           {[row.note, substitutes && t('exercise.orElse', { substitutes })].filter(Boolean).join('\n')}
         </Text>
       ) : null}
-      <Sheet open={editing} onClose={() => setEditing(false)} title={name}>
-        <ExerciseFields {...props} onDone={() => setEditing(false)} />
-      </Sheet>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,15 +1,17 @@
-import { cardsById, daysPerWeek, looksOf, mainExerciseIds } from '@coaching/core/plans/outline';
-import type { TrainingPlan } from '@coaching/core/plans/plan';
+import type { CoachPlan } from '@coaching/core/plans/contract';
+import { daysPerWeek, looksOf, mainExerciseIds } from '@coaching/core/plans/outline';
 import { PlanOverview } from '@/components/training/plan-overview';
 import { PlanWeeks } from '@/components/training/plan-weeks';
+import { usePlanEditor } from '@/hooks/planning/use-plan-editor';
 
 /** Works out what the server would, so that unsaved edits show too. */
-export function MemberView({ plan }: { plan: TrainingPlan }) {
-  const looks = looksOf(mainExerciseIds(plan), cardsById(plan.library));
+export function MemberView({ stored }: { stored: CoachPlan }) {
+  const { plan, cards } = usePlanEditor(stored);
+  const looks = looksOf(mainExerciseIds(plan), cards);
   return (
     <>
       <PlanOverview plan={{ ...plan, ...looks, daysPerWeek: daysPerWeek(plan) }} />
-      <PlanWeeks plan={plan} />
+      <PlanWeeks plan={{ ...plan, library: [...cards.values()] }} />
     </>
   );
 }

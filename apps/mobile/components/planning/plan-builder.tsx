@@ -57,8 +57,8 @@ export function PlanBuilder({ stored, resource }: { stored: CoachPlan; resource:
           <IconButton
             icon="arrow-undo-outline"
             label={t('builder.undo')}
-            disabled={!editor.undo}
-            onPress={() => editor.undo?.()}
+            disabled={!editor.canUndo}
+            onPress={editor.undo}
           />
           <BuilderMenu editor={editor} actions={actions} />
         </>

@@ -65,7 +65,7 @@ export function WeekEditor({ editor, week, openDayId, onOpenDay }: Props) {
           editor={editor}
           day={day}
           open={!repeats && day.id === openDayId}
-          onToggle={repeats ? undefined : () => onOpenDay(day.id === openDayId ? undefined : day.id)}
+          onOpen={repeats ? undefined : onOpenDay}
         />
       ))}
       {!repeats && freeDayNumber(plan.days, week) !== undefined && (

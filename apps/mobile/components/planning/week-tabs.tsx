@@ -1,6 +1,7 @@
 import type { WeekKey } from '@coaching/core/plans/edit-days';
 import { weekNumbers } from '@coaching/core/plans/outline';
 import type { PlanContent } from '@coaching/core/plans/plan-input';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/chip';
@@ -10,22 +11,35 @@ import { usePlanWords } from '@/hooks/planning/use-plan-words';
 
 type Props = { plan: PlanContent; week: WeekKey; onChange: (week: WeekKey) => void; wrap: boolean };
 
+type TabProps = Pick<Props, 'week' | 'onChange'> & { differs: boolean; selected: boolean };
+
 /** A pencil marks a week that differs from the repeating days. */
+const WeekTab = memo(function WeekTab({ week, differs, selected, onChange }: TabProps) {
+  const name = usePlanWords().week(week);
+  return (
+    <Chip
+      role="radio"
+      aria-label={name}
+      label={week === null ? name : String(week)}
+      icon={week === null ? 'repeat' : differs ? 'pencil' : undefined}
+      selected={selected}
+      onPress={() => onChange(week)}
+    />
+  );
+});
+
 export function WeekTabs({ plan, week, onChange, wrap }: Props) {
   const { t } = useTranslation('planning');
-  const words = usePlanWords();
   const filled = new Set(plan.days.map((day) => day.week));
   const tabs = (
     <Row role="radiogroup" aria-label={t('week.tabs')} wrap={wrap}>
       {[null, ...weekNumbers(plan.weeks)].map((each) => (
-        <Chip
+        <WeekTab
           key={each}
-          role="radio"
-          aria-label={words.week(each)}
-          label={each === null ? words.week(each) : String(each)}
-          icon={each === null ? 'repeat' : filled.has(null) && filled.has(each) ? 'pencil' : undefined}
+          week={each}
+          differs={filled.has(null) && filled.has(each)}
           selected={each === week}
-          onPress={() => onChange(each)}
+          onChange={onChange}
         />
       ))}
     </Row>

@@ -1,4 +1,5 @@
 import { plansApi, type CoachPlan } from '@coaching/core/plans/contract';
+import { weekNumbers } from '@coaching/core/plans/outline';
 import type { PlanInput } from '@coaching/core/plans/plan-input';
 import { day, row } from '@coaching/core/plans/testing/parts';
 import { randomUUID } from 'node:crypto';
@@ -18,4 +19,17 @@ export async function makePlan(coach: Client, fields: Partial<PlanInput> = {}) {
 
 export function editPlan(coach: Client, plan: CoachPlan, change: Partial<PlanInput>) {
   return coach.call(plansApi.save, { params: { id: plan.id }, body: { ...plan, ...change } });
+}
+
+/** Every week has four days of its own, with eight exercises each. */
+export async function makeLongPlan(coach: Client, weeks: number) {
+  const exercises = await Promise.all(
+    weekNumbers(8).map((number) => makeExercise(coach, { title: `Cvik ${number}` })),
+  );
+  const days = weekNumbers(weeks).flatMap((week) =>
+    [1, 2, 4, 5].map((number) =>
+      day(week, number, { exercises: exercises.map(({ id }) => row({ contentId: id })) }),
+    ),
+  );
+  return makePlan(coach, { weeks, days });
 }

@@ -8,9 +8,8 @@ import { useCoachPlan } from '@/hooks/planning/use-coach-plan';
 export default function PlanBuilderRoute() {
   const { t } = useTranslation('planning');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { resource, draft } = useCoachPlan(id);
-  const plan = resource.data ?? draft;
-  if (plan) return <PlanBuilder key={id} stored={plan} resource={resource} />;
+  const resource = useCoachPlan(id);
+  if (resource.data) return <PlanBuilder key={id} stored={resource.data} resource={resource} />;
   return (
     <Screen back title={t('builder.title')}>
       <Loaded resource={resource}>{() => null}</Loaded>

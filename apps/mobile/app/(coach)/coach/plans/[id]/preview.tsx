@@ -8,12 +8,10 @@ import { useCoachPlan } from '@/hooks/planning/use-coach-plan';
 export default function PlanPreviewRoute() {
   const { t } = useTranslation('planning');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { resource, draft } = useCoachPlan(id);
+  const resource = useCoachPlan(id);
   return (
     <Screen back title={t('preview.title')} subtitle={t('preview.text')}>
-      <Loaded resource={{ ...resource, data: draft ?? resource.data }}>
-        {(plan) => <MemberView plan={plan} />}
-      </Loaded>
+      <Loaded resource={resource}>{(plan) => <MemberView stored={plan} />}</Loaded>
     </Screen>
   );
 }
