@@ -2,6 +2,7 @@ import type { ExerciseCard } from '@coaching/core/content/exercise-card';
 import type { PlanExercise } from '@coaching/core/plans/plan';
 import { supersetsOf } from '@coaching/core/training/steps';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Stack } from '@/components/ui/stack';
@@ -25,7 +26,9 @@ function ExerciseLine({ entry, card }: { entry: PlanExercise; card: ExerciseCard
   );
 }
 
-export function DayExercises({ entries, library }: { entries: PlanExercise[]; library: ExerciseCard[] }) {
+type Props = { entries: PlanExercise[]; library: ExerciseCard[] };
+
+export const DayExercises = memo(function DayExercises({ entries, library }: Props) {
   const { t } = useTranslation('training');
   const colors = useColors();
   return supersetsOf(entries).map((group, index) => (
@@ -40,7 +43,7 @@ export function DayExercises({ entries, library }: { entries: PlanExercise[]; li
       ))}
     </Stack>
   ));
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },

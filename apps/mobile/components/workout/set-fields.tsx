@@ -27,10 +27,10 @@ export function SetFields({ typed, onChange, unit, weightStep, lastTime, errors 
     <Row align="start">
       {weightStep !== undefined && (
         <Stepper
-          isWeight
+          field="weight"
           label={t('set.weight')}
           value={typed.weight}
-          onChange={(weight) => onChange({ weight })}
+          onChange={onChange}
           step={weightStep}
           hint={hintOf(lastTime?.weightKg)}
           error={errors?.weight}
@@ -39,7 +39,8 @@ export function SetFields({ typed, onChange, unit, weightStep, lastTime, errors 
       <Stepper
         label={t(`set.${unit}`)}
         value={typed.amount}
-        onChange={(amount) => onChange({ amount })}
+        field="amount"
+        onChange={onChange}
         step={unit === 'seconds' ? SECONDS_STEP : 1}
         hint={hintOf(lastTime?.[unit])}
         error={errors?.amount}

@@ -2,8 +2,8 @@ import { parseDecimal } from '@coaching/core/text/numbers';
 import { counterpart, weightStep } from '@coaching/core/training/prefill';
 import { withCountdown, withDraft } from '@coaching/core/training/session';
 import type { Step } from '@coaching/core/training/steps';
-import { readTyped } from '@coaching/core/training/typed-set';
-import { useState } from 'react';
+import { readTyped, type TypedSet } from '@coaching/core/training/typed-set';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -17,6 +17,11 @@ export function SetLogger({ workout, step }: { workout: GuidedWorkout; step: Ste
   const [tried, setTried] = useState(false);
   const { entry, card, target, typed, isLoaded, update } = workout;
   const { amounts, errors } = readTyped(typed, target.unit);
+
+  const edit = useCallback(
+    (change: Partial<TypedSet>) => update((current) => withDraft(current, entry.id, change)),
+    [update, entry.id],
+  );
 
   function submit(act: (valid: NonNullable<typeof amounts>) => void) {
     setTried(!amounts);
@@ -35,7 +40,7 @@ export function SetLogger({ workout, step }: { workout: GuidedWorkout; step: Ste
     <>
       <SetFields
         typed={typed}
-        onChange={(change) => update((current) => withDraft(current, entry.id, change))}
+        onChange={edit}
         unit={target.unit}
         weightStep={isLoaded ? weightStep(card.equipment, parseDecimal(typed.weight) ?? 0) : undefined}
         lastTime={counterpart(workout.lastTime, step.index)}

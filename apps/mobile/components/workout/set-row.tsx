@@ -39,7 +39,10 @@ export function SetRow({ number, value, hint, isCurrent, onCorrect, trailing }: 
     </>
   );
   return (
-    <Row gap="none" style={[styles.row, isCurrent && { backgroundColor: colors.primaryTint }]}>
+    <Row
+      gap="none"
+      style={[styles.row, isCurrent && { backgroundColor: colors.primaryTint, borderColor: colors.primary }]}
+    >
       {onCorrect ? (
         <Touchable aria-label={t('set.correct', { number, value })} onPress={onCorrect} style={styles.body}>
           {content}
@@ -55,7 +58,7 @@ export function SetRow({ number, value, hint, isCurrent, onCorrect, trailing }: 
 }
 
 const styles = StyleSheet.create({
-  row: { borderRadius: radius.control },
+  row: { borderRadius: radius.control, borderWidth: 1, borderColor: 'transparent' },
   body: {
     flex: 1,
     flexDirection: 'row',

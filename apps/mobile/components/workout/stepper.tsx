@@ -1,4 +1,5 @@
-import { nudge } from '@coaching/core/training/typed-set';
+import { nudge, type TypedSet } from '@coaching/core/training/typed-set';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FieldError } from '@/components/ui/field-error';
@@ -10,18 +11,20 @@ import { Text } from '@/components/ui/text';
 type Props = {
   label: string;
   value: string;
-  onChange: (value: string) => void;
+  onChange: (change: Partial<TypedSet>) => void;
   step: number;
   /** A weight has decimals and may be left empty; a count starts at 1. */
-  isWeight?: boolean;
+  field: keyof TypedSet;
   hint?: string;
   error?: string;
 };
 
 /** A number that can be typed, or changed with one thumb. */
-export function Stepper({ label, value, onChange, step, isWeight, hint, error }: Props) {
+export const Stepper = memo(function Stepper({ label, value, onChange, step, field, hint, error }: Props) {
   const { t } = useTranslation('workout');
-  const move = (by: number) => () => onChange(nudge(value, by, isWeight ? 0 : 1));
+  const isWeight = field === 'weight';
+  const setValue = (typed: string) => onChange({ [field]: typed });
+  const move = (by: number) => () => setValue(nudge(value, by, isWeight ? 0 : 1));
   return (
     <Stack gap="none" style={styles.stepper}>
       <Text variant="meta" style={styles.label}>
@@ -33,7 +36,7 @@ export function Stepper({ label, value, onChange, step, isWeight, hint, error }:
       <InputBox
         aria-label={label}
         value={value}
-        onChangeText={onChange}
+        onChangeText={setValue}
         invalid={Boolean(error)}
         inputMode={isWeight ? 'decimal' : 'numeric'}
         returnKeyType="done"
@@ -62,7 +65,7 @@ export function Stepper({ label, value, onChange, step, isWeight, hint, error }:
       <FieldError error={error} />
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   stepper: { flex: 1, minWidth: 0 },

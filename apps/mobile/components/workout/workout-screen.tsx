@@ -5,10 +5,8 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
-import { CueList } from '@/components/exercises/cue-list';
 import { Banner } from '@/components/ui/banner';
 import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
 import { Stack } from '@/components/ui/stack';
 import { TextLink } from '@/components/ui/text-link';
 import { spacing } from '@/constants/theme';
@@ -24,6 +22,7 @@ import { ExerciseStrip } from './exercise-strip';
 import { SetTable } from './set-table';
 import { WorkoutClip } from './workout-clip';
 import { WorkoutControls } from './workout-controls';
+import { WorkoutNotes } from './workout-notes';
 
 export function WorkoutScreen({ workout }: { workout: GuidedWorkout }) {
   const { t } = useTranslation(['workout', 'training']);
@@ -69,12 +68,7 @@ export function WorkoutScreen({ workout }: { workout: GuidedWorkout }) {
         <SetTable workout={workout} />
         <ExerciseOptions workout={workout} />
       </Stack>
-      {day.note ? <Banner title={t('coachNote')} text={day.note} /> : null}
-      {isMember && card.cues.length > 0 && (
-        <Section title={t('cues')}>
-          <CueList cues={card.cues} />
-        </Section>
-      )}
+      <WorkoutNotes note={day.note} cues={isMember ? card.cues : undefined} />
     </Screen>
   );
 }

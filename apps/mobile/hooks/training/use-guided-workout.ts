@@ -2,27 +2,36 @@ import type { LoggedSet } from '@coaching/core/training/contract';
 import { liveSets, slotKey } from '@coaching/core/training/log';
 import type { Amounts } from '@coaching/core/training/prefill';
 import { topRepsOf } from '@coaching/core/training/reps';
-import {
-  afterSet,
-  afterUndo,
-  standpointOf,
-  type Session,
-  type Standpoint,
-} from '@coaching/core/training/session';
+import { afterSet, standpointOf, type Session, type Standpoint } from '@coaching/core/training/session';
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
-import { useMemo, useRef } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import { now } from '@/services/clock';
 import { showFailure } from '@/services/failure';
-import { addSet, removeSet } from '@/services/training/logging';
+import { addSet } from '@/services/training/logging';
 import { openWorkout } from '@/services/training/open-workout';
 import { useLogbook } from './use-logbook';
+
+export type UpdateSession = (change: (session: Session) => Session) => void;
 
 export interface GuidedWorkout extends Standpoint {
   session: Session;
   sets: LoggedSet[];
-  update(change: (session: Session) => Session): void;
+  /** The same function in every render, so that the parts that a set does not change need not redraw. */
+  update: UpdateSession;
   logSet(amounts: Amounts): void;
-  undoSet(set: LoggedSet): void;
+}
+
+function useUpdate(session: Session | undefined): UpdateSession {
+  const shown = useRef(session);
+  useLayoutEffect(() => {
+    shown.current = session;
+  });
+  return useCallback((change) => {
+    // The stored one may be newer than the shown one, by a keystroke made while a set was being stored.
+    const stored = openWorkout().peek();
+    const current = stored?.place === shown.current?.place ? stored : shown.current;
+    if (current) openWorkout().set(change(current));
+  }, []);
 }
 
 /** Undefined without a session, and when its day has no exercise to show. */
@@ -30,18 +39,13 @@ export function useGuidedWorkout(session: Session | undefined): GuidedWorkout | 
   const book = useLogbook();
   const log = session && book.logOf(slotKey(session.place));
   const earlier = useMemo(() => book.history().filter((other) => other !== log), [book, log]);
+  const update = useUpdate(session);
   const isLogging = useRef(false);
   const sets = liveSets(log);
   const standpoint = session && standpointOf(session, sets, earlier);
   if (!standpoint) return undefined;
   const { place } = session;
   const { steps, step, entry, card, target } = standpoint;
-
-  const update = (change: (session: Session) => Session): void => {
-    // The stored one may be newer than this render's, by a keystroke made while a set was being stored.
-    const stored = openWorkout().get();
-    openWorkout().set(change(stored?.place === place ? stored : session));
-  };
 
   function logSet(amounts: Amounts): void {
     if (!step || isLogging.current) return;
@@ -59,8 +63,5 @@ export function useGuidedWorkout(session: Session | undefined): GuidedWorkout | 
       .finally(() => (isLogging.current = false));
   }
 
-  const undoSet = (set: LoggedSet): void =>
-    void removeSet(place, set, () => update((current) => afterUndo(current, set))).catch(showFailure);
-
-  return { ...standpoint, session, sets, update, logSet, undoSet };
+  return { ...standpoint, session, sets, update, logSet };
 }

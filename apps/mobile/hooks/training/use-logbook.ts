@@ -2,9 +2,10 @@ import { useSelector } from '@legendapp/state/react';
 import { catchUp, type CatchUpState } from '@/services/training/catch-up';
 import { logStore, type Logbook } from '@/services/training/logbook';
 import { useFreshWhileShown } from '../use-fresh-while-shown';
+import { useWhileFocused } from '../use-while-focused';
 
 export function useLogbook(): Logbook {
-  return useSelector(() => logStore().book.get());
+  return useWhileFocused(() => logStore().book);
 }
 
 /** For a screen that should also show what was done on other phones. */

@@ -3,15 +3,15 @@ import { workoutsOf } from '@coaching/core/plans/outline';
 import type { TrainingPlan } from '@coaching/core/plans/plan';
 import { placeOf, slotKey, slotOfKey } from '@coaching/core/training/log';
 import { newSession, type Session } from '@coaching/core/training/session';
-import { useSelector } from '@legendapp/state/react';
 import { useMemo } from 'react';
 import { i18n } from '@/locales/i18n';
 import { isUnderWay, openWorkout } from '@/services/training/open-workout';
 import type { Resource } from '../use-resource';
+import { useWhileFocused } from '../use-while-focused';
 import { usePlan } from './use-plan';
 
 export function useSessionUnderWay(): Session | undefined {
-  const session = useSelector(() => openWorkout().get());
+  const session = useWhileFocused(openWorkout);
   return session && isUnderWay(session) ? session : undefined;
 }
 

@@ -2,7 +2,7 @@ export const workout = {
   title: 'Tréning',
   missing: 'Tento tréning už v pláne nie je',
   progress: 'série {{done}} / {{total}}',
-  exerciseProgress: '{{title}}, hotové série: {{done}} z {{total}}',
+  exerciseDone: '{{title}}, hotovo',
   exercises: 'Cviky tréningu',
   supersetWith: 'Superséria + {{titles}}',
   coachNote: 'Poznámka trénerky',

@@ -1,5 +1,5 @@
 import { trainingApi, type WorkoutLog } from '@coaching/core/training/contract';
-import { historyOf } from '@coaching/core/training/history';
+import { historyAfterChange, historyOf } from '@coaching/core/training/history';
 import { asGiven, compareText, mergeLogs, slotKey } from '@coaching/core/training/log';
 import { packLog, unpackLog, type PackedLog } from '@coaching/core/training/packed-log';
 import { cell } from '@/utils/cell';
@@ -56,10 +56,8 @@ export const logStore = perAccount((storage) => {
   const store = (log: WorkoutLog): Promise<void> =>
     storage.write(LOGS + slotKey(log), packLog(log)).catch(noteGap);
 
-  function snapshot(): Logbook {
-    let history: WorkoutLog[] | undefined;
-    return { logOf, history: () => (history ??= historyOf(all())) };
-  }
+  let history: WorkoutLog[] | undefined;
+  const snapshot = (): Logbook => ({ logOf, history: () => (history ??= historyOf(all())) });
 
   // The app may have died between the outbox and the copy.
   for (const { path, input } of outbox.entries()) {
@@ -84,7 +82,9 @@ export const logStore = perAccount((storage) => {
       const done = lastChange.then(async () => {
         const log = next(logOf(key));
         await outbox.add(trainingApi.saveLog, { params: { id: log.id }, body: asGiven(log) });
-        void store(absorb(log));
+        const [before, after] = [logOf(key), absorb(log)];
+        history &&= historyAfterChange(history, before, after);
+        void store(after);
         book.set(snapshot());
         onKept?.();
       });
@@ -95,6 +95,7 @@ export const logStore = perAccount((storage) => {
     async receive(received: WorkoutLog[]): Promise<void> {
       if (received.length === 0) return;
       const merged = received.map(absorb);
+      history = undefined;
       book.set(snapshot());
       const newestFirst =
         keys.size > MOST_STORED ? all().sort((a, b) => compareText(b.doneAt, a.doneAt)) : [];

@@ -13,6 +13,7 @@ export const openWorkout = perAccount((storage) => {
   const session = cell(storage.read<Session>(NAME));
   return {
     get: session.get,
+    peek: session.peek,
     set(next: Session | undefined): void {
       if (session.peek()?.countdown && !next?.countdown) setCountdownAlert();
       session.set(next && { ...next, changedAt: now().getTime() });

@@ -1,8 +1,16 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { historyOf, totalsOf, trainedBetween, weeksOfMonth, workoutsPerWeek } from './history';
+import {
+  historyAfterChange,
+  historyOf,
+  totalsOf,
+  trainedBetween,
+  weeksOfMonth,
+  workoutsPerWeek,
+} from './history';
 import { historyCsv } from './history-csv';
 import { lastTimeOf, newRecords, performancesOf, recordsOf } from './records';
-import { aLog, aSet, minute, uuid } from './testing/samples';
+import { aLog, anyChange, aSet, minute, uuid } from './testing/samples';
 
 const SQUAT = uuid(2);
 const workout = (at: number, ...pairs: [number | null, number][]) =>
@@ -83,4 +91,15 @@ test('the export has a row for each set and for a bare tick, in Bratislava’s t
     `2.3.2026;18:00;Silový základ;1;1;"'=A1";;;;;;`,
     '',
   ]);
+});
+
+test('changing one workout gives the history that sorting anew would', () => {
+  fc.assert(
+    fc.property(fc.array(anyChange), anyChange, anyChange, (others, before, after) => {
+      expect(historyAfterChange(historyOf([before, ...others]), before, after)).toEqual(
+        historyOf([...others, after]),
+      );
+    }),
+    { seed: 4 },
+  );
 });

@@ -14,6 +14,18 @@ export function historyOf(logs: WorkoutLog[]): WorkoutLog[] {
     .map(({ log }) => log);
 }
 
+/** The same as `historyOf` would give, without sorting years of workouts for each set. */
+export function historyAfterChange(
+  history: WorkoutLog[],
+  before: WorkoutLog | undefined,
+  after: WorkoutLog,
+): WorkoutLog[] {
+  const others = history.filter((log) => log !== before);
+  if (wasTrained(after))
+    others.splice(others.findLastIndex((log) => trainedAt(log) <= trainedAt(after)) + 1, 0, after);
+  return others;
+}
+
 export interface Totals {
   sets: number;
   /** From the first set to the last. */
