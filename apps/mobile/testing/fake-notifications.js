@@ -11,3 +11,5 @@ export const setNotificationChannelAsync = jest.fn(async () => null);
 export const scheduleNotificationAsync = jest.fn(async ({ identifier }) => identifier ?? 'notification');
 export const cancelScheduledNotificationAsync = jest.fn(async () => undefined);
 export const addNotificationResponseReceivedListener = subscribe();
+export const getLastNotificationResponse = jest.fn(() => null);
+export const clearLastNotificationResponse = jest.fn();

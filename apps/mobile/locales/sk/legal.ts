@@ -1,1 +1,42 @@
-export const legal = {} as const;
+export const legal = {
+  title: 'Právna poradňa',
+  lists: { articles: 'Články', questions: 'Otázky', mine: 'Moje', queue: 'Čakajú na odpoveď' },
+  asker: 'Člen',
+  lawyer: 'Právnik',
+  yours: 'Vaša otázka',
+  statuses: { open: 'Čaká na odpoveď', answered: 'Zodpovedaná', closed: 'Uzavretá' },
+  articleStatuses: { draft: 'Koncept', published: 'Zverejnený' },
+  empty: {
+    articles: 'Zatiaľ žiadne články',
+    questions: 'Zatiaľ žiadne otázky',
+    mine: 'Ešte ste sa nepýtali',
+    queue: 'Všetko je zodpovedané',
+  },
+  question: 'Otázka',
+  article: 'Článok',
+  attachments: 'Prílohy',
+  attachment: 'Príloha {{number}}',
+  answers: 'Odpovede',
+  noAnswer: 'Právnik zatiaľ neodpovedal.',
+  ask: {
+    title: 'Opýtať sa právnika',
+    privacy:
+      'Vaše meno nikto neuvidí, ani právnik. Otázku aj prílohy si však môžu otvoriť všetci členovia a mená napísané v nich ostanú viditeľné.',
+    subject: 'Nadpis',
+    body: 'Opis situácie',
+    filesHint: 'Najviac 5 súborov PDF, JPEG alebo PNG, každý do 10 MB.',
+    filesIncomplete:
+      'Počkajte, kým sa prílohy nahrajú. Tie, ktoré zlyhali, skúste znova alebo ich odstráňte.',
+  },
+  workspace: {
+    title: 'Pracovisko právnika',
+    answer: 'Vaša odpoveď',
+    send: 'Odoslať odpoveď',
+    close: 'Uzavrieť otázku',
+    closeText: 'Otázka ostane čitateľná, ale už sa na ňu nebude dať odpovedať.',
+    newArticle: 'Nový článok',
+    articleText: 'Text článku',
+    articleStatus: 'Stav',
+  },
+  notification: { open: 'Otvoriť', channel: 'Odpovede na otázky' },
+} as const;

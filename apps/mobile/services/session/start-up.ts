@@ -5,6 +5,7 @@ import { onWake } from '../connection';
 import { watchAccess } from '../membership/access-watch';
 import { outbox } from '../offline/outbox';
 import { refreshShown } from '../offline/shown';
+import { announceNotifications } from '../push/announce';
 import { stayConnected } from '../realtime/stay-connected';
 import { refreshMe } from './session';
 
@@ -20,6 +21,7 @@ const SERVICES: (() => (() => void) | void)[] = [
   watchPurchases,
   followCommunity,
   keepResultCopies,
+  announceNotifications,
   stayConnected,
   keepInStep,
 ];

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { i18n } from '@/locales/i18n';
+import { mayNotify } from '../push/permission';
 
 const ID = 'workout-countdown';
 
@@ -12,20 +13,10 @@ export interface CountdownAlert {
 let wanted: CountdownAlert | undefined;
 let lastChange = Promise.resolve();
 
-async function isAllowed(): Promise<boolean> {
-  // Android asks for the permission only once there is a channel.
-  await Notifications.setNotificationChannelAsync(ID, {
-    name: i18n.t('workout:timer.channel'),
-    importance: Notifications.AndroidImportance.HIGH,
-  });
-  const { granted, status } = await Notifications.getPermissionsAsync();
-  return granted || (status === 'undetermined' && (await Notifications.requestPermissionsAsync()).granted);
-}
-
 async function apply(): Promise<void> {
   await Notifications.cancelScheduledNotificationAsync(ID);
   const alert = wanted;
-  if (!alert || !(await isAllowed()) || alert.at <= Date.now()) return;
+  if (!alert || !(await mayNotify(ID, i18n.t('workout:timer.channel'))) || alert.at <= Date.now()) return;
   await Notifications.scheduleNotificationAsync({
     identifier: ID,
     content: { title: alert.title, body: alert.body, sound: true },

@@ -56,6 +56,16 @@ CREATE TABLE "calc_results" (
 	CONSTRAINT "calc_results_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "coach_questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"answer" text,
+	"public" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -141,6 +151,44 @@ CREATE TABLE "member_imports" (
 	"done" integer DEFAULT 0 NOT NULL,
 	"counts" jsonb,
 	"touched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "legal_answers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"question_id" uuid NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "legal_answers_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"lawyer_id" uuid,
+	"body" text NOT NULL,
+	"answered_on" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "legal_articles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"lawyer_id" uuid,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"status" text NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"listed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "legal_attachments" (
+	"question_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"upload_id" uuid NOT NULL,
+	CONSTRAINT "legal_attachments_question_id_position_pk" PRIMARY KEY("question_id","position"),
+	CONSTRAINT "legal_attachments_uploadId_unique" UNIQUE("upload_id")
+);
+--> statement-breakpoint
+CREATE TABLE "legal_questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid,
+	"request_key" text,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"asked_on" date NOT NULL,
+	CONSTRAINT "legal_questions_requestKey_unique" UNIQUE("request_key")
 );
 --> statement-breakpoint
 CREATE TABLE "meal_plans" (
@@ -251,6 +299,14 @@ CREATE TABLE "reports" (
 	"room_name" text
 );
 --> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"path" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "training_plans" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"title" text NOT NULL,
@@ -356,6 +412,7 @@ CREATE TABLE "uploads" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_avatar_id_uploads_id_fk" FOREIGN KEY ("avatar_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calc_results" ADD CONSTRAINT "calc_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_questions" ADD CONSTRAINT "coach_questions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -371,6 +428,12 @@ ALTER TABLE "content_files" ADD CONSTRAINT "content_files_upload_id_uploads_id_f
 ALTER TABLE "content_items" ADD CONSTRAINT "content_items_video_id_uploads_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_content_id_content_items_id_fk" FOREIGN KEY ("content_id") REFERENCES "public"."content_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "legal_answers" ADD CONSTRAINT "legal_answers_question_id_legal_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."legal_questions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "legal_answers" ADD CONSTRAINT "legal_answers_lawyer_id_users_id_fk" FOREIGN KEY ("lawyer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "legal_articles" ADD CONSTRAINT "legal_articles_lawyer_id_users_id_fk" FOREIGN KEY ("lawyer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "legal_attachments" ADD CONSTRAINT "legal_attachments_question_id_legal_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."legal_questions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "legal_attachments" ADD CONSTRAINT "legal_attachments_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "legal_questions" ADD CONSTRAINT "legal_questions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "local_store_orders" ADD CONSTRAINT "local_store_orders_account_id_users_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "local_store_outcomes" ADD CONSTRAINT "local_store_outcomes_account_id_users_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expiry_reminders" ADD CONSTRAINT "expiry_reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -382,6 +445,7 @@ ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" F
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_id_users_id_fk" FOREIGN KEY ("reported_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_image_id_uploads_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."uploads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commissions" ADD CONSTRAINT "commissions_partner_user_id_partners_user_id_fk" FOREIGN KEY ("partner_user_id") REFERENCES "public"."partners"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commissions" ADD CONSTRAINT "commissions_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commissions" ADD CONSTRAINT "commissions_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -398,6 +462,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "users_avatar_id_index" ON "users" USING btree ("avatar_id");--> statement-breakpoint
 CREATE INDEX "users_suspended_index" ON "users" USING btree ("display_name","id") WHERE "users"."suspended";--> statement-breakpoint
 CREATE INDEX "calc_results_user_id_day_created_at_id_index" ON "calc_results" USING btree ("user_id","day","created_at","id");--> statement-breakpoint
+CREATE INDEX "coach_questions_user_id_created_at_id_index" ON "coach_questions" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "coach_questions_queue" ON "coach_questions" USING btree ("created_at","id") WHERE "coach_questions"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "coach_questions_feed" ON "coach_questions" USING btree ("created_at","id") WHERE "coach_questions"."status" = 'answered' and "coach_questions"."public";--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_thread_id_seq_index" ON "messages" USING btree ("thread_id","seq");--> statement-breakpoint
 CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
@@ -416,6 +483,13 @@ CREATE INDEX "content_items_trigrams_muscles_equipment_index" ON "content_items"
 CREATE INDEX "content_items_folded_title_index" ON "content_items" USING btree ("folded_title");--> statement-breakpoint
 CREATE INDEX "content_items_video_id_index" ON "content_items" USING btree ("video_id");--> statement-breakpoint
 CREATE INDEX "favourites_content_id_index" ON "favourites" USING btree ("content_id");--> statement-breakpoint
+CREATE INDEX "legal_answers_question_id_position_index" ON "legal_answers" USING btree ("question_id","position");--> statement-breakpoint
+CREATE INDEX "legal_answers_lawyer_id_index" ON "legal_answers" USING btree ("lawyer_id");--> statement-breakpoint
+CREATE INDEX "legal_articles_listed_at_id_index" ON "legal_articles" USING btree ("listed_at","id");--> statement-breakpoint
+CREATE INDEX "legal_articles_lawyer_id_index" ON "legal_articles" USING btree ("lawyer_id");--> statement-breakpoint
+CREATE INDEX "legal_questions_asked_on_id_index" ON "legal_questions" USING btree ("asked_on","id");--> statement-breakpoint
+CREATE INDEX "legal_questions_author_id_asked_on_id_index" ON "legal_questions" USING btree ("author_id","asked_on","id");--> statement-breakpoint
+CREATE INDEX "legal_questions_queue" ON "legal_questions" USING btree ("asked_on","id") WHERE "legal_questions"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "meal_plans_kcal_id_index" ON "meal_plans" USING btree ("kcal","id");--> statement-breakpoint
 CREATE INDEX "local_store_orders_customer_id_index" ON "local_store_orders" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "local_store_orders_account_id_index" ON "local_store_orders" USING btree ("account_id");--> statement-breakpoint
@@ -429,6 +503,7 @@ CREATE INDEX "reports_status_created_at_id_index" ON "reports" USING btree ("sta
 CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "reports_reported_id_index" ON "reports" USING btree ("reported_id");--> statement-breakpoint
 CREATE INDEX "reports_image_id_index" ON "reports" USING btree ("image_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "training_plans_status_published_at_id_index" ON "training_plans" USING btree ("status","published_at","id");--> statement-breakpoint
 CREATE INDEX "training_plans_updated_at_id_index" ON "training_plans" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "commissions_partner_user_id_earned_at_id_index" ON "commissions" USING btree ("partner_user_id","earned_at","id");--> statement-breakpoint

@@ -10,6 +10,9 @@ import { plansRoutes } from './plans/routes';
 import { realtimeRoutes } from './realtime/routes';
 import { communityRoutes } from './community/routes';
 import { moderationRoutes } from './moderation/routes';
+import { coachingRoutes } from './coaching/routes';
+import { legalRoutes } from './legal/routes';
+import { notificationRoutes } from './notifications/routes';
 import { referralRoutes } from './referrals/routes';
 import { serviceRoutes } from './service/routes';
 import { trainingRoutes } from './training/routes';
@@ -31,4 +34,7 @@ export const FEATURES: ((api: Api, deps: Deps) => void | Promise<void>)[] = [
   communityRoutes,
   moderationRoutes,
   referralRoutes,
+  coachingRoutes,
+  legalRoutes,
+  notificationRoutes,
 ];

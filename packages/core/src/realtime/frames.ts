@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { COMMUNITY_SERVER_FRAMES } from '../community/frames';
 import { REFUSAL_STATUS, type RefusalCode } from '../http/refusal';
+import { notificationFrame } from '../notifications/contract';
 
 /** The `id` of the frame that is answered, if it had one. */
 const answered = v.optional(v.string());
@@ -18,6 +19,7 @@ export const serverFrame = v.variant('type', [
   v.object({ type: v.literal('heartbeat') }),
   /** The user's roles, suspension or membership changed. */
   v.object({ type: v.literal('standing') }),
+  notificationFrame,
   ...COMMUNITY_SERVER_FRAMES,
 ]);
 

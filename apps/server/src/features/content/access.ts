@@ -2,7 +2,7 @@ import { isAdmitted } from '@coaching/core/http/audience';
 import type { UploadState } from '@coaching/core/uploads/contract';
 import type { Deps } from '../../deps';
 import type { Viewer } from '../account/sessions';
-import { fileUrl } from '../uploads/service';
+import { guardedFileUrl } from '../uploads/service';
 import type { ContentRow } from './tables';
 
 type Guarded = Pick<ContentRow, 'membersOnly'>;
@@ -15,10 +15,9 @@ export function isEditor(deps: Deps, viewer: Viewer): boolean {
   return isAdmitted(viewer, 'coach', deps.now());
 }
 
-/** For a viewer who may open the item. An address that rests on paid time ends with it. */
+/** For a viewer who may open the item. */
 export function addressOf(deps: Deps, viewer: Viewer, item: Guarded, uploadId: string): string {
-  if (!item.membersOnly || isEditor(deps, viewer)) return fileUrl(deps, uploadId);
-  return fileUrl(deps, uploadId, viewer.membership?.expiresAt ?? deps.now(), viewer.id);
+  return guardedFileUrl(deps, viewer, item.membersOnly ? 'member' : 'signedIn', uploadId);
 }
 
 export function videoUrlOf(

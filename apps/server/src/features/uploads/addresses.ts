@@ -1,8 +1,10 @@
+import { isAdmitted, type Audience } from '@coaching/core/http/audience';
 import { API_PREFIX } from '@coaching/core/http/endpoint';
 import { Refusal } from '@coaching/core/http/refusal';
 import { HOUR, type Moment } from '@coaching/core/time/calendar';
 import { isSameSignature } from '../../adapters/signatures';
 import type { Deps } from '../../deps';
+import type { Viewer } from '../account/sessions';
 
 export const FILES_PATH = `${API_PREFIX}/files`;
 
@@ -21,6 +23,12 @@ export function fileUrl(deps: Deps, uploadId: string, until?: Moment | null, pay
   const expires = Math.min(usualEnd, new Date(until ?? usualEnd).getTime());
   const query = `expires=${expires}${payerId ? `&payer=${payerId}` : ''}&signature=${signatureOf(deps, uploadId, expires, payerId)}`;
   return `${deps.publicUrl()}${FILES_PATH}/${uploadId}?${query}`;
+}
+
+/** For a viewer whom `audience` admits. Where only her paid time does, the address ends with that time. */
+export function guardedFileUrl(deps: Deps, viewer: Viewer, audience: Audience, uploadId: string): string {
+  if (isAdmitted({ ...viewer, membership: null }, audience, deps.now())) return fileUrl(deps, uploadId);
+  return fileUrl(deps, uploadId, viewer.membership?.expiresAt ?? deps.now(), viewer.id);
 }
 
 export function optionalFileUrl(

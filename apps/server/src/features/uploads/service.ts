@@ -12,6 +12,7 @@ import { keepFile, removeFile, withWorkDir } from './disk';
 import { uploads, type FileFacts, type Upload } from './tables';
 
 export { fileUrl, optionalFileUrl };
+export { guardedFileUrl } from './addresses';
 export { releaseUploads } from './clearing';
 
 export type NewUpload = FileFacts & { purpose: Purpose; ownerId?: string | null; name?: string | null };

@@ -1,0 +1,44 @@
+import { assertMayPost } from '@coaching/core/http/audience';
+import { Refusal } from '@coaching/core/http/refusal';
+import { BODY_LIMIT, legalApi, MOST_ATTACHMENTS } from '@coaching/core/legal/contract';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { FormText } from '@/components/form/fields';
+import { FormSubmit } from '@/components/form/form-submit';
+import { LeaveGuard } from '@/components/form/leave-guard';
+import { Banner } from '@/components/ui/banner';
+import { Screen } from '@/components/ui/screen';
+import { AttachmentField } from '@/components/uploads/attachment-field';
+import { useAttachments } from '@/hooks/use-attachments';
+import { useCheckedForm } from '@/hooks/use-checked-form';
+import { useMe } from '@/hooks/use-me';
+import { outbox } from '@/services/offline/outbox';
+import { push } from '@/services/push/push';
+
+export default function AskLawyerRoute() {
+  const { t } = useTranslation(['legal', 'common']);
+  const me = useMe();
+  const files = useAttachments('legal', { most: MOST_ATTACHMENTS });
+  const form = useCheckedForm({
+    schema: legalApi.ask.body,
+    defaults: { title: '', body: '' },
+    async onSubmit(question) {
+      assertMayPost(me);
+      if (files.isIncomplete) throw new Refusal('invalid', t('ask.filesIncomplete'));
+      const body = { ...question, attachmentIds: files.ids, requestId: randomUUID() };
+      await outbox.add(legalApi.ask, { body }, { refreshes: [legalApi.questions, legalApi.mine] });
+      void push.register();
+      router.dismissTo('/legal?section=mine');
+    },
+  });
+  return (
+    <Screen back title={t('ask.title')} footer={<FormSubmit form={form} label={t('common:send')} />}>
+      <Banner text={t('ask.privacy')} />
+      <FormText form={form} name="title" label={t('ask.subject')} />
+      <FormText form={form} name="body" label={t('ask.body')} multiline limit={BODY_LIMIT} />
+      <AttachmentField attachments={files} label={t('attachments')} hint={t('ask.filesHint')} />
+      <LeaveGuard form={form} />
+    </Screen>
+  );
+}

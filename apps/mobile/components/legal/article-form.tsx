@@ -1,0 +1,35 @@
+import { ARTICLE_STATUSES, legalApi, type LegalArticle } from '@coaching/core/legal/contract';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormChoice, FormText } from '@/components/form/fields';
+import { FormSubmit } from '@/components/form/form-submit';
+import { LeaveGuard } from '@/components/form/leave-guard';
+import { goBack } from '@/components/ui/screen-header';
+import { useCheckedForm } from '@/hooks/use-checked-form';
+import { request } from '@/services/api/client';
+import { showToast } from '@/services/toast';
+
+export function ArticleForm({ article }: { article?: LegalArticle }) {
+  const { t } = useTranslation(['legal', 'common']);
+  const [id] = useState(() => article?.id ?? randomUUID());
+  const form = useCheckedForm({
+    schema: legalApi.saveArticle.body,
+    defaults: { title: article?.title ?? '', body: article?.body ?? '', status: article?.status ?? 'draft' },
+    async onSubmit(body) {
+      await request(legalApi.saveArticle, { params: { id }, body });
+      showToast({ text: t('common:saved') });
+      goBack();
+    },
+  });
+  const statuses = ARTICLE_STATUSES.map((value) => ({ value, label: t(`articleStatuses.${value}`) }));
+  return (
+    <>
+      <FormText form={form} name="title" label={t('ask.subject')} />
+      <FormText form={form} name="body" label={t('workspace.articleText')} multiline />
+      <FormChoice form={form} name="status" label={t('workspace.articleStatus')} options={statuses} />
+      <FormSubmit form={form} label={t('common:save')} />
+      <LeaveGuard form={form} />
+    </>
+  );
+}

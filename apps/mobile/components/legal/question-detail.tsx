@@ -1,0 +1,38 @@
+import type { LegalQuestion } from '@coaching/core/legal/contract';
+import { formatDate } from '@coaching/core/time/format';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { Stack } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useAdmitted } from '@/hooks/use-admitted';
+import { AttachedFiles } from './attached-files';
+import { LawyerAnswerForm } from './lawyer-answer-form';
+import { QuestionBadges } from './question-badges';
+
+export function QuestionDetail({ question }: { question: LegalQuestion }) {
+  const { t } = useTranslation('legal');
+  const isLawyer = useAdmitted('lawyer');
+  return (
+    <>
+      <Stack gap="sm">
+        <Text variant="title">{question.title}</Text>
+        <QuestionBadges question={question} />
+      </Stack>
+      <Text tone="secondary" selectable>
+        {question.body}
+      </Text>
+      {question.attachments.length > 0 && <AttachedFiles question={question} />}
+      <Section title={t('answers')}>
+        {question.answers.length === 0 && <Text tone="muted">{t('noAnswer')}</Text>}
+        {question.answers.map(({ id, body, createdAt }) => (
+          <Card key={id} gap="xs">
+            <Text variant="label" tone="primary">{`${t('lawyer')} · ${formatDate(createdAt)}`}</Text>
+            <Text selectable>{body}</Text>
+          </Card>
+        ))}
+      </Section>
+      {isLawyer && question.status !== 'closed' && <LawyerAnswerForm id={question.id} />}
+    </>
+  );
+}
