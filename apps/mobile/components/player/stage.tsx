@@ -27,15 +27,15 @@ export function Stage({ video, compact, covered, busy, children, overlay }: Prop
   return (
     <View style={[styles.stage, ground, { maxHeight }]}>
       <View style={{ aspectRatio: Math.min(video.videoRatio ?? WIDE, WIDE) }} />
+      {children}
       {covered && (
-        <View style={styles.emblem}>
+        <View style={[StyleSheet.absoluteFill, styles.cover, ground]}>
           <Icon name="videocam-outline" size={40} tone="muted" />
+          {video.posterUrl ? (
+            <Picture url={video.posterUrl} contentFit="contain" style={StyleSheet.absoluteFill} />
+          ) : null}
         </View>
       )}
-      {children}
-      {covered && video.posterUrl ? (
-        <Picture url={video.posterUrl} contentFit="contain" style={[StyleSheet.absoluteFill, ground]} />
-      ) : null}
       {overlay}
       {busy && (
         <View style={[styles.spinner, { backgroundColor: colors.card }]}>
@@ -48,7 +48,7 @@ export function Stage({ video, compact, covered, busy, children, overlay }: Prop
 
 const styles = StyleSheet.create({
   stage: { overflow: 'hidden' },
-  emblem: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
+  cover: { alignItems: 'center', justifyContent: 'center' },
   spinner: {
     position: 'absolute',
     top: spacing.sm,
