@@ -187,3 +187,24 @@ test('publishing names the draft exercises and takes them along; removing asks f
   await expect(text(page, 'Zatiaľ nemáte žiadny plán')).toBeVisible();
   expect((await member.call(plansApi.list)).items).toEqual([]);
 });
+
+test('a copy is a draft with days of its own, and a hidden plan leaves the list', async ({
+  page,
+  server,
+}) => {
+  const [coach, member] = [await server.coach(), await server.member()];
+  const plan = await makePlan(coach);
+  await openAs(page, server, coach, `/coach/plans/${plan.id}`);
+  await button(page, 'Možnosti plánu').click();
+  await button(page, 'Skryť pred členmi').click();
+  await expect(button(page, 'Zverejniť')).toBeEnabled();
+  expect((await member.call(plansApi.list)).items).toEqual([]);
+
+  await button(page, 'Možnosti plánu').click();
+  await button(page, 'Vytvoriť kópiu plánu').click();
+  await expect(button(page, /^Silový základ \(kópia\).*Koncept/)).toBeVisible();
+  const [listed] = (await coach.call(plansApi.coachList)).items;
+  const { days } = await coach.call(plansApi.coachDetail, { params: listed });
+  expect(days).toMatchObject([{ day: 1 }, { day: 3 }]);
+  expect(days[0].id).not.toBe(plan.days[0].id);
+});

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuRow } from '@/components/ui/menu-row';
@@ -6,6 +5,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Stack } from '@/components/ui/stack';
 import type { PlanActions } from '@/hooks/planning/use-plan-actions';
 import type { PlanEditor } from '@/hooks/planning/use-plan-editor';
+import { useMenu } from '@/hooks/use-menu';
 import { showFailure } from '@/services/failure';
 import { sharePlan } from '@/services/imports/sheets';
 
@@ -17,15 +17,11 @@ export function BuilderMenu({
   actions: PlanActions;
 }) {
   const { t } = useTranslation(['planning', 'imports']);
-  const [open, setOpen] = useState(false);
-  const choose = (action: () => void) => () => {
-    setOpen(false);
-    action();
-  };
+  const { sheet, show, choose } = useMenu();
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('builder.menu')} onPress={() => setOpen(true)} />
-      <Sheet open={open} onClose={() => setOpen(false)} title={t('builder.menu')}>
+      <IconButton icon="ellipsis-horizontal" label={t('builder.menu')} onPress={show} />
+      <Sheet {...sheet} title={t('builder.menu')}>
         <Stack gap="sm">
           <MenuRow icon="copy-outline" label={t('builder.copy')} onPress={choose(actions.copy)} />
           <MenuRow

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -6,22 +5,19 @@ import { Sheet } from '@/components/ui/sheet';
 import { Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import type { PlanActions } from '@/hooks/planning/use-plan-actions';
+import { useMenu } from '@/hooks/use-menu';
 
 type Props = { conflict: NonNullable<PlanActions['conflict']>; actions: PlanActions };
 
 /** Stands in for the save buttons until the coach has chosen what becomes of her edits. */
 export function ConflictChoice({ conflict, actions }: Props) {
   const { t } = useTranslation('planning');
-  const [open, setOpen] = useState(false);
-  const choose = (action: () => void) => () => {
-    setOpen(false);
-    action();
-  };
+  const { sheet, show, choose } = useMenu();
   return (
     <>
       <Banner tone="warning" title={t(`conflict.${conflict}`)} text={t('conflict.kept')} />
-      <Button label={t('conflict.resolve')} busy={actions.busy} onPress={() => setOpen(true)} />
-      <Sheet open={open} onClose={() => setOpen(false)} title={t('conflict.title')}>
+      <Button label={t('conflict.resolve')} busy={actions.busy} onPress={show} />
+      <Sheet {...sheet} title={t('conflict.title')}>
         <Text tone="secondary">{t(`conflict.${conflict}Text`)}</Text>
         <Stack gap="sm">
           <Button label={t('conflict.copy')} onPress={choose(() => actions.copy(true))} />
