@@ -3,7 +3,7 @@ import { notificationsApi } from '@coaching/core/notifications/contract';
 import { pdfOfSize, pngOfSize, tinyPdf } from '../apps/server/src/features/uploads/testing/files';
 import { upload } from '../apps/server/src/features/uploads/testing/uploads';
 import { expect, openAs, test } from './testing/fixtures';
-import { button, expectSoundScreen, field, goOffline, tab, text } from './testing/screen';
+import { button, expectSoundScreen, field, goOffline, text } from './testing/screen';
 
 const MB = 1024 * 1024;
 const QUESTION = { title: 'Výpoveď z nájmu', body: 'Aká je výpovedná lehota?' };
@@ -40,8 +40,8 @@ test('7. Legal anonymity', async ({ page, server }) => {
   const asker = await server.member({ displayName: 'Kunigunda' });
   const { id } = await upload(asker, 'legal', await tinyPdf('Kunigunda'), 'Kunigunda.pdf');
   await asker.call(legalApi.ask, { body: { ...QUESTION, attachmentIds: [id] } });
-  await openAs(page, server, await server.member(), '/legal');
-  await tab(page, 'Otázky').first().click();
+  await openAs(page, server, await server.member(), '/legal?section=questions');
+  await expect(text(page, QUESTION.title)).toBeVisible();
   await expectSoundScreen(page, 'legal-questions');
   await button(page, new RegExp(QUESTION.title)).click();
 

@@ -8,10 +8,11 @@ export function rootCause(error: unknown): Error & { code?: string } {
   return cause instanceof Error ? cause : new Error((cause as Error | undefined)?.message ?? String(cause));
 }
 
+export function describeError(error: unknown): object {
+  const { name, message, code, stack } = rootCause(error);
+  return { name, message, code, stack };
+}
+
 export function createLog(settings: Settings): Logger {
-  const err = (error: unknown): object => {
-    const { name, message, code, stack } = rootCause(error);
-    return { name, message, code, stack };
-  };
-  return pino({ level: settings.LOG_LEVEL, serializers: { err } }, destination(2));
+  return pino({ level: settings.LOG_LEVEL, serializers: { err: describeError } }, destination(2));
 }

@@ -64,7 +64,7 @@ const schema = v.object({
   MESSENGER_URL: v.optional(webAddress),
   TERMS_URL: v.optional(webAddress),
   RATE_LIMIT_PER_MINUTE: v.optional(typedNumber({ min: 1, max: 1e12 }), DEFAULT_RATE_LIMIT),
-  TRUST_PROXY: v.optional(v.string()),
+  TRUST_PROXY: v.optional(v.string(), 'loopback'),
   LOG_LEVEL: v.optional(v.picklist(['silent', 'error', 'warn', 'info']), 'info'),
 });
 

@@ -4,7 +4,7 @@ import { MINUTE } from '@coaching/core/time/calendar';
 import { expect, test } from 'vitest';
 import { sharedServer } from '../testing/shared-server';
 
-const server = await sharedServer({ env: { RATE_LIMIT_PER_MINUTE: '600', TRUST_PROXY: '127.0.0.1' } });
+const server = await sharedServer({ env: { RATE_LIMIT_PER_MINUTE: '600' } });
 
 async function post(path, body, from, type = 'application/json') {
   const headers = { 'content-type': type, 'x-forwarded-for': from };

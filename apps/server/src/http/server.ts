@@ -33,7 +33,7 @@ export async function createHttpServer({ settings, log }: Deps): Promise<Fastify
 
   const app = Fastify({
     bodyLimit: BODY_LIMIT,
-    trustProxy: settings.TRUST_PROXY ?? false,
+    trustProxy: settings.TRUST_PROXY,
     frameworkErrors: refuse,
   });
   app.setErrorHandler(refuse);
