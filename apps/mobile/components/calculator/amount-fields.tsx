@@ -1,4 +1,4 @@
-import { useId, useRef, useState } from 'react';
+import { memo, useId, useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { FieldError } from '@/components/ui/field-error';
@@ -12,48 +12,26 @@ const WIDTHS: Record<Amount, number> = { age: 72, heightCm: 106, weightKg: 106 }
 
 /** Age, height and weight in one row. Their errors run under the whole row, where they have room. */
 export function AmountFields({ form: { typed, errors, change } }: { form: CalculatorForm }) {
-  const { t } = useTranslation('calculator');
-  const { fontScale } = useWindowDimensions();
   const errorId = useId();
-  const boxes = useRef<(TextInput | null)[]>([]);
+  const [height, weight] = [useRef<TextInput>(null), useRef<TextInput>(null)];
   // "8" on the way to "80" is no mistake, so an error waits until the field is left.
   const [unfinished, setUnfinished] = useState<Amount>();
   const errorOf = (name: Amount) => (typed[name] && name !== unfinished ? errors[name] : undefined);
+  const field = (name: Amount) => ({
+    name,
+    value: typed[name],
+    error: errorOf(name),
+    errorId: errorId + name,
+    change,
+    setUnfinished,
+  });
 
   return (
     <Stack gap="xs">
       <Row wrap align="end">
-        {AMOUNTS.map((name, index) => (
-          <Stack key={name} gap="xs" style={{ flexGrow: 1, flexBasis: WIDTHS[name] * fontScale }}>
-            <Text variant="label" tone="secondary" aria-hidden>
-              {t(`fields.${name}`)}
-            </Text>
-            <InputBox
-              ref={(box) => void (boxes.current[index] = box)}
-              aria-label={t(`fields.${name}`)}
-              aria-describedby={errorOf(name) && errorId + name}
-              accessibilityHint={errorOf(name)}
-              inputMode={name === 'age' ? 'numeric' : 'decimal'}
-              enterKeyHint={name === 'weightKg' ? 'done' : 'next'}
-              autoComplete="off"
-              maxLength={12}
-              value={typed[name]}
-              invalid={Boolean(errorOf(name))}
-              onChangeText={(text) => {
-                setUnfinished(name);
-                change(name, text);
-              }}
-              onBlur={() => setUnfinished(undefined)}
-              onSubmitEditing={() => boxes.current[index + 1]?.focus()}
-              trailing={
-                <Text tone="muted" style={styles.unit}>
-                  {t(`units.${name}`)}
-                </Text>
-              }
-              style={styles.input}
-            />
-          </Stack>
-        ))}
+        <AmountField {...field('age')} nextRef={height} />
+        <AmountField {...field('heightCm')} ref={height} nextRef={weight} />
+        <AmountField {...field('weightKg')} ref={weight} />
       </Row>
       {AMOUNTS.filter(errorOf).map((name) => (
         <View key={name} id={errorId + name}>
@@ -63,6 +41,63 @@ export function AmountFields({ form: { typed, errors, change } }: { form: Calcul
     </Stack>
   );
 }
+
+type FieldProps = {
+  name: Amount;
+  value: string;
+  error?: string;
+  errorId: string;
+  change: CalculatorForm['change'];
+  setUnfinished: (name?: Amount) => void;
+  ref?: RefObject<TextInput | null>;
+  nextRef?: RefObject<TextInput | null>;
+};
+
+const AmountField = memo(function AmountField({
+  name,
+  value,
+  error,
+  errorId,
+  change,
+  setUnfinished,
+  ref,
+  nextRef,
+}: FieldProps) {
+  const { t } = useTranslation('calculator');
+  const { fontScale } = useWindowDimensions();
+  const label = t(`fields.${name}`);
+  return (
+    <Stack gap="xs" style={{ flexGrow: 1, flexBasis: WIDTHS[name] * fontScale }}>
+      <Text variant="label" tone="secondary" aria-hidden>
+        {label}
+      </Text>
+      <InputBox
+        ref={ref}
+        aria-label={label}
+        aria-describedby={error && errorId}
+        accessibilityHint={error}
+        inputMode={name === 'age' ? 'numeric' : 'decimal'}
+        enterKeyHint={nextRef ? 'next' : 'done'}
+        autoComplete="off"
+        maxLength={12}
+        value={value}
+        invalid={Boolean(error)}
+        onChangeText={(text) => {
+          setUnfinished(name);
+          change(name, text);
+        }}
+        onBlur={() => setUnfinished(undefined)}
+        onSubmitEditing={() => nextRef?.current?.focus()}
+        trailing={
+          <Text tone="muted" style={styles.unit}>
+            {t(`units.${name}`)}
+          </Text>
+        }
+        style={styles.input}
+      />
+    </Stack>
+  );
+});
 
 const styles = StyleSheet.create({
   input: { paddingRight: 0, fontWeight: '600' },

@@ -1,6 +1,6 @@
 import { courseOf, weighDays } from '@coaching/core/calculator/course';
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/data/paged-list';
 import { Notice } from '@/components/ui/notice';
@@ -24,6 +24,8 @@ export function ResultHistory() {
   const course = useMemo(() => courseOf(days), [days]);
   const [opened, setOpened] = useState<ShownResult>();
   const latest = results[0];
+  // The title answers the tap at once, and the charts and the list follow.
+  const isDrawn = useDeferredValue(true, false);
 
   return (
     <Screen
@@ -33,28 +35,30 @@ export function ResultHistory() {
       action={latest && <ExportButton page={list.data} />}
       footer={latest && <WeighInButton latest={latest} />}
     >
-      <PagedList<ShownResult>
-        list={list}
-        items={results}
-        row={(result) => <ResultRow result={result} onPress={() => setOpened(result)} />}
-        header={
-          latest && (
-            <>
-              <ProgressChart recent={days} course={course} />
-              <CourseCard course={course} days={days} />
-              <Text variant="heading">{t('history.list')}</Text>
-            </>
-          )
-        }
-        empty={
-          <Notice
-            icon="analytics"
-            title={t('history.emptyTitle')}
-            text={t('history.emptyText')}
-            action={{ label: t('history.open'), onPress: openCalculator }}
-          />
-        }
-      />
+      {isDrawn && (
+        <PagedList<ShownResult>
+          list={list}
+          items={results}
+          row={(result) => <ResultRow result={result} onPress={() => setOpened(result)} />}
+          header={
+            latest && (
+              <>
+                <ProgressChart recent={days} course={course} />
+                <CourseCard course={course} days={days} />
+                <Text variant="heading">{t('history.list')}</Text>
+              </>
+            )
+          }
+          empty={
+            <Notice
+              icon="analytics"
+              title={t('history.emptyTitle')}
+              text={t('history.emptyText')}
+              action={{ label: t('history.open'), onPress: openCalculator }}
+            />
+          }
+        />
+      )}
       {opened && (
         <ResultSheet result={opened} onClose={() => setOpened(undefined)} onReused={openCalculator} />
       )}
