@@ -32,6 +32,7 @@ export function useCountdown({ kind, endsAt }: Countdown, nextTitle: string, onE
     tick();
     const timer = setInterval(tick, TICK_MS);
     return () => clearInterval(timer);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the rule predates effect events
   }, [endsAt]);
 
   // Leaving the screen does not call it off: the rest goes on.
