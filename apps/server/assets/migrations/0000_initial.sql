@@ -119,7 +119,7 @@ CREATE TABLE "content_items" (
 	"status" text NOT NULL,
 	"title" text NOT NULL,
 	"folded_title" text NOT NULL,
-	"trigrams" text[] NOT NULL,
+	"fragments" text[] NOT NULL,
 	"sort_key" text NOT NULL,
 	"body" text NOT NULL,
 	"members_only" boolean NOT NULL,
@@ -479,7 +479,7 @@ CREATE INDEX "content_items_category_listed_at_id_index" ON "content_items" USIN
 CREATE INDEX "content_items_category_sort_key_id_index" ON "content_items" USING btree ("category","sort_key","id");--> statement-breakpoint
 CREATE INDEX "content_items_articles_index" ON "content_items" USING btree ("listed_at","id") WHERE "content_items"."category" <> 'exercise';--> statement-breakpoint
 CREATE INDEX "content_items_status_index" ON "content_items" USING btree ("status");--> statement-breakpoint
-CREATE INDEX "content_items_trigrams_muscles_equipment_index" ON "content_items" USING gin ("trigrams","muscles","equipment") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "content_items_fragments_muscles_equipment_index" ON "content_items" USING gin ("fragments","muscles","equipment") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "content_items_folded_title_index" ON "content_items" USING btree ("folded_title");--> statement-breakpoint
 CREATE INDEX "content_items_video_id_index" ON "content_items" USING btree ("video_id");--> statement-breakpoint
 CREATE INDEX "favourites_content_id_index" ON "favourites" USING btree ("content_id");--> statement-breakpoint

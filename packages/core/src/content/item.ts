@@ -98,41 +98,13 @@ export type ContentFields = v.InferOutput<typeof contentInput>;
 
 /** What saves the item again unchanged. */
 export function inputOf(item: ContentItem): ContentFields {
-  const {
-    category,
-    title,
-    body,
-    membersOnly,
-    status,
-    videoId,
-    muscles,
-    equipment,
-    level,
-    load,
-    cues,
-    mistakes,
-  } = item;
   const idsOf = (things: { id: string }[]): string[] => things.map((thing) => thing.id);
   const references = {
     fileIds: idsOf(item.files),
     easierIds: idsOf(item.easier),
     harderIds: idsOf(item.harder),
   };
-  return {
-    category,
-    title,
-    body,
-    membersOnly,
-    status,
-    videoId,
-    muscles,
-    equipment,
-    level,
-    load,
-    cues,
-    mistakes,
-    ...references,
-  };
+  return v.parse(contentInput, { ...item, ...references });
 }
 
 export function blankInput(category: ContentFields['category']): ContentFields {

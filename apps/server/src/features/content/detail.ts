@@ -1,7 +1,7 @@
 import type { ContentItem, ContentSummary } from '@coaching/core/content/item';
 import { assertAdmitted } from '@coaching/core/http/audience';
 import { found } from '@coaching/core/http/refusal';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { prepared, type Params } from '../../db/prepared';
 import type { Deps } from '../../deps';
 import type { Viewer } from '../account/sessions';
@@ -12,10 +12,13 @@ import { contentFiles, contentItems as items, favourites } from './tables';
 
 export const NOT_FOUND = 'Tento obsah nie je dostupný.';
 
+const { body, videoId, load, cues, mistakes, easierIds, harderIds, revision } = items;
+const DETAIL = { body, videoId, load, cues, mistakes, easierIds, harderIds, revision };
+
 const selectItem = prepared((db, { id, userId }: Params<{ id: string; userId: string }>) =>
   db
     .select({
-      ...getTableColumns(items),
+      ...DETAIL,
       ...SUMMARY,
       width: uploads.width,
       height: uploads.height,

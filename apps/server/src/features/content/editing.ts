@@ -10,7 +10,7 @@ import type { Viewer } from '../account/sessions';
 import { releaseUploads } from '../uploads/service';
 import { NOT_FOUND } from './detail';
 import { assertAlternatives, attachFiles, claimMedia, detachFiles, type Entry } from './references';
-import { trigramsOf } from './search';
+import { fragmentsOf } from './search';
 import { contentItems as items, type ContentRow } from './tables';
 
 const ROWS_PER_INSERT = 500;
@@ -22,7 +22,7 @@ function columnsOf(entry: Entry, now: Date, before?: ContentRow): typeof items.$
   return {
     ...entry,
     foldedTitle: fold(entry.title),
-    trigrams: trigramsOf(entry.title),
+    fragments: fragmentsOf(entry.title),
     sortKey: sortKey(entry.title),
     everPublished,
     listedAt,

@@ -29,7 +29,7 @@ function matching(db: Db, given: Params<Filters>): SQL | undefined {
     given.muscle && sql`${items.muscles} @> array[${given.muscle}::text]`,
     given.equipment && sql`${items.equipment} @> array[${given.equipment}::text]`,
     given.level && eq(items.level, given.level),
-    given.trigrams && sql`${items.trigrams} @> ${given.trigrams}::text[]`,
+    given.fragments && sql`${items.fragments} @> ${given.fragments}::text[]`,
     given.patterns && sql`${items.foldedTitle} like all(${given.patterns}::text[])`,
     given.favouredBy &&
       inArray(

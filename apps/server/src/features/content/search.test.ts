@@ -17,7 +17,7 @@ test('a search finds exactly the titles that hold all of its words', async () =>
     titles.map((title) => ({ category: 'mindset', title })),
   );
   const pieceOfTitle = fc
-    .tuple(fc.constantFrom(...titles), fc.nat(6), fc.nat(6))
+    .tuple(fc.constantFrom(...titles), fc.nat(6), fc.nat(9))
     .map(([title, start, length]) =>
       [...title]
         .slice(start, start + length)

@@ -1,25 +1,46 @@
 import { fold } from '@coaching/core/text/fold';
 
-const wordsOf = (text: string): string[] => fold(text).split(' ').filter(Boolean);
+const SHORTEST = 3;
+const LONGEST = 6;
 
-/** Every run of three letters within a word. Indexed, they find a rare word without reading each title. */
-export function trigramsOf(text: string): string[] {
-  const runs = wordsOf(text).flatMap((word) => {
-    const letters = [...word];
-    return letters.slice(2).map((_, start) => letters.slice(start, start + 3).join(''));
-  });
-  return [...new Set(runs)];
+const wordsOf = (text: string): string[][] =>
+  fold(text)
+    .split(' ')
+    .filter(Boolean)
+    .map((word) => [...word]);
+
+/**
+ * Every run of three to six letters within a word. Indexed, they find a rare word without reading each title.
+ * A searched word is then one key, so the planner knows how common it is; from several trigrams it would not.
+ */
+export function fragmentsOf(title: string): string[] {
+  const fragments = new Set<string>();
+  for (const letters of wordsOf(title)) {
+    for (let length = SHORTEST; length <= LONGEST; length++) {
+      for (let start = 0; start + length <= letters.length; start++)
+        fragments.add(letters.slice(start, start + length).join(''));
+    }
+  }
+  return [...fragments];
 }
 
 export interface Search {
+  fragments?: string[];
+  /** For words that are too short or too long for a fragment to decide. */
   patterns?: string[];
-  trigrams?: string[];
 }
+
+const unlessEmpty = (list: string[]): string[] | undefined => (list.length > 0 ? list : undefined);
 
 /** Every word must be somewhere in the title, in any order. */
 export function searchOf(typed: string | undefined): Search {
   if (!typed) return {};
-  const patterns = wordsOf(typed).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  const trigrams = trigramsOf(typed);
-  return { patterns, trigrams: trigrams.length > 0 ? trigrams : undefined };
+  const words = wordsOf(typed);
+  const fragments = words
+    .filter(({ length }) => length >= SHORTEST)
+    .map((letters) => letters.slice(0, LONGEST).join(''));
+  const patterns = words
+    .filter(({ length }) => length < SHORTEST || length > LONGEST)
+    .map((letters) => `%${letters.join('').replace(/[\\%_]/g, '\\$&')}%`);
+  return { fragments: unlessEmpty(fragments), patterns: unlessEmpty(patterns) };
 }

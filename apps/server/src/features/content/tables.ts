@@ -20,7 +20,7 @@ export const contentItems = pgTable(
     status: text({ enum: CONTENT_STATUSES }).notNull(),
     title: text().notNull(),
     foldedTitle: text().notNull(),
-    trigrams: text().array().notNull(),
+    fragments: text().array().notNull(),
     sortKey: text().notNull(),
     body: text().notNull(),
     membersOnly: boolean().notNull(),
@@ -46,7 +46,7 @@ export const contentItems = pgTable(
       .on(table.listedAt, table.id)
       .where(sql`${table.category} <> 'exercise'`),
     index().on(table.status),
-    index().using('gin', table.trigrams, table.muscles, table.equipment).with({ fastupdate: 'off' }),
+    index().using('gin', table.fragments, table.muscles, table.equipment).with({ fastupdate: 'off' }),
     index().on(table.foldedTitle),
     index().on(table.videoId),
   ],
