@@ -3,6 +3,8 @@ import { accountApi } from '@coaching/core/account/contract';
 import { createClient } from '../../apps/server/src/testing/client';
 
 export const PHONE = {
+  // Playwright cannot intercept what passes through one.
+  serviceWorkers: 'block' as const,
   viewport: { width: 360, height: 740 },
   locale: 'sk-SK',
   timezoneId: 'Europe/Bratislava',

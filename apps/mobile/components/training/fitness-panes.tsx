@@ -1,18 +1,10 @@
 import type { Href } from 'expo-router';
-import { lazy, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { CalculatorPane } from '@/components/calculator/calculator-pane';
+import { ExerciseLibrary } from '@/components/exercises/exercise-library';
+import { MealPlansPane } from '@/components/meals/meal-plans-pane';
 import { NextWorkoutCard } from './next-workout-card';
-
-// In a browser, a pane's code is fetched when it is first chosen.
-const ExerciseLibrary = lazy(async () => ({
-  default: (await import('@/components/exercises/exercise-library')).ExerciseLibrary,
-}));
-const PlanList = lazy(async () => ({ default: (await import('./plan-list')).PlanList }));
-const CalculatorPane = lazy(async () => ({
-  default: (await import('@/components/calculator/calculator-pane')).CalculatorPane,
-}));
-const MealPlansPane = lazy(async () => ({
-  default: (await import('@/components/meals/meal-plans-pane')).MealPlansPane,
-}));
+import { PlanList } from './plan-list';
 
 export interface FitnessPane {
   section: 'exercises' | 'plans' | 'calculator' | 'meals';

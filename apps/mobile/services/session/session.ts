@@ -13,6 +13,7 @@ import {
 } from '../offline/account-storage';
 import { outbox } from '../offline/outbox';
 import { refreshShown } from '../offline/shown';
+import { loadScreens } from './screens';
 import { vault } from './vault';
 
 const ME = 'me';
@@ -43,7 +44,7 @@ export async function restoreSession(): Promise<void> {
       string | undefined
     >;
     if (!token || !accountId) return signedInUser.set(null);
-    const storage = await loadStorage(accountId);
+    const [storage] = await Promise.all([loadStorage(accountId), loadScreens()]);
     const me = storage.read<Me>(ME);
     if (me?.id === accountId) enter(token, storage, me);
     else await beginSession(token);
@@ -54,7 +55,7 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function beginSession(token: string): Promise<void> {
-  const me = await send<Me>(requestOf(accountApi.me), withToken(token));
+  const [me] = await Promise.all([send<Me>(requestOf(accountApi.me), withToken(token)), loadScreens()]);
   const storage = await loadStorage(me.id);
   await storage.write(ME, me);
   await vault.write(JSON.stringify({ token, accountId: me.id }));

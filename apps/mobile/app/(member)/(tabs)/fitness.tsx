@@ -1,9 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FITNESS_PANES } from '@/components/training/fitness-panes';
 import { Button } from '@/components/ui/button';
-import { Placeholder } from '@/components/ui/placeholder';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 
@@ -31,7 +29,7 @@ export default function FitnessRoute() {
         value={pane.section}
         onChange={(section) => router.setParams({ section })}
       />
-      <Suspense fallback={<Placeholder />}>{pane.content}</Suspense>
+      {pane.content}
     </Screen>
   );
 }

@@ -1,0 +1,2 @@
+/** A phone carries every screen with it. */
+export async function loadScreens(): Promise<void> {}
