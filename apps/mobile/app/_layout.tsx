@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { AppFrame } from '@/components/ui/app-frame';
+import { STACK_OPTIONS } from '@/components/ui/stack-options';
 import { useSession } from '@/hooks/use-session';
 
 export { CrashScreen as ErrorBoundary } from '@/components/ui/crash-screen';
@@ -17,7 +18,7 @@ export default function RootLayout() {
   return (
     <AppFrame>
       {signedIn !== undefined && (
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={STACK_OPTIONS}>
           <Stack.Protected guard={signedIn}>
             <Stack.Screen name="(member)" />
             <Stack.Screen name="(coach)" />

@@ -3,6 +3,7 @@ import type { Page } from '@coaching/core/http/paging';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent } from 'react-native';
 import { Loaded } from '@/components/data/loaded';
 import { RefusalNotice } from '@/components/data/refusal-notice';
 import { Button } from '@/components/ui/button';
@@ -35,6 +36,18 @@ export function MessageStream({ history, waiting, onMenu }: Props) {
     if (lastWritten) void list.current?.scrollToEnd({ animated: false });
   }, [lastWritten]);
 
+  // A scroll view holds on to its top, so the keyboard or a growing composer would cover the newest messages.
+  const height = useRef(0);
+  function holdBottom({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const lost = height.current - layout.height;
+    height.current = layout.height;
+    if (lost > 0 && layout.height > 0)
+      list.current?.scrollToOffset({
+        offset: list.current.getAbsoluteLastScrollOffset() + lost,
+        animated: false,
+      });
+  }
+
   if (rows.length === 0) {
     return (
       <Loaded resource={history}>
@@ -55,6 +68,7 @@ export function MessageStream({ history, waiting, onMenu }: Props) {
       ItemSeparatorComponent={null}
       contentContainerStyle={undefined}
       maintainVisibleContentPosition={AS_CHAT}
+      onLayout={holdBottom}
       onStartReached={loadOlder}
       onStartReachedThreshold={0.5}
     />

@@ -1,4 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { radius, sizes, spacing, typography } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
@@ -8,6 +9,7 @@ type Props = InputProps & { invalid?: boolean; leading?: ReactNode; trailing?: R
 
 /** The bare outlined input, for places where a visible label would be in the way. Give it an `aria-label`. */
 export function InputBox({ invalid, leading, trailing, style, onFocus, onBlur, ...rest }: Props) {
+  const { t } = useTranslation();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const edge = invalid ? colors.error : focused ? colors.primary : colors.inputBorder;
@@ -17,6 +19,8 @@ export function InputBox({ invalid, leading, trailing, style, onFocus, onBlur, .
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <TextInput
         placeholderTextColor={colors.muted}
+        // An iPhone's number pads have no key that closes them. This adds one, which would otherwise be in English.
+        inputAccessoryViewButtonLabel={t('done')}
         {...rest}
         aria-invalid={invalid}
         onFocus={(event) => {

@@ -48,7 +48,13 @@ export function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'open'
   };
 
   return (
-    <GestureHandlerRootView style={styles.layer}>
+    <GestureHandlerRootView>
+      {/* On Android the gesture root lets no tap through, so a tap beside the sheet is caught inside it. */}
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={StyleSheet.absoluteFill}
+      />
       <KeyboardClear style={styles.layer}>
         <View style={[styles.layer, styles.column, { marginTop: insets.top + spacing.lg }]}>
           <BottomSheet

@@ -13,11 +13,7 @@ export function Sheet({ open, ...panel }: SheetProps) {
   if (!open) return null;
   return (
     <Overlay label={panel.title} onClose={panel.onClose}>
-      <View
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={panel.onClose}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-      />
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]} />
       <Suspense>
         <SheetPanel {...panel} />
       </Suspense>

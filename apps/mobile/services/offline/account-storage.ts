@@ -1,5 +1,6 @@
 import { Refusal } from '@coaching/core/http/refusal';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { i18n } from '@/locales/i18n';
 import { cell } from '@/utils/cell';
 
@@ -9,8 +10,18 @@ const FORMAT = 'v1';
 /** Names under this prefix are copies of what the server has, and give way when room runs out. */
 export const CACHE = 'cache/';
 
-/** Browsers and Android allow five or six megabytes in all, and unsent work must always fit. */
+/** Browsers allow five megabytes in all, and unsent work must always fit. */
 const CACHE_BUDGET = 1_500_000;
+
+/** Android stores a longer value but cannot read it back, and the account would then never open again. */
+const LONGEST_ON_ANDROID = 2_000_000;
+
+const isTooLong = (text: string): boolean =>
+  Platform.OS === 'android' &&
+  text.length * 3 > LONGEST_ON_ANDROID &&
+  new TextEncoder().encode(text).length > LONGEST_ON_ANDROID;
+
+const deviceFull = (): Refusal => new Refusal('storageFull', i18n.t('common:deviceFull'));
 
 /** One account's corner of the device. Reading is instant; a write is on the device when it resolves. */
 export interface AccountStorage {
@@ -58,11 +69,12 @@ function createStorage(accountId: string | undefined, texts = new Map<string, st
     async write(name, value) {
       if (!open) return;
       const text = JSON.stringify(value);
+      if (isTooLong(text)) throw deviceFull();
       const save = (): Promise<void> => AsyncStorage.setItem(keyOf(name), text);
       try {
         await save().catch(() => trimCache(0).then(save));
       } catch {
-        throw new Refusal('storageFull', i18n.t('common:deviceFull'));
+        throw deviceFull();
       }
       texts.delete(name);
       texts.set(name, text);
