@@ -7,16 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { Thumbnail } from '@/components/ui/thumbnail';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { formatPrescription } from '@/utils/training-text';
-import { ExerciseThumb } from './exercise-thumb';
 
 function ExerciseLine({ entry, card }: { entry: PlanExercise; card: ExerciseCard | undefined }) {
   return (
     <Touchable onPress={() => router.push(`/exercises/${entry.contentId}`)} style={styles.line}>
-      <ExerciseThumb url={card?.posterUrl} />
+      <Thumbnail small icon="barbell-outline" url={card?.posterUrl} />
       <Stack gap="none" grow>
         <Text variant="label">{card?.title}</Text>
         <Text variant="meta">{formatPrescription(entry)}</Text>

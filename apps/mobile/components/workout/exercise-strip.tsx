@@ -3,8 +3,8 @@ import { cardOf } from '@coaching/core/training/session';
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ExerciseThumb } from '@/components/training/exercise-thumb';
 import { Icon } from '@/components/ui/icon';
+import { Thumbnail } from '@/components/ui/thumbnail';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, sizes, spacing } from '@/constants/theme';
 import type { GuidedWorkout, UpdateSession } from '@/hooks/training/use-guided-workout';
@@ -33,7 +33,7 @@ const Stop = memo(function Stop({ entryId, card, isDone, isShown, update }: Stop
       onPress={() => update((session) => ({ ...session, focus: entryId }))}
       style={[styles.stop, { borderColor: isShown ? colors.primary : 'transparent' }]}
     >
-      <ExerciseThumb url={card?.posterUrl} />
+      <Thumbnail small icon="barbell-outline" url={card?.posterUrl} />
       {isDone && (
         <View style={[styles.done, { backgroundColor: colors.success }]}>
           <Icon name="checkmark" size={14} tone="onPrimary" />
