@@ -49,9 +49,11 @@ export function PartnerDashboard({ partner }: { partner: Dashboard }) {
         header={
           <>
             {status[partner.status]}
-            <Row wrap>
+            <Row>
               <Tile label={t('clicks')} value={formatNumber(partner.clicks)} />
               <Tile label={t('signups')} value={formatNumber(partner.signups)} />
+            </Row>
+            <Row>
               <Tile label={t('pendingSum')} value={formatCents(partner.pendingCents)} />
               <Tile label={t('balance')} value={formatCents(partner.balanceCents)} />
             </Row>

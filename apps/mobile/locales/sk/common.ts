@@ -29,7 +29,7 @@ export const common = {
   tryLater: 'Skúste neskôr',
   retry: 'Skúsiť znova',
   offline: 'Ste bez pripojenia',
-  offlineText: 'Zobrazujeme uložené údaje.',
+  offlineText: 'Bez internetu. Zobrazujeme uložené údaje.',
   unreachable: 'Server sa nepodarilo zastihnúť. Skontrolujte pripojenie.',
   deviceFull: 'V zariadení nie je voľné miesto. Uvoľnite ho a skúste to znova.',
   unavailable: 'Toto sa nedá zobraziť',

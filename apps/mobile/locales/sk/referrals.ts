@@ -22,7 +22,7 @@ export const referrals = {
   share: 'Zdieľať',
   clicks: 'Kliknutia',
   signups: 'Registrácie',
-  pendingSum: 'Čaká na schválenie',
+  pendingSum: 'Čakajúce',
   balance: 'Na výplatu',
   commissions: 'Provízie',
   payouts: 'Výplaty',

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { OfflineStrip } from '@/components/data/offline-strip';
 import { TabBar, tabIcon, useTabOptions } from '@/components/ui/tab-options';
 import { useUnreadConversations } from '@/hooks/community/use-unread-conversations';
 import { usePaywallAfterSignIn } from '@/hooks/use-paywall-after-sign-in';
@@ -9,7 +10,15 @@ export default function TabsLayout() {
   usePaywallAfterSignIn();
   const unread = useUnreadConversations();
   return (
-    <Tabs screenOptions={useTabOptions()} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={useTabOptions()}
+      tabBar={(props) => (
+        <>
+          <OfflineStrip />
+          <TabBar {...props} />
+        </>
+      )}
+    >
       <Tabs.Screen name="index" options={{ title: t('tabs.content'), tabBarIcon: tabIcon('home') }} />
       <Tabs.Screen name="fitness" options={{ title: t('tabs.fitness'), tabBarIcon: tabIcon('barbell') }} />
       <Tabs.Screen
