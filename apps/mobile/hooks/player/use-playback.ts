@@ -113,6 +113,8 @@ export function usePlayback({
   function toggle(): void {
     const stop = playing || buffering;
     onSettings({ paused: stop });
+    // The button answers in this render, without waiting for the player's event.
+    setPlaying(!stop);
     if (stop) return player.pause();
     if (player.duration - player.currentTime < END_SECONDS) seekTo(player, 0);
     startPlaying(player, viewRef.current);
