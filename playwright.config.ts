@@ -4,6 +4,7 @@ import { browserOptions } from './scripts/setup/browser.js';
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './apps/server/src/testing/build-command.ts',
   fullyParallel: true,
   workers: 2,
   timeout: 180_000,

@@ -5,4 +5,5 @@ const beside = (path: string): string => fileURLToPath(new URL(path, import.meta
 
 export const MIGRATIONS_DIR = beside('../assets/migrations');
 export const DEMO_MEDIA_DIR = beside('../assets/demo');
+export const HEAVY_THREAD_FILE = beside('../dist/thread.js');
 export const WEB_APP_DIR = beside('../../mobile/dist');

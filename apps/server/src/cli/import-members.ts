@@ -14,12 +14,9 @@ const ASK_PERIOD =
   'Súbor uvádza iba dátumy platieb, nie dokedy členstvo platí. Pridajte stĺpec „Platí do“ alebo zadajte --period 1, 6, 12 (mesiace) či item (z názvu položky).';
 
 async function save(members: ListedMember[]): Promise<ImportCounts> {
-  const { withApp } = await import('./with-app');
-  const { importMembers } = await import('../features/membership/imported');
-  return withApp((deps) =>
-    importMembers(deps, members, (done, total) =>
-      console.error(`Uložené: ${formatNumber(done)} z ${formatNumber(total)}`),
-    ),
+  const { runTask } = await import('./tasks');
+  return runTask('importMembers', members, (done, total) =>
+    console.error(`Uložené: ${formatNumber(done)} z ${formatNumber(total)}`),
   );
 }
 

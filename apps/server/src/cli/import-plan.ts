@@ -2,19 +2,8 @@ import { PLAN_SHEET_LIMITS } from '@coaching/core/imports/limits';
 import type { SheetDay, SheetPlan } from '@coaching/core/imports/plans/sheet-plan';
 import { TEMPLATE_PLAN } from '@coaching/core/imports/plans/template';
 import { writePlan } from '@coaching/core/imports/plans/write-plan';
-import { randomUUID } from 'node:crypto';
-import type { Viewer } from '../features/account/sessions';
 import { readPlanFile } from '../features/imports/read-files';
 import { openSheet, printResult, problemLines, type ImportFlags } from './import-io';
-
-/** Whoever can run the command can already reach the database. */
-const OPERATOR: Viewer = {
-  id: randomUUID(),
-  roles: ['admin'],
-  suspended: false,
-  tokenHash: '',
-  membership: null,
-};
 
 function dayLines({ week, day, title, exercises }: SheetDay): string[] {
   const heading = [week && `${week}. týždeň`, `${day}. deň`, title].filter(Boolean).join(', ');
@@ -26,19 +15,15 @@ function printable(plan: SheetPlan): SheetPlan {
   return plan.weeks === 1 ? { ...plan, days: plan.days.map((day) => ({ ...day, week: 1 })) } : plan;
 }
 
-async function save(plan: SheetPlan): Promise<{ id: string; newExercises: number }> {
-  const { withApp } = await import('./with-app');
-  const { importPlan } = await import('../features/imports/plans');
-  return withApp((deps) => importPlan(deps, OPERATOR, randomUUID(), { plan, choices: [] }));
-}
-
 export async function runPlanImport(path: string, flags: ImportFlags): Promise<void> {
   const { plan, problems, ignoredColumns, ignoredSheets } = await readPlanFile(
     await openSheet(path, PLAN_SHEET_LIMITS),
   );
   if (ignoredColumns.length > 0) console.error(`Vynechané stĺpce: ${ignoredColumns.join(', ')}`);
   if (ignoredSheets.length > 0) console.error(`Vynechané hárky: ${ignoredSheets.join(', ')}`);
-  const saved = flags.dryRun ? undefined : await save(plan);
+  const saved = flags.dryRun
+    ? undefined
+    : await (await import('./tasks')).runTask('savePlanAsOperator', plan);
   printResult(flags, { plan: printable(plan), problems, saved }, () => [
     plan.title,
     ...plan.days.flatMap(dayLines),

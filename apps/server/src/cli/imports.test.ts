@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { afterAll, expect, it } from 'vitest';
-import { runCommand } from '../testing/process';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { REAL_SETTINGS, runCommand, startProcess } from '../testing/process';
 import { createStorage, removeDir, scratchDir } from '../testing/storage';
 
 const dir = await scratchDir();
@@ -74,3 +74,15 @@ it('saves a plan and a member list', async () => {
     await remove();
   }
 });
+
+it('saves through a server that holds the embedded database, and shows its progress', async () => {
+  const env = { DATA_DIR: join(dir, 'held') };
+  const server = await startProcess('serve', { ...env, ...REAL_SETTINGS });
+  onTestFinished(async () => void (await server.stop()));
+
+  const savedPlan = await runCommand(['plans', 'import', plan, '--json'], env);
+  expect(JSON.parse(savedPlan.stdout).saved).toMatchObject({ newExercises: 1 });
+  const savedMembers = await runCommand(['members', 'import', members, '--json'], env);
+  expect(JSON.parse(savedMembers.stdout).saved).toEqual({ added: 1, extended: 0, unchanged: 0 });
+  expect(savedMembers.stderr).toContain('Uložené: 1 z 1');
+}, 120_000);

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-/** Some tests run the built `coaching` command, which must match the source. */
-export function setup() {
+/** The `coaching` command and the thread for heavy work run as built, and must match the source. */
+export default function buildServer() {
   execFileSync(process.execPath, ['scripts/setup.js', 'server'], { stdio: 'inherit' });
 }

@@ -2,17 +2,15 @@ import { found } from '@coaching/core/http/refusal';
 import type { MemberImport, MemberPreview } from '@coaching/core/imports/contract';
 import type { MemberListOptions } from '@coaching/core/imports/members/options';
 import { DAY } from '@coaching/core/time/calendar';
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Queue } from '../../adapters/jobs';
 import { inTransaction, type Deps } from '../../deps';
+import { offThread } from '../../heavy/off-thread';
 import type { Sendable } from '../../http/api';
 import { importMembers } from '../membership/imported';
-import { readMemberFile, type SheetFile } from './read-files';
-import { shownProblems } from './receive-sheet';
+import type { ReceivedSheet } from './receive-sheet';
 import { memberImports as imports } from './tables';
-
-const MEMBERS_SHOWN = 20;
 
 /** An import only ever lengthens access, so one whose process died is simply run again. */
 export const confirmedLists: Queue<{ id: string }> = {
@@ -24,23 +22,19 @@ export const confirmedLists: Queue<{ id: string }> = {
 
 export async function previewMembers(
   deps: Deps,
-  file: SheetFile,
+  sheet: ReceivedSheet,
   options: MemberListOptions,
 ): Promise<Sendable<MemberPreview>> {
-  const { members, problems, questions } = await readMemberFile(file, options, deps.now());
+  const { preview, membersJson } = await offThread('readReceivedMembers', sheet, options, deps.now());
   const id = randomUUID();
-  await deps.db
-    .insert(imports)
-    .values({ id, state: 'previewed', members, total: members.length, touchedAt: deps.now() });
-  const activeCount = members.filter(({ status }) => status === 'active').length;
-  return {
+  await deps.db.insert(imports).values({
     id,
-    activeCount,
-    expiredCount: members.length - activeCount,
-    firstMembers: members.slice(0, MEMBERS_SHOWN),
-    ...shownProblems(problems),
-    questions,
-  };
+    state: 'previewed',
+    members: sql`${membersJson}::text::jsonb`,
+    total: preview.activeCount + preview.expiredCount,
+    touchedAt: deps.now(),
+  });
+  return { id, ...preview };
 }
 
 export async function describeImport({ db }: Deps, id: string): Promise<MemberImport> {

@@ -1,7 +1,7 @@
 import { checked } from '@coaching/core/http/check';
 import type { CsvFile, PlanImport, PlanPreview } from '@coaching/core/imports/contract';
 import { linkedPlan, namedPlan } from '@coaching/core/imports/plans/linking';
-import { namesIn } from '@coaching/core/imports/plans/sheet-plan';
+import { namesIn, type SheetPlan } from '@coaching/core/imports/plans/sheet-plan';
 import { TEMPLATE_PLAN } from '@coaching/core/imports/plans/template';
 import { writePlan } from '@coaching/core/imports/plans/write-plan';
 import { wordsOf } from '@coaching/core/imports/sheet';
@@ -11,22 +11,30 @@ import { fold } from '@coaching/core/text/fold';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { inTransaction, type Deps } from '../../deps';
+import { offThread } from '../../heavy/off-thread';
 import type { Viewer } from '../account/sessions';
 import { addContent } from '../content/editing';
 import { exercisesByTitle } from '../content/exercises';
 import { savePlan } from '../plans/editing';
 import { describePlan } from '../plans/reading';
 import { trainingPlans } from '../plans/tables';
-import { readPlanFile, type SheetFile } from './read-files';
-import { shownProblems } from './receive-sheet';
+import type { ReceivedSheet } from './receive-sheet';
 
-export async function previewPlan(deps: Deps, file: SheetFile): Promise<PlanPreview> {
-  const reading = await readPlanFile(file);
+/** Whoever can run the command can already reach the database. */
+const OPERATOR: Viewer = {
+  id: randomUUID(),
+  roles: ['admin'],
+  suspended: false,
+  tokenHash: '',
+  membership: null,
+};
+
+export async function previewPlan(deps: Deps, sheet: ReceivedSheet): Promise<PlanPreview> {
+  const reading = await offThread('readReceivedPlan', sheet);
   const names = namesIn(reading.plan);
   const matches = await exercisesByTitle(deps, names);
   return {
     ...reading,
-    ...shownProblems(reading.problems),
     names: names.map((name) => ({ name, match: matches.get(fold(name)) ?? null })),
   };
 }
@@ -56,6 +64,10 @@ export function importPlan(
     await savePlan(tx, editor, id, checked(planInput, linked));
     return { id, newExercises: drafts.length };
   });
+}
+
+export function savePlanAsOperator(deps: Deps, plan: SheetPlan): ReturnType<typeof importPlan> {
+  return importPlan(deps, OPERATOR, randomUUID(), { plan, choices: [] });
 }
 
 export async function exportPlan(deps: Deps, viewer: Viewer, id: string): Promise<CsvFile> {

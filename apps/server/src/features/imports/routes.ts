@@ -12,18 +12,19 @@ import {
   runImport,
 } from './members';
 import { exportPlan, importPlan, planTemplate, previewPlan } from './plans';
-import { receiveSheet } from './receive-sheet';
+import { withReceivedSheet } from './receive-sheet';
 
 export function importRoutes(api: Api, deps: Deps): void {
-  api.on(importsApi.previewPlan, async ({ request, query }) => {
-    const { name, bytes } = await receiveSheet(deps, request, PLAN_SHEET_LIMITS);
-    return previewPlan(deps, { name: query.name ?? name, bytes });
-  });
+  api.on(importsApi.previewPlan, ({ request, query }) =>
+    withReceivedSheet(deps, request, PLAN_SHEET_LIMITS, ({ name, path }) =>
+      previewPlan(deps, { name: query.name ?? name, path }),
+    ),
+  );
   api.on(importsApi.savePlan, ({ viewer, params, body }) => importPlan(deps, viewer, params.id, body));
   api.on(importsApi.planTemplate, planTemplate);
   api.on(importsApi.exportPlan, ({ viewer, params }) => exportPlan(deps, viewer, params.id));
-  api.on(importsApi.previewMembers, async ({ request, query }) =>
-    previewMembers(deps, await receiveSheet(deps, request, MEMBER_SHEET_LIMITS), query),
+  api.on(importsApi.previewMembers, ({ request, query }) =>
+    withReceivedSheet(deps, request, MEMBER_SHEET_LIMITS, (sheet) => previewMembers(deps, sheet, query)),
   );
   api.on(importsApi.confirmMembers, ({ params }) => confirmMembers(deps, params.id));
   api.on(importsApi.memberImport, ({ params }) => describeImport(deps, params.id));

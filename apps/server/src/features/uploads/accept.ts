@@ -13,13 +13,13 @@ import type { FastifyRequest } from 'fastify';
 import { fileTypeFromFile } from 'file-type';
 import { publish } from '../../adapters/events';
 import type { Deps } from '../../deps';
+import { offThread } from '../../heavy/off-thread';
 import { countAttempt } from '../account/attempts';
 import type { Viewer } from '../account/sessions';
 import { cleanImage } from './clean-image';
 import { withWorkDir } from './disk';
 import { keptName } from './names';
-import { cleanPdf } from './pdf/clean-pdf';
-import { latePdfHeader } from './pdf/parse';
+import { latePdfHeader } from './pdf/header';
 import { receiveFile } from './receive';
 import { describeUpload, storeUpload } from './service';
 import type { PreparedFile } from './tables';
@@ -43,7 +43,7 @@ async function prepare(
   if (mime.startsWith('image/'))
     return { ...(await cleanImage(received, cleaned, kind, purpose)), path: cleaned };
   if (purpose === 'content') return { mime, path: received };
-  await cleanPdf(received, cleaned);
+  await offThread('cleanPdf', received, cleaned);
   return { mime, path: cleaned };
 }
 

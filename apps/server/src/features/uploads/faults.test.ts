@@ -44,6 +44,12 @@ vi.mock('node:fs/promises', async (original) => {
   return { ...fs, open, writeFile: failing('cleaning', fs.writeFile), rename: failing('keeping', fs.rename) };
 });
 
+// The faults above are injected into this thread alone, so the heavy work has to stay on it.
+vi.mock('../../heavy/off-thread', async () => {
+  const { HEAVY_WORK } = await import('../../heavy/work');
+  return { offThread: async (name: string, ...args) => (await HEAVY_WORK[name]())(...args) };
+});
+
 const server = await sharedServer();
 const [member, coach] = [await server.member(), await server.coach()];
 const stock = async () => [await server.deps.db.$count(uploads), await filesOnDisk(server.deps)];

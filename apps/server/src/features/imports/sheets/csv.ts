@@ -2,7 +2,6 @@ import { Refusal } from '@coaching/core/http/refusal';
 import { HEADING_DEPTH, tidyCell } from '@coaching/core/imports/sheet';
 import { chardet } from 'jschardet';
 import { Readable } from 'node:stream';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import Papa from 'papaparse';
 
 const ENCODINGS = ['UTF-8', 'windows-1250', 'UTF-16'];
@@ -52,15 +51,14 @@ export async function readCsv(
   const head = (pieces.next().value ?? '').replace(/^(?:"?sep=."?|```\w*)(?=\n)|\n```\s*$/g, '');
   const spaced = delimiterOf(head, countHeadings);
 
-  async function* text(): AsyncGenerator<string> {
+  function* text(): Generator<string> {
     for (let piece: string | undefined = head; piece !== undefined; piece = pieces.next().value) {
       // Someone who types a space after each delimiter may forget one, and a quote counts only right after a delimiter.
       yield spaced.length > 1 ? piece.replace(/([;,]) +"(?!")/g, '$1"') : piece;
-      await letOthersRun();
     }
   }
 
-  const source = Readable.from(text());
+  const source = Readable.from(text(), { highWaterMark: 1 });
   let row = 0;
   await new Promise((complete, error) => {
     Papa.parse<string[]>(source, {

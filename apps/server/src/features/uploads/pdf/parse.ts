@@ -1,7 +1,6 @@
 import { inflateSync, constants } from 'node:zlib';
 import { Refusal } from '@coaching/core/http/refusal';
-import { FILE_TYPES, MB } from '@coaching/core/uploads/purposes';
-import type { Detector } from 'file-type';
+import { MB } from '@coaching/core/uploads/purposes';
 import {
   PDFArray,
   PDFName,
@@ -13,20 +12,12 @@ import {
 } from 'pdf-lib';
 
 const MOST_UNPACKED = 32 * MB;
-export const OBJECTS_PER_TICK = 100;
+
+/** The work has a thread to itself, so it need not pause for others. */
+export const OBJECTS_PER_TICK = Infinity;
 
 /** Looked for in the bytes too: the parser may fail on what is encrypted, and reads only the last of two trailers. */
 const ENCRYPTED = /\/Encrypt\s*(\d+\s+\d+\s+R|<<)/;
-
-/** Readers take a header anywhere near the start, and some web forms do print a few bytes before it. */
-export const latePdfHeader: Detector = {
-  id: 'late-pdf-header',
-  async detect(tokenizer) {
-    const start = Buffer.alloc(32);
-    await tokenizer.peekBuffer(start, { mayBeLess: true });
-    return start.includes('%PDF-') ? { ext: 'pdf', mime: FILE_TYPES.pdf } : undefined;
-  },
-};
 
 export function brokenPdf(): Refusal {
   return new Refusal(

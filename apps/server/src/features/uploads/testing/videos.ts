@@ -37,6 +37,40 @@ export function film({
   });
 }
 
+const GREY_STEP = 60;
+
+function editList(stretches: [from: number, seconds: number][], ticksPerSecond: number) {
+  const entries = stretches.flatMap(([from, seconds]) => [seconds * 1000, from * ticksPerSecond, 0x10000]);
+  const words = [24 + entries.length * 4, 0, 16 + entries.length * 4, 0, 0, stretches.length, ...entries];
+  const box = Buffer.alloc(words.length * 4);
+  words.forEach((word, index) => box.writeUInt32BE(word, index * 4));
+  return box.fill('edts', 4, 8).fill('elst', 12, 16);
+}
+
+/** Four seconds, each a lighter grey, of which an edit list plays only `stretches`, as after a phone's quick trim. */
+export async function filmTrimmed(stretches: [from: number, seconds: number][]) {
+  const greys = `-vf format=gray,geq=lum=floor(T)*${GREY_STEP}`;
+  const codecs = `${greys} ${H264} -bf 0 -g 15 -ar 48000`;
+  let clip = await film({ seconds: 4, codecs, wrapping: '-use_editlist 0 -video_track_timescale 48000' });
+  const [list, movie] = [editList(stretches, 48_000), clip.lastIndexOf('moov') - 4];
+  for (let at = movie; (at = clip.indexOf('tkhd', at + 20)) > 0;) {
+    const headerEnd = at - 4 + clip.readUInt32BE(at - 4);
+    for (const size of [movie, at - 12]) clip.writeUInt32BE(clip.readUInt32BE(size) + list.length, size);
+    clip = Buffer.concat([clip.subarray(0, headerEnd), list, clip.subarray(headerEnd)]);
+  }
+  return clip;
+}
+
+/** Which seconds of such a clip are anywhere in the bytes, played or not. */
+export function secondsHeld(bytes: Buffer) {
+  return inScratch(async (cwd) => {
+    await writeFile(join(cwd, 'clip'), bytes);
+    const options = '-v error -ignore_editlist 1 -i clip -s 1x1 -pix_fmt gray -f rawvideo -';
+    const { stdout } = await run('ffmpeg', options.split(' '), { cwd, encoding: 'buffer' });
+    return [...new Set([...stdout].map((grey) => Math.round(grey / GREY_STEP)))];
+  });
+}
+
 /** What another program than ours makes of the bytes: their streams, and the picture as it is shown. */
 export function examine(bytes: Buffer) {
   return inScratch(async (cwd) => {

@@ -4,7 +4,8 @@ import { createWriteStream } from 'node:fs';
 import { constants, getPriority, setPriority } from 'node:os';
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
-import { LONGEST_SIDE, MOST_FRAMES, type Inspection } from './inspect';
+import type { Inspection } from './inspect';
+import { LONGEST_SIDE, MOST_FRAMES } from './playable';
 
 /** Asked each time, so that installing it needs no restart. */
 export function hasFfmpeg(): Promise<boolean> {

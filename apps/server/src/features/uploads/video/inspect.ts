@@ -16,13 +16,11 @@ import {
 import { isDiskError } from '../disk';
 import type { FileFacts } from '../tables';
 import { endsEarly } from './boxes';
+import { holdsCutFootage } from './edit-lists';
+import { LONGEST_SIDE, MOST_FRAMES } from './playable';
 
 // What it would warn of is either converted or refused with the cause.
 Logging.level = LogLevel.Silent;
-
-/** What every phone decodes: Full HD at 60 frames a second. */
-export const LONGEST_SIDE = 1920;
-export const MOST_FRAMES = 60;
 
 /** H.264's Baseline, Main and High profiles, which are all 8-bit 4:2:0. */
 const COMMON_H264 = /^avc[13]\.(42|4d|64)/i;
@@ -36,6 +34,8 @@ export interface Inspection {
   unplayable: string | undefined;
   /** More pixels or frames than a modest phone keeps up with. */
   isHeavy: boolean;
+  /** Trimmed without encoding, so that what was cut is still in the file. */
+  holdsCutFootage: boolean;
   isHdr: boolean;
   framesPerSecond: number;
 }
@@ -81,7 +81,7 @@ async function findUnplayable({ video, audio }: Tracks, isHdr: boolean): Promise
 
 export function inspectVideo(path: string): Promise<Inspection> {
   return withTracks(path, async (tracks) => {
-    const { video } = tracks;
+    const { video, audio } = tracks;
     const [width, height] = [await video.getDisplayWidth(), await video.getDisplayHeight()];
     const durationSeconds = await video.computeDuration();
     if (!(durationSeconds > 0 && width > 0 && height > 0) || (await endsEarly(path))) throw brokenVideo();
@@ -92,6 +92,7 @@ export function inspectVideo(path: string): Promise<Inspection> {
       facts: { mime: FILE_TYPES.mp4, width, height, durationSeconds },
       unplayable: await findUnplayable(tracks, isHdr),
       isHeavy: Math.max(width, height) > LONGEST_SIDE || Math.round(framesPerSecond) > MOST_FRAMES,
+      holdsCutFootage: await holdsCutFootage(path, audio ? [video, audio] : [video]),
       isHdr,
       framesPerSecond,
     };

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   EncodedPacketSink,
   MatroskaInputFormat,
@@ -14,27 +13,18 @@ const MOST_DAMAGED = 0.02;
 /** Headers round a track's length, and some count the sound's lead-in as well. */
 const LENGTH_SLACK_SECONDS = 1;
 
-const LONGEST_TURN_MS = 0.2;
-
 export interface Source {
   track: InputTrack;
   count: number;
 }
 
-/** The reader works from its cache without a break, which would keep members' requests waiting. */
-async function* paced(track: InputTrack, options?: PacketRetrievalOptions): AsyncGenerator<EncodedPacket> {
-  let restedAt = performance.now();
-  for await (const packet of new EncodedPacketSink(track).packets(undefined, undefined, options)) {
-    yield packet;
-    if (performance.now() - restedAt < LONGEST_TURN_MS) continue;
-    await setImmediate();
-    restedAt = performance.now();
-  }
+function packetsOf(track: InputTrack, options?: PacketRetrievalOptions): AsyncGenerator<EncodedPacket> {
+  return new EncodedPacketSink(track).packets(undefined, undefined, options);
 }
 
 async function sourceOf(track: InputTrack): Promise<Source> {
   let count = 0;
-  for (const packets = paced(track, { metadataOnly: true }); !(await packets.next()).done;) count++;
+  for (const packets = packetsOf(track, { metadataOnly: true }); !(await packets.next()).done;) count++;
   return { track, count };
 }
 
@@ -51,7 +41,7 @@ function isFramed({ data }: EncodedPacket): boolean {
 async function* wholeTrack({ track, count }: Source): AsyncGenerator<EncodedPacket, undefined> {
   const hasUnits = /^(avc|hevc)$/.test((await track.getCodec()) ?? '');
   let damaged = 0;
-  for await (const packet of paced(track)) {
+  for await (const packet of packetsOf(track)) {
     if (hasUnits && !isFramed(packet)) damaged++;
     yield packet;
   }

@@ -1,21 +1,23 @@
 import { Refusal } from '@coaching/core/http/refusal';
 import type { Deps } from '../../../deps';
+import { offThread } from '../../../heavy/off-thread';
 import type { PreparedFile } from '../tables';
 import { hasFfmpeg } from './ffmpeg';
-import { inspectVideo } from './inspect';
-import { assertWhole, remux } from './remux';
 
 export const HOW_TO_EXPORT =
   'Uložte ho ako MP4 s obrazom H.264 a zvukom AAC. Na iPhone pred nakrúcaním zvoľte Nastavenia → Kamera → Formáty → Najkompatibilnejšie.';
 
+const STILL_HOLDS_CUTS =
+  'Video je orezané tak, že vystrihnuté zábery v súbore zostali a členovia by ich mohli vidieť. Exportujte ho zo strihového programu (napríklad iMovie) ako nové video.';
+
 /** A video that plays everywhere is ready at once. Any other waits, unserved, for its conversion. */
 export async function prepareVideo(deps: Deps, received: string, cleaned: string): Promise<PreparedFile> {
-  const [{ facts, unplayable, isHeavy }, canConvert] = await Promise.all([
-    inspectVideo(received),
+  const [{ facts, unplayable, isHeavy, holdsCutFootage }, canConvert] = await Promise.all([
+    offThread('inspectVideo', received),
     hasFfmpeg(),
   ]);
-  if (canConvert && (unplayable || isHeavy)) {
-    await assertWhole(received);
+  if (canConvert && (unplayable || isHeavy || holdsCutFootage)) {
+    await offThread('assertWhole', received);
     return { ...facts, path: received, state: 'processing', workDueAt: deps.now() };
   }
   if (unplayable) {
@@ -24,6 +26,7 @@ export async function prepareVideo(deps: Deps, received: string, cleaned: string
       `Video má ${unplayable}, ktorý sa neprehrá na každom telefóne. ${HOW_TO_EXPORT}`,
     );
   }
-  await remux(received, cleaned);
+  if (holdsCutFootage) throw new Refusal('invalid', STILL_HOLDS_CUTS);
+  await offThread('remux', received, cleaned);
   return { ...facts, path: cleaned, workDueAt: canConvert ? deps.now() : null };
 }

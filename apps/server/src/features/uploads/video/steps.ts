@@ -2,13 +2,12 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Deps } from '../../../deps';
+import { offThread } from '../../../heavy/off-thread';
 import { cleanImage } from '../clean-image';
 import { keepFile, storedPath, withWorkDir } from '../disk';
 import { storeUpload } from '../service';
 import { uploads, type Upload } from '../tables';
 import { convert, takeFrame } from './ffmpeg';
-import { inspectVideo } from './inspect';
-import { remux } from './remux';
 
 /** Past the walk from the camera to the mat, and before the walk back. */
 const POSTER_AT = 0.35;
@@ -30,12 +29,12 @@ export async function convertStored(
       join(dir, 'converted'),
       join(dir, 'finished'),
     ];
-    const original = await inspectVideo(source);
+    const original = await offThread('inspectVideo', source);
     const onSeconds = (done: number): void => onProgress(Math.min(1, done / original.facts.durationSeconds));
     await convert({ source, target: converted, signal, onSeconds }, original);
-    await remux(converted, finished);
+    await offThread('remux', converted, finished);
     await rm(converted);
-    const { facts } = await inspectVideo(finished);
+    const { facts } = await offThread('inspectVideo', finished);
     signal.throwIfAborted();
     return { ...facts, sizeBytes: await keepFile(deps, video.id, finished) };
   });

@@ -4,7 +4,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { sharedServer } from '../../../testing/shared-server';
 import { sampleClip, tinyPng } from '../testing/files';
 import { attemptUpload, download, filesOnDisk, upload } from '../testing/uploads';
-import { examine, film, H264, HEVC, settled } from '../testing/videos';
+import { examine, film, filmTrimmed, H264, HEVC, secondsHeld, settled } from '../testing/videos';
 import { hasFfmpeg } from './ffmpeg';
 
 vi.setConfig({ testTimeout: 120_000 });
@@ -37,6 +37,35 @@ async function expectRefused(bytes: Buffer, cause: RegExp) {
   expect([status, body.message]).toEqual([400, expect.stringMatching(cause)]);
   expect(await filesOnDisk(server.deps)).toEqual(before);
 }
+
+describe.skipIf(!canFilm).each([
+  ['at its start', [[1, 3]]],
+  ['at its end', [[0, 1]]],
+  [
+    'in its middle',
+    [
+      [0, 1],
+      [3, 1],
+    ],
+  ],
+] as [string, [number, number][]][])('a clip that was trimmed %s without encoding', (_, stretches) => {
+  const isKept = (second: number) =>
+    stretches.some(([from, length]) => second >= from && second < from + length);
+  const keptSeconds = [0, 1, 2, 3].filter(isKept);
+
+  test('is served with none of the cut footage, not even hidden', async () => {
+    const { video, stored, streams } = await publish(await filmTrimmed(stretches));
+    expect(await secondsHeld(stored)).toEqual(keptSeconds);
+    expect(video.durationSeconds).toBeCloseTo(keptSeconds.length, 0);
+    expect(Number(streams[1].duration)).toBeCloseTo(keptSeconds.length, 0);
+  });
+
+  test('is refused without ffmpeg, with what to do', async () => {
+    const trimmed = await filmTrimmed(stretches);
+    hideFfmpeg();
+    await expectRefused(trimmed, /vystrihnuté zábery.*ako nové video/);
+  });
+});
 
 describe.skipIf(!canFilm)('with ffmpeg', () => {
   test.each([
@@ -98,7 +127,6 @@ describe.skipIf(!canFilm)('with ffmpeg', () => {
     ['of one frame', { frames: 1 }],
     ['in fragments', { wrapping: '-movflags frag_keyframe+empty_moov', kind: 'mp4' }],
     ['in MKV', { kind: 'mkv' }],
-    ['trimmed without encoding', { seconds: 4, codecs: `${H264} -g 10`, wrapping: '-output_ts_offset -0.5' }],
   ])('H.264 %s is ready at once, and gets a poster', async (_, options) => {
     const { sent, video, complaints } = await publish(await film(options));
     expect([sent.state, complaints, typeof video.posterUrl]).toEqual(['ready', '', 'string']);
