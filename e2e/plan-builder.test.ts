@@ -208,3 +208,23 @@ test('a copy is a draft with days of its own, and a hidden plan leaves the list'
   expect(days).toMatchObject([{ day: 1 }, { day: 3 }]);
   expect(days[0].id).not.toBe(plan.days[0].id);
 });
+
+test('edits of a plan that a colleague has removed are reached from the list', async ({ page, server }) => {
+  const coach = await server.coach();
+  const plan = await makePlan(coach);
+  await openAs(page, server, coach, `/coach/plans/${plan.id}`);
+  await button(page, 'Pridať deň').click();
+  await expect(text(page, 'Neuložené zmeny')).toBeVisible();
+  await coach.call(plansApi.remove, { params: plan });
+
+  await page.goto(`${server.url}/coach/plans`);
+  await expect(button(page, 'Otvoriť zmeny')).toBeVisible();
+  await expectSoundScreen(page, 'unlisted-draft');
+  await button(page, 'Otvoriť zmeny').click();
+  await button(page, 'Vybrať, čo ďalej').click();
+  await button(page, 'Uložiť moju verziu ako kópiu').click();
+  await expect(text(page, 'Kópia je uložená ako koncept')).toBeVisible();
+  await button(page, 'Späť').click();
+  await expect(button(page, /\(kópia\)/)).toBeVisible();
+  await expect(button(page, 'Otvoriť zmeny')).toBeHidden();
+});

@@ -6,10 +6,12 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useKeptText } from '@/hooks/use-kept-text';
+import { useKeptEdits } from '@/hooks/use-kept-edits';
 import { request } from '@/services/api/client';
 import { confirm } from '@/services/confirm';
 import { showToast } from '@/services/toast';
+
+const KEPT_FIELDS = ['answer'] as const;
 
 export function AnswerForm({
   question: { id, text },
@@ -28,7 +30,7 @@ export function AnswerForm({
       finish();
     },
   });
-  useKeptText(form, 'answer', `coach-answer/${id}`);
+  useKeptEdits(form, `coach-answer/${id}`, KEPT_FIELDS);
   const rejecting = useAction(async () => {
     const asking = {
       title: t('queue.rejectTitle'),

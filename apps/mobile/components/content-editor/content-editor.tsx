@@ -1,8 +1,7 @@
 import type { ContentItem } from '@coaching/core/content/item';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loaded } from '@/components/data/loaded';
-import { Screen } from '@/components/ui/screen';
+import { UnloadedScreen } from '@/components/data/unloaded-screen';
 import { useContentItem } from '@/hooks/content/use-content-item';
 import { EditorScreen } from './editor-screen';
 import { NEW_ITEM, type Shelf } from './shelves';
@@ -17,11 +16,7 @@ function StoredItemEditor({ shelf, id }: Props) {
   const item = edited ?? resource.data;
   if (item)
     return <EditorScreen key={item.revision} shelf={shelf} item={item} onEdit={() => setEdited(item)} />;
-  return (
-    <Screen back title={t(`${shelf}.edit`)}>
-      <Loaded resource={resource}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <UnloadedScreen title={t(`${shelf}.edit`)} resource={resource} />;
 }
 
 export function ContentEditor({ shelf, id }: Props) {

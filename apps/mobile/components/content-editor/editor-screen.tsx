@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { contentHref } from '@/components/content/content-row';
 import { FormChoice, FormText } from '@/components/form/fields';
 import { FormField } from '@/components/form/form-field';
-import { LeaveGuard } from '@/components/form/leave-guard';
+import { UnsavedWork } from '@/components/form/unsaved-work';
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Screen } from '@/components/ui/screen';
@@ -21,7 +21,22 @@ import { ARTICLE_OPTIONS } from './category-options';
 import { ExerciseFields } from './exercise-fields';
 import { FilesField } from './files-field';
 import { SaveButtons } from './save-buttons';
-import { SHELVES, type Shelf } from './shelves';
+import { NEW_ITEM, SHELVES, type Shelf } from './shelves';
+
+/** Files and alternatives are left out: their rows need more than the ids that the form holds. */
+const KEPT_FIELDS = [
+  'title',
+  'body',
+  'videoId',
+  'category',
+  'membersOnly',
+  'muscles',
+  'equipment',
+  'level',
+  'load',
+  'cues',
+  'mistakes',
+] as const;
 
 type Props = { shelf: Shelf; item?: ContentItem; onEdit?: () => void };
 
@@ -49,10 +64,10 @@ export function EditorScreen({ shelf, item, onEdit }: Props) {
       danger: true,
     };
     if (!(await confirm(question))) return;
-    form.reset(form.getValues());
     await request(contentApi.remove, { params: { id } });
+    form.reset();
     showToast({ text: t(`${shelf}.removed`) });
-    goBack();
+    setTimeout(goBack);
   });
 
   const access = [
@@ -75,7 +90,12 @@ export function EditorScreen({ shelf, item, onEdit }: Props) {
       }
       footer={<SaveButtons form={form} status={item?.status} uploading={uploading} />}
     >
-      <LeaveGuard form={form} uploading={uploading} />
+      <UnsavedWork
+        form={form}
+        keptAs={`${shelf}/${item?.id ?? NEW_ITEM}`}
+        fields={KEPT_FIELDS}
+        uploading={uploading}
+      />
       <FormText form={form} name="title" label={t('editor.title')} />
       <FormField form={form} name="videoId">
         {({ value, onChange, error }) => (

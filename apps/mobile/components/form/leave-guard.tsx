@@ -4,10 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { CheckedForm } from '@/hooks/use-checked-form';
 import { confirm } from '@/services/confirm';
 
-type Props<Values extends FieldValues> = { form: CheckedForm<Values>; uploading?: boolean };
+type Props<Values extends FieldValues> = {
+  form: CheckedForm<Values>;
+  uploading?: boolean;
+  onLeave?: () => void;
+};
 
 /** Asks before a screen with unsaved typing or an unfinished upload is left. Put it anywhere inside the form's screen. */
-export function LeaveGuard<Values extends FieldValues>({ form, uploading = false }: Props<Values>) {
+export function LeaveGuard<Values extends FieldValues>({ form, uploading = false, onLeave }: Props<Values>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
@@ -19,7 +23,9 @@ export function LeaveGuard<Values extends FieldValues>({ form, uploading = false
       confirmLabel: t('discard'),
       danger: true,
     };
-    if (form.isSaving() || (await confirm(question))) navigation.dispatch(data.action);
+    if (!form.isSaving() && !(await confirm(question))) return;
+    onLeave?.();
+    navigation.dispatch(data.action);
   });
   return null;
 }

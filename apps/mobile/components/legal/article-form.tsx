@@ -4,11 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormChoice, FormText } from '@/components/form/fields';
 import { FormSubmit } from '@/components/form/form-submit';
-import { LeaveGuard } from '@/components/form/leave-guard';
+import { UnsavedWork } from '@/components/form/unsaved-work';
 import { goBack } from '@/components/ui/screen-header';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { request } from '@/services/api/client';
 import { showToast } from '@/services/toast';
+
+const KEPT_FIELDS = ['title', 'body'] as const;
 
 export function ArticleForm({ article }: { article?: LegalArticle }) {
   const { t } = useTranslation(['legal', 'common']);
@@ -25,11 +27,11 @@ export function ArticleForm({ article }: { article?: LegalArticle }) {
   const statuses = ARTICLE_STATUSES.map((value) => ({ value, label: t(`articleStatuses.${value}`) }));
   return (
     <>
+      <UnsavedWork form={form} keptAs={`legal-article/${article?.id ?? 'new'}`} fields={KEPT_FIELDS} />
       <FormText form={form} name="title" label={t('ask.subject')} />
       <FormText form={form} name="body" label={t('workspace.articleText')} multiline />
       <FormChoice form={form} name="status" label={t('workspace.articleStatus')} options={statuses} />
       <FormSubmit form={form} label={t('common:save')} />
-      <LeaveGuard form={form} />
     </>
   );
 }

@@ -7,9 +7,11 @@ import { FormSubmit } from '@/components/form/form-submit';
 import { Button } from '@/components/ui/button';
 import { useAction } from '@/hooks/use-action';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useKeptText } from '@/hooks/use-kept-text';
+import { useKeptEdits } from '@/hooks/use-kept-edits';
 import { request } from '@/services/api/client';
 import { confirm } from '@/services/confirm';
+
+const KEPT_FIELDS = ['body'] as const;
 
 export function LawyerAnswerForm(params: { id: string }) {
   const { t } = useTranslation('legal');
@@ -23,7 +25,7 @@ export function LawyerAnswerForm(params: { id: string }) {
       form.reset();
     },
   });
-  useKeptText(form, 'body', `legal-answer/${params.id}`);
+  useKeptEdits(form, `legal-answer/${params.id}`, KEPT_FIELDS);
   const closing = useAction(async () => {
     const asking = {
       title: `${t('workspace.close')}?`,

@@ -6,7 +6,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/form/fields';
 import { FormSubmit } from '@/components/form/form-submit';
-import { LeaveGuard } from '@/components/form/leave-guard';
+import { UnsavedWork } from '@/components/form/unsaved-work';
 import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/choice';
 import { IconButton } from '@/components/ui/icon-button';
@@ -21,6 +21,7 @@ import { showToast } from '@/services/toast';
 import { BLANK_MEAL, DayEditor } from './day-editor';
 
 const BLANK_DAY = { meals: [BLANK_MEAL] };
+const KEPT_FIELDS = ['title', 'days'] as const;
 
 /** Without a plan it makes a new one. One day is on the screen at a time. */
 export function MealPlanEditor({ plan }: { plan?: MealPlan }) {
@@ -83,7 +84,7 @@ export function MealPlanEditor({ plan }: { plan?: MealPlan }) {
       }
       footer={<FormSubmit form={{ ...form, submit }} label={t('common:save')} />}
     >
-      <LeaveGuard form={form} />
+      <UnsavedWork form={form} keptAs={`meal-plan/${plan?.id ?? 'new'}`} fields={KEPT_FIELDS} />
       <FormText form={form} name="title" label={t('editor.title')} />
       <Choice
         label={t('editor.days')}

@@ -36,7 +36,13 @@ export const common = {
   unlock: 'Odomknúť členstvom',
   notFound: 'Táto stránka neexistuje',
   home: 'Na úvod',
-  unsaved: { title: 'Zahodiť zmeny?', text: 'To, čo ste napísali, sa neuloží.' },
+  unsaved: {
+    title: 'Zahodiť zmeny?',
+    text: 'To, čo ste napísali, sa neuloží.',
+    restored: 'Obnovili sme zmeny, ktoré ste minule neuložili.',
+    overtaken:
+      'Obnovili sme vaše neuložené zmeny. Medzitým tu však úpravy uložil niekto iný a uložením ich prepíšete.',
+  },
   pending: 'čaká na odoslanie',
   disclaimer:
     'Materiály o cvičení, výžive a koučingu slúžia na vzdelávanie. Nenahrádzajú lekársku diagnózu ani liečbu.',

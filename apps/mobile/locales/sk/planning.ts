@@ -6,6 +6,8 @@ export const planning = {
     title: 'Tréningové plány',
     new: 'Nový plán',
     create: 'Vytvoriť plán',
+    unlistedDraft: 'V tomto zariadení máte neuložené zmeny tohto plánu.',
+    openDraft: 'Otvoriť zmeny',
     empty: 'Zatiaľ nemáte žiadny plán',
     emptyText: 'Poskladajte ho z cvikov v knižnici alebo ho importujte z tabuľky.',
   },

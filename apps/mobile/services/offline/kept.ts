@@ -45,3 +45,11 @@ export function kept<Value>(name: string, initial: Value): Kept<Value> {
     clear: () => update(() => initial),
   };
 }
+
+/** What follows `prefix` in the name of each value that is kept now. */
+export function keptUnder(prefix: string): string[] {
+  const start = `kept/${prefix}`;
+  return shelf()
+    .storage.names(start)
+    .map((key) => key.slice(start.length));
+}

@@ -4,16 +4,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/data/paged-list';
 import { CoachPlanCard } from '@/components/planning/coach-plan-card';
+import { DraftBanner } from '@/components/planning/draft-banner';
 import { NewPlanForm } from '@/components/planning/new-plan-form';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
+import { useUnlistedDrafts } from '@/hooks/planning/use-unlisted-drafts';
 import { useResource } from '@/hooks/use-resource';
 
 export default function CoachPlansRoute() {
   const { t } = useTranslation(['planning', 'imports']);
   const plans = useResource(plansApi.coachList);
+  const unlisted = useUnlistedDrafts(plans.data?.items);
   const [creating, setCreating] = useState(false);
   return (
     <Screen
@@ -34,6 +37,7 @@ export default function CoachPlansRoute() {
     >
       <PagedList
         list={plans}
+        header={unlisted.length > 0 && unlisted.map((draft) => <DraftBanner key={draft.id} draft={draft} />)}
         row={(plan) => <CoachPlanCard plan={plan} />}
         empty={<Notice icon="calendar-outline" title={t('list.empty')} text={t('list.emptyText')} />}
       />

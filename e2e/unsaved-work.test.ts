@@ -1,0 +1,55 @@
+import { contentApi } from '@coaching/core/content/contract';
+import { inputOf } from '@coaching/core/content/item';
+import { makeArticle } from '../apps/server/src/features/content/testing/builders';
+import { expect, openAs, test } from './testing/fixtures';
+import { button, expectSoundScreen, field, text } from './testing/screen';
+
+const EDITORS = [
+  { name: 'an exercise', role: 'coach', path: '/coach/exercises/new', label: 'Postup' },
+  { name: 'an article', role: 'coach', path: '/coach/content/new', label: 'Text' },
+  { name: 'a meal plan', role: 'coach', path: '/coach/meal-plans/new', label: '1. jedlo' },
+  { name: 'a legal article', role: 'lawyer', path: '/lawyer/articles/new', label: 'Text článku' },
+] as const;
+
+for (const { name, role, path, label } of EDITORS)
+  test(`the unsaved text of ${name} survives a reload, until it is thrown away`, async ({ page, server }) => {
+    await openAs(page, server, await server[role](), path);
+    await field(page, label).fill('Rozpísané');
+    await page.reload();
+    await expect(field(page, label)).toHaveValue('Rozpísané');
+    await expect(text(page, 'Obnovili sme zmeny')).toBeVisible();
+
+    await button(page, 'Späť').click();
+    await button(page, 'Zahodiť').click();
+    await expect(field(page, label)).toBeHidden();
+    await page.goto(server.url + path);
+    await expect(field(page, label)).toHaveValue('');
+  });
+
+test('what was saved does not come back in the next new item', async ({ page, server }) => {
+  await openAs(page, server, await server.coach(), '/coach/content');
+  await button(page, 'Pridať obsah').click();
+  await field(page, 'Názov').fill('Prvý článok');
+  await button(page, 'Uložiť koncept').click();
+  await button(page, 'Pridať obsah').click();
+  await expect(field(page, 'Názov')).toHaveValue('');
+});
+
+test("restored edits leave a colleague's other fields alone, and warn where both changed one", async ({
+  page,
+  server,
+}) => {
+  const coach = await server.coach();
+  const article = await makeArticle(coach);
+  await openAs(page, server, coach, `/coach/content/${article.id}`);
+  await field(page, 'Text').fill('Moja verzia');
+  await coach.call(contentApi.update, {
+    params: article,
+    body: { ...inputOf(article), title: 'Cudzí názov', body: 'Cudzí text', revision: 1 },
+  });
+  await page.reload();
+  await expect(field(page, 'Názov')).toHaveValue('Cudzí názov');
+  await expect(field(page, 'Text')).toHaveValue('Moja verzia');
+  await expect(text(page, 'úpravy uložil niekto iný')).toBeVisible();
+  await expectSoundScreen(page, 'overtaken-edits');
+});
