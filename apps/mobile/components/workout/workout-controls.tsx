@@ -1,4 +1,5 @@
 import { afterCountdown, cardOf, withLongerCountdown } from '@coaching/core/training/session';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import type { GuidedWorkout } from '@/hooks/training/use-guided-workout';
@@ -9,10 +10,12 @@ import { SetLogger } from './set-logger';
 export function WorkoutControls({ workout, onFinish }: { workout: GuidedWorkout; onFinish: () => void }) {
   const { t } = useTranslation('workout');
   const { session, sets, entry, card, step, upcoming, update } = workout;
+  // The logged set is drawn first, and the timer that it starts a frame later.
+  const isTimerDue = useDeferredValue(session.countdown !== null);
   const upcomingTitle = (upcoming && cardOf(session, upcoming.entry, sets)?.title) ?? '';
   return (
     <>
-      {session.countdown && (
+      {isTimerDue && session.countdown && (
         <CountdownBar
           countdown={session.countdown}
           nextTitle={step || !upcoming ? card.title : upcomingTitle}
