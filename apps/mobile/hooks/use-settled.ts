@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 
 const PAUSE = 200;
 
-/** The text once the typing has paused, so that a search asks once for a word. An emptied field counts at once. */
-export function useSettled(text: string): string {
-  const [settled, setSettled] = useState(text);
+/** What was typed once the typing has paused, so that costly work is done once for a word. An emptied field counts at once. */
+export function useSettled<Typed>(typed: Typed): Typed {
+  const [settled, setSettled] = useState(typed);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), text ? PAUSE : 0);
+    const timer = setTimeout(() => setSettled(typed), typed ? PAUSE : 0);
     return () => clearTimeout(timer);
-  }, [text]);
-  return text && settled;
+  }, [typed]);
+  return typed && settled;
 }

@@ -58,5 +58,5 @@ test('what was delivered while the calculator was closed is there when it opens 
   server.reachable = false;
   render(<CalculatorPane />);
   expect(await screen.findByText('1 770')).toBeTruthy();
-  expect(screen.getByRole('button', { name: 'Uložené v histórii' })).toBeTruthy();
+  expect(await screen.findByRole('button', { name: 'Uložené v histórii' })).toBeTruthy();
 });
