@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { contentApi } from '@coaching/core/content/contract';
 import { makeExercise } from '../apps/server/src/features/content/testing/builders';
 import { expect, openAs, test } from './testing/fixtures';
-import { button, expectSoundScreen, goOffline, text } from './testing/screen';
+import { button, expectSoundScreen, field, goOffline, text } from './testing/screen';
 import { expectPlaying } from './testing/video';
 
 const row = (page: Page, title: string) => button(page, new RegExp(`^${title}`));
@@ -78,4 +78,20 @@ test('a favourite that is marked offline reaches the server and the filter', asy
   await button(page, 'Späť').click();
   await page.getByRole('checkbox', { name: 'Obľúbené' }).click();
   await expect(row(page, '(Drep|Zhyb)')).toHaveText([/Drep/]);
+});
+
+test('offline, a search finds what the phone has, and says so when that is nothing', async ({
+  page,
+  server,
+}) => {
+  const coach = await server.coach();
+  for (const title of ['Mŕtvy ťah', 'Drep']) await makeExercise(coach, { title });
+  await openAs(page, server, await server.member(), '/fitness?section=exercises');
+  await expect(text(page, 'Drep')).toBeVisible();
+  await goOffline(page);
+  await field(page, 'Hľadať cvik').fill('TAH mrt');
+  await expect(text(page, 'Drep')).toBeHidden();
+  await expect(text(page, 'Mŕtvy ťah')).toBeVisible();
+  await field(page, 'Hľadať cvik').fill('zhyb');
+  await expect(button(page, 'Skúsiť znova')).toBeVisible();
 });

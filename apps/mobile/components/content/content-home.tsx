@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/data/paged-list';
+import { RefusedBanner } from '@/components/data/refused-banner';
 import { ExpiryBanner } from '@/components/membership/expiry-banner';
 import { Banner } from '@/components/ui/banner';
 import { Notice } from '@/components/ui/notice';
@@ -28,6 +29,7 @@ export function ContentHome({ children }: { children?: ReactNode }) {
           <SearchField label={t('search')} value={q} onChangeText={setQ} maxLength={120} />
           {!searching && (
             <>
+              <RefusedBanner />
               <ExpiryBanner />
               {children}
               <Banner text={t('common:disclaimer')} />

@@ -11,7 +11,9 @@ const REFRESHES = [contentApi.detail, contentApi.list];
 
 export function FavouriteButton({ exercise: { id, favourite: stored } }: { exercise: ContentItem }) {
   const { t } = useTranslation('exercises');
-  const waiting = usePending(contentApi.setFavourite).filter(({ input }) => input.params.id === id);
+  const waiting = usePending(contentApi.setFavourite).filter(
+    ({ input, refusal }) => input.params.id === id && !refusal,
+  );
   const favourite = waiting.at(-1)?.input.body.favourite ?? stored;
 
   function toggle(): void {

@@ -2,20 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/ui/menu-row';
 import { useAction } from '@/hooks/use-action';
 import { confirm } from '@/services/confirm';
-import { outbox } from '@/services/offline/outbox';
 import { signOut } from '@/services/session/session';
+import { unsavedWork } from '@/services/session/unsaved-work';
 
 export function SignOutRow() {
   const { t } = useTranslation('profile');
   const { run } = useAction(async () => {
-    const losesWork = outbox.entries().some((entry) => !entry.outlivesSignOut);
+    const losses = unsavedWork();
     const warning = {
-      title: t('unsent.title'),
-      text: t('unsent.text'),
+      title: t('unsaved.title'),
+      text: losses.map((kind) => t(`unsaved.${kind}`)).join(' '),
       confirmLabel: t('signOut'),
       danger: true,
     };
-    if (!losesWork || (await confirm(warning))) await signOut();
+    if (losses.length === 0 || (await confirm(warning))) await signOut();
   });
   return <MenuRow icon="log-out-outline" label={t('signOut')} onPress={() => void run()} />;
 }

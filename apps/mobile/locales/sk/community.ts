@@ -35,10 +35,10 @@ export const community = {
     text: 'Navzájom neuvidíte svoje správy a nebudete si môcť písať. Blokovanie zrušíte v Profile.',
   },
   blockDone: 'Používateľ je zablokovaný',
-  blocked: 'Blokovaní používatelia',
+  blocked: 'Zablokovaní používatelia',
   noBlocked: {
     title: 'Nikoho neblokujete',
-    text: 'Zablokovať môžete niekoho podržaním jeho správy alebo v jeho profile.',
+    text: 'Používateľa zablokujete podržaním jeho správy alebo v jeho profile.',
   },
   admin: {
     add: 'Nová miestnosť',

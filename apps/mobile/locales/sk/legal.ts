@@ -21,19 +21,19 @@ export const legal = {
   ask: {
     title: 'Opýtať sa právnika',
     privacy:
-      'Vaše meno nikto neuvidí, ani právnik. Otázku aj prílohy si však môžu otvoriť všetci členovia a mená napísané v nich ostanú viditeľné.',
+      'Vaše meno nikto neuvidí, ani právnik. Otázku aj prílohy si však môžu otvoriť všetci členovia a mená napísané v nich zostanú viditeľné.',
     subject: 'Nadpis',
     body: 'Opis situácie',
     filesHint: 'Najviac 5 súborov PDF, JPEG alebo PNG, každý do 10 MB.',
     filesIncomplete:
-      'Počkajte, kým sa prílohy nahrajú. Tie, ktoré zlyhali, skúste znova alebo ich odstráňte.',
+      'Počkajte, kým sa prílohy nahrajú. Tie, ktoré sa nenahrali, skúste nahrať znova alebo ich odstráňte.',
   },
   workspace: {
     title: 'Pracovisko právnika',
     answer: 'Vaša odpoveď',
     send: 'Odoslať odpoveď',
     close: 'Uzavrieť otázku',
-    closeText: 'Otázka ostane čitateľná, ale už sa na ňu nebude dať odpovedať.',
+    closeText: 'Otázka zostane čitateľná, ale už sa na ňu nebude dať odpovedať.',
     newArticle: 'Nový článok',
     articleText: 'Text článku',
     articleStatus: 'Stav',

@@ -2,7 +2,7 @@ export const meals = {
   title: 'Jedálničky',
   one: 'Jedálniček',
   emptyTitle: 'Zatiaľ žiadne jedálničky',
-  emptyText: 'Keď tréner pridá prvý, nájdete ho tu.',
+  emptyText: 'Keď trénerka pridá prvý, nájdete ho tu.',
   summary: '{{kcal}} denne · {{days}}',
   macros: 'Bielkoviny {{proteinG}} · sacharidy {{carbsG}} · tuky {{fatG}}',
   average: 'Priemer na deň',

@@ -58,7 +58,7 @@ export const membership = {
     benefits: {
       training: 'Videá cvikov a tréningové plány',
       meals: 'Jedálničky a osobný rozvoj',
-      advice: 'Odpovede trénera a právnika',
+      advice: 'Odpovede trénerky a právnika',
       community: 'Komunita členov',
     },
     choose: 'Plán členstva',
@@ -104,7 +104,7 @@ export const membership = {
     noSources: 'Nemá a nikdy nemal členstvo.',
     awaitsProof: 'Čaká na overenie e-mailu',
     rolesTitle: 'Roly',
-    roles: { coach: 'Tréner', lawyer: 'Právnik', admin: 'Správca' },
+    roles: { coach: 'Trénerka', lawyer: 'Právnik', admin: 'Správca' },
     giveRole: 'Prideliť rolu {{role}}?',
     takeRole: 'Odobrať rolu {{role}}?',
     give: 'Prideliť',

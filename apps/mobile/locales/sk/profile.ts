@@ -37,7 +37,7 @@ export const profile = {
     unpaid: 'Máte nevyplatené provízie vo výške {{amount}}. Vymazaním účtu o ne prídete.',
     goesTitle: 'Čo vymažeme',
     goes: 'Profil a fotku, správy a obrázky v nich, tréningy, výsledky kalkulačky, otázky trénerke a partnerské údaje.',
-    staysTitle: 'Čo ostane',
+    staysTitle: 'Čo zostane',
     stays:
       'Právne otázky, už bez spojenia s vami, a sumy výplat. Zaplatený čas vám vrátime, ak sa znova zaregistrujete a overíte ten istý e-mail.',
     sure: 'Naozaj vymazať účet?',
@@ -46,8 +46,10 @@ export const profile = {
     done: 'Účet je vymazaný',
   },
   signOut: 'Odhlásiť sa',
-  unsent: {
-    title: 'Niečo ešte čaká na odoslanie',
-    text: 'Ak sa odhlásite teraz, neodoslané záznamy sa z tohto zariadenia vymažú.',
+  unsaved: {
+    title: 'Naozaj sa odhlásiť?',
+    unsent: 'Niečo ešte čaká na odoslanie a odhlásením sa to vymaže.',
+    workout: 'Máte nedokončený tréning. Zostanú z neho len série, ktoré sa už odoslali.',
+    drafts: 'Prídete o rozpísané texty a neuložené úpravy.',
   },
 } as const;

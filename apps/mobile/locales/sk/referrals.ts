@@ -40,7 +40,7 @@ export const referrals = {
     approve: 'Schváliť',
     reject: 'Odmietnuť',
     rejectTitle: 'Odmietnuť partnera?',
-    rejectText: 'Jeho odkaz prestane platiť. Získané provízie mu ostanú.',
+    rejectText: 'Jeho odkaz prestane platiť. Získané provízie mu zostanú.',
     record: 'Zapísať výplatu',
     transfer: 'Pošlite v banke {{amount}} na účet {{iban}} a potom zapíšte referenciu prevodu.',
     reference: 'Referencia prevodu',

@@ -10,14 +10,23 @@ export interface Kept<Value> {
   clear(): Promise<void>;
 }
 
+const PREFIX = 'kept/';
+
 const shelf = perAccount((storage) => ({
   storage,
   slots: new Map<string, { value: Cell<unknown>; lastChange: Promise<unknown> }>(),
 }));
 
+/** The names that hold something other than their initial value. */
+export function keptNames(prefix: string): string[] {
+  return shelf()
+    .storage.names(PREFIX + prefix)
+    .map((key) => key.slice(PREFIX.length));
+}
+
 /** Two calls with one name give the same value, so a name may be made on the fly: `draft/${id}`. */
 export function kept<Value>(name: string, initial: Value): Kept<Value> {
-  const key = `kept/${name}`;
+  const key = PREFIX + name;
 
   function slot(): { value: Cell<Value>; lastChange: Promise<unknown> } {
     const { storage, slots } = shelf();

@@ -8,6 +8,8 @@ export interface OutboxOptions {
   refreshes?: Pick<Endpoint, 'path'>[];
   /** For what was paid for: signing out does not discard it. */
   outlivesSignOut?: boolean;
+  /** For bookkeeping that the user never asked for: she is not told when it is refused or discarded. */
+  quiet?: boolean;
 }
 
 /** A request that waits on the device. It may be sent twice, so its endpoint must be safe to repeat. */
@@ -20,4 +22,11 @@ export interface OutboxEntry<E extends Endpoint = Endpoint> extends Required<Out
   input: InputOf<E>;
   /** Set when the server said no. The entry then waits for `retry` or `discard`. */
   refusal?: { code: RefusalCode; message: string };
+}
+
+export function isEntryOf<E extends Endpoint>(
+  entry: Pick<OutboxEntry, 'method' | 'path'>,
+  { method, path }: E,
+): entry is OutboxEntry<E> {
+  return entry.method === method && entry.path === path;
 }

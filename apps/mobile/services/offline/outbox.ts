@@ -45,6 +45,7 @@ const box = perAccount((storage) => {
       await drop([entry.id]);
     } catch (error) {
       if (!(error instanceof Refusal) || error.isTemporary || error.code === 'unauthorized') throw error;
+      if (entry.quiet) return drop([entry.id]);
       const refusal = { code: error.code, message: error.message };
       if (entries.peek().includes(entry)) await put({ ...entry, refusal });
     }
@@ -98,6 +99,7 @@ export const outbox = {
       lane: options.lane ?? declared.path.split('/')[1] ?? '',
       refreshes: (options.refreshes ?? []).map(({ path }) => ({ path })),
       outlivesSignOut: options.outlivesSignOut ?? false,
+      quiet: options.quiet ?? false,
     };
     await put(entry as OutboxEntry);
     const isOutdated = (other: OutboxEntry): boolean => other.url === url && other.order < entry.order;

@@ -114,6 +114,16 @@ function createResource<Data>(
 
 const cache = perAccount((storage) => ({ storage, byUrl: new Map<string, CachedResource<unknown>>() }));
 
+/** Every answer of a list's endpoint that is on the device, whatever its query, in order of arrival. */
+export function copiesOf<E extends Endpoint>(declared: E): OutputOf<E>[] {
+  const { storage } = cache();
+  const address = CACHE + requestOf(declared as Endpoint, {}).url;
+  return storage
+    .names(address)
+    .filter((name) => name.split('?')[0] === address)
+    .flatMap((name) => storage.read<OutputOf<E>>(name) ?? []) as OutputOf<E>[];
+}
+
 export function resourceOf<E extends Endpoint>(
   declared: E,
   ...[input]: InputArgs<E>

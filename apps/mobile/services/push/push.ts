@@ -16,7 +16,8 @@ export const push: PushService = {
       const { id } = notification;
       if (taken.has(id)) return;
       taken.add(id);
-      if (await handler(notification)) await outbox.add(notificationsApi.markShown, { params: { id } });
+      if (await handler(notification))
+        await outbox.add(notificationsApi.markShown, { params: { id } }, { quiet: true });
       else taken.delete(id);
     }
     // Whatever fails here is still on the server for the next round.

@@ -13,6 +13,7 @@ import {
 } from '../offline/account-storage';
 import { outbox } from '../offline/outbox';
 import { refreshShown } from '../offline/shown';
+import { forgetFiles } from '../uploads/forget-files';
 import { loadScreens } from './screens';
 import { vault } from './vault';
 
@@ -87,7 +88,7 @@ async function leave(unwanted: (storage: AccountStorage) => string[]): Promise<v
   const storage = accountStorage.peek();
   const names = unwanted(storage);
   enter(undefined, undefined, null);
-  await Promise.all([vault.clear(), storage.remove(names)]);
+  await Promise.all([vault.clear(), storage.remove(names), forgetFiles()]);
 }
 
 /** Clears the account from the device, but for a receipt that the server has not stored yet. */

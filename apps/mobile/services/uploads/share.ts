@@ -4,10 +4,10 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { i18n } from '@/locales/i18n';
 
-const FOLDER = 'shared';
+export const SHARED_FOLDER = 'shared';
 
 function freshFile(name: string): File {
-  const file = new File(Paths.cache, FOLDER, safeFileName(name));
+  const file = new File(Paths.cache, SHARED_FOLDER, safeFileName(name));
   file.create({ intermediates: true, overwrite: true });
   return file;
 }

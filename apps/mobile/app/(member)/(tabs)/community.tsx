@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConversationList } from '@/components/community/conversation-list';
 import { RoomList } from '@/components/community/room-list';
+import { RefusedBanner } from '@/components/data/refused-banner';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { useUnreadConversations } from '@/hooks/community/use-unread-conversations';
@@ -16,6 +17,7 @@ export default function CommunityRoute() {
   ];
   return (
     <Screen title={t('common:tabs.community')} scroll={false}>
+      <RefusedBanner />
       <Segments options={parts} value={part} onChange={setPart} />
       {part === 'rooms' ? <RoomList /> : <ConversationList />}
     </Screen>

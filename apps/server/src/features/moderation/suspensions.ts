@@ -19,7 +19,7 @@ export async function setSuspended({ db }: Deps, userId: string, suspended: bool
 export async function suspend(deps: Deps, userId: string): Promise<void> {
   const { roles } = await requireUser(deps, userId);
   if (isAdmitted({ roles, membership: null }, 'coach', deps.now())) {
-    throw new Refusal('forbidden', 'Účet trénera ani správcu sa nedá pozastaviť. Najprv mu odoberte rolu.');
+    throw new Refusal('forbidden', 'Účet trénerky ani správcu sa nedá pozastaviť. Najprv mu odoberte rolu.');
   }
   await setSuspended(deps, userId, true);
 }
@@ -28,7 +28,11 @@ const selectSuspended = paged({
   order: 'asc',
   by: [users.displayName, users.id],
   select: (db, _params, after) =>
-    db.select(PERSON).from(users).where(and(sql`${users.suspended}`, after)).$dynamic(),
+    db
+      .select(PERSON)
+      .from(users)
+      .where(and(sql`${users.suspended}`, after))
+      .$dynamic(),
   key: (row) => [row.displayName, row.id],
 });
 

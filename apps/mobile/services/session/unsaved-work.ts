@@ -1,0 +1,24 @@
+import { slotKey } from '@coaching/core/training/log';
+import { keptNames } from '../offline/kept';
+import { outbox } from '../offline/outbox';
+import { logStore } from '../training/logbook';
+import { isUnderWay, openWorkout } from '../training/open-workout';
+
+export type UnsavedWork = 'unsent' | 'workout' | 'drafts';
+
+const DRAFTS = ['draft/', 'chat-draft/', 'plan-draft/'];
+
+function isTraining(): boolean {
+  const session = openWorkout().peek();
+  if (!session || !isUnderWay(session)) return false;
+  return (logStore().book.peek().logOf(slotKey(session.place))?.status ?? 'open') === 'open';
+}
+
+/** What only this device has, and signing out would erase. */
+export function unsavedWork(): UnsavedWork[] {
+  const found: UnsavedWork[] = [];
+  if (outbox.entries().some((entry) => !entry.outlivesSignOut && !entry.quiet)) found.push('unsent');
+  if (isTraining()) found.push('workout');
+  if (DRAFTS.some((prefix) => keptNames(prefix).length > 0)) found.push('drafts');
+  return found;
+}
