@@ -10,7 +10,7 @@ import { runCommand } from '../apps/server/src/testing/process';
 import { expect } from './testing/fixtures';
 import { test } from './testing/installation';
 import { addExercises, newPlan } from './testing/plan-builder';
-import { button, field, signIn, tab, text } from './testing/screen';
+import { button, field, pickFiles, signIn, tab, text } from './testing/screen';
 import { pickSheet } from './testing/sheets';
 import { logSets } from './testing/training';
 import { expectPlaying } from './testing/video';
@@ -21,11 +21,10 @@ async function uploadClips(page: Page, names: string[], publishLabel?: string) {
   await button(page, 'Správa').click();
   await button(page, 'Nahrať videá').click();
   const buffer = await sampleClip();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Vybrať videá').click(),
-  ]);
-  await chooser.setFiles(names.map((name) => ({ name, mimeType: 'video/mp4', buffer })));
+  await pickFiles(
+    button(page, 'Vybrať videá'),
+    names.map((name) => ({ name, mimeType: 'video/mp4', buffer })),
+  );
   await expect(page.getByText('Koncept · Pripravené')).toHaveCount(names.length);
   if (publishLabel) await button(page, publishLabel).click();
   await button(page, 'Späť').click();

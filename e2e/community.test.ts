@@ -8,7 +8,7 @@ import {
 } from '../apps/server/src/features/community/testing/chat';
 import { plainPicture } from '../apps/server/src/features/uploads/testing/files';
 import { expect, openAs, test } from './testing/fixtures';
-import { button, expectSoundScreen, field, goOffline, tab, text } from './testing/screen';
+import { button, expectSoundScreen, field, goOffline, inSheet, pickFiles, tab, text } from './testing/screen';
 
 async function send(page: Page, words: string) {
   await field(page, 'Správa').fill(words);
@@ -17,8 +17,6 @@ async function send(page: Page, words: string) {
 }
 
 const longPress = (page: Page, words: string) => text(page, words).click({ delay: 900 });
-const inSheet = (page: Page, name: string) =>
-  page.getByRole('dialog').getByRole('button', { name, exact: true });
 
 test('9. Blocking hides messages', async ({ page, server, newPhone }) => {
   const [anna, boris] = [
@@ -115,10 +113,8 @@ test('unread counts follow new messages and reading, and a room takes an image',
   await expectSoundScreen(page, 'rooms');
 
   await button(page, /^Privítanie/).click();
-  const picking = page.waitForEvent('filechooser');
-  await button(page, 'Priložiť obrázok').click();
   const buffer = await plainPicture(800, 600).negate().png().toBuffer();
-  await (await picking).setFiles({ name: 'obed.png', mimeType: 'image/png', buffer });
+  await pickFiles(button(page, 'Priložiť obrázok'), { name: 'obed.png', mimeType: 'image/png', buffer });
   await field(page, 'Správa').fill('Môj dnešný obed.\nRecept pošlem večer.');
   await expect(button(page, 'Odoslať')).toBeEnabled();
   await expectSoundScreen(page, 'room-composing');

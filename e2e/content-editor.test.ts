@@ -1,23 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import { contentApi } from '@coaching/core/content/contract';
 import { inputOf } from '@coaching/core/content/item';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { makeArticle, makeExercise } from '../apps/server/src/features/content/testing/builders';
 import { SAMPLE_CLIP_PATH, tinyPdf } from '../apps/server/src/features/uploads/testing/files';
 import { readyVideo } from '../apps/server/src/features/uploads/testing/uploads';
 import { expect, openAs, test } from './testing/fixtures';
-import { button, expectSoundScreen, field, text } from './testing/screen';
+import { button, expectSoundScreen, field, inSheet, pickFiles, text } from './testing/screen';
 import { expectPlaying } from './testing/video';
 
 const option = (page: Page, role: 'radio' | 'checkbox' | 'tab', name: string) =>
   page.getByRole(role, { name, exact: true });
-const inSheet = (page: Page, name: string) =>
-  page.getByRole('dialog').getByRole('button', { name, exact: true });
-
-async function pick(opener: Locator, file) {
-  const [chooser] = await Promise.all([opener.page().waitForEvent('filechooser'), opener.click()]);
-  await chooser.setFiles(file);
-}
 
 async function onlyItem(coach, q: string) {
   const { items } = await coach.call(contentApi.managed, { query: { q } });
@@ -38,7 +31,7 @@ test('the coach publishes an exercise with all its parts, and a member plays it'
   await expect(text(page, 'Zadajte názov.')).toBeVisible();
 
   await field(page, 'Názov').fill('Doska na lakťoch');
-  await pick(button(page, 'Vybrať video'), SAMPLE_CLIP_PATH);
+  await pickFiles(button(page, 'Vybrať video'), SAMPLE_CLIP_PATH);
   await expect(button(page, 'Odstrániť video')).toBeVisible();
   await expectSoundScreen(page, 'exercise-editor');
   await option(page, 'checkbox', 'Stred tela').click();
@@ -81,7 +74,7 @@ test('the coach replaces a video, retires the exercise and brings it back', asyn
   await openAs(page, server, coach, '/coach/exercises');
   await button(page, /^Drep/).click();
   const uploaded = page.waitForResponse(/uploads/);
-  await pick(button(page, 'Nahradiť video'), SAMPLE_CLIP_PATH);
+  await pickFiles(button(page, 'Nahradiť video'), SAMPLE_CLIP_PATH);
   const { id: videoId } = await (await uploaded).json();
   await button(page, 'Uložiť').click();
   await button(page, /^Drep/).click();
@@ -103,7 +96,11 @@ test('a draft with a file is published, downloaded and removed', async ({ page, 
   await field(page, 'Názov').fill('Pracovný zošit');
   await option(page, 'radio', 'Tréningové materiály').click();
   await field(page, 'Text').fill('# Úvod\nVytlačte si ho.');
-  await pick(button(page, 'Pridať súbor'), { name: 'Zošit č. 1.pdf', mimeType: 'application/pdf', buffer });
+  await pickFiles(button(page, 'Pridať súbor'), {
+    name: 'Zošit č. 1.pdf',
+    mimeType: 'application/pdf',
+    buffer,
+  });
   await expect(text(page, /Nahraté/)).toBeVisible();
   await expectSoundScreen(page, 'article-editor');
   await button(page, 'Uložiť koncept').click();

@@ -4,7 +4,7 @@ import { asGiven } from '@coaching/core/training/log';
 import { aLog, aSet } from '@coaching/core/training/testing/samples';
 import { editPlan } from '../apps/server/src/features/plans/testing/builders';
 import { expect, openAs, test } from './testing/fixtures';
-import { button, expectSoundScreen, field, tab, text } from './testing/screen';
+import { button, expectSoundScreen, field, inSheet, tab, text } from './testing/screen';
 import { finishEarly, logSets, startTraining } from './testing/training';
 
 async function memberWith(server, ...logs) {
@@ -67,7 +67,7 @@ test('a past workout is corrected, exported and deleted, also after the membersh
 
   await button(page, /^Nohy/).click();
   await button(page, 'Odstrániť tréning').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Odstrániť tréning' }).click();
+  await inSheet(page, 'Odstrániť tréning').click();
   await expect(text(page, 'Zatiaľ nemáte žiadny tréning')).toBeVisible();
   await expectSoundScreen(page, 'history-empty');
   await expect.poll(async () => (await member.call(trainingApi.logs)).items).toEqual([]);

@@ -36,7 +36,7 @@ test('a coach imports a workbook, matches a name, and exports the plan again', a
   ];
   await pickSheet(page, await workbook({ Plán: rows }));
   await expect(text(page, 'Vynechané stĺpce: Video.')).toBeVisible();
-  await expect(text(page, '3 × 8-12')).toBeVisible();
+  await expect(page.getByText('3 × 8-12', { exact: true })).toBeVisible();
   await expectSoundScreen(page, 'import-plan-preview');
 
   await button(page, 'Skontrolovať').click();

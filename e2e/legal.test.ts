@@ -1,17 +1,15 @@
 import { legalApi } from '@coaching/core/legal/contract';
 import { notificationsApi } from '@coaching/core/notifications/contract';
+import { MB } from '@coaching/core/uploads/purposes';
 import { pdfOfSize, pngOfSize, tinyPdf } from '../apps/server/src/features/uploads/testing/files';
 import { upload } from '../apps/server/src/features/uploads/testing/uploads';
 import { expect, openAs, test } from './testing/fixtures';
-import { button, expectSoundScreen, field, goOffline, text } from './testing/screen';
+import { button, expectSoundScreen, field, goOffline, pickFiles, text } from './testing/screen';
 
-const MB = 1024 * 1024;
 const QUESTION = { title: 'Výpoveď z nájmu', body: 'Aká je výpovedná lehota?' };
 
 async function attach(page, name, mimeType, bytes) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Pridať súbor').click();
-  await (await choosing).setFiles({ name, mimeType, buffer: Buffer.from(await bytes) });
+  await pickFiles(button(page, 'Pridať súbor'), { name, mimeType, buffer: Buffer.from(await bytes) });
 }
 
 async function writeQuestion(page) {

@@ -10,6 +10,7 @@ test('an admin finds a lapsed member, grants days, ends the grant and gives a ro
   const member = await server.lapsed({ displayName: 'Žofia Krátka', email: 'zofia@example.com' });
   await openAs(page, server, await server.admin(), '/coach/members');
   await expect(text(page, 'Žofia Krátka')).toBeVisible();
+  await expect(text(page, 'nájdete podľa celého e-mailu')).toBeVisible();
   await expectSoundScreen(page, 'members');
   await page.getByRole('searchbox').fill('kratka');
   await expect(text(page, 'Skúšobný účet')).toBeHidden();

@@ -1,6 +1,6 @@
 import { makePlan } from '../apps/server/src/features/plans/testing/builders';
 import { expect, openAs, test } from './testing/fixtures';
-import { button, expectSoundScreen, tab, text } from './testing/screen';
+import { button, expectSoundScreen, inSheet, tab, text } from './testing/screen';
 import { startTraining } from './testing/training';
 
 const tick = (page, title: string) => page.getByRole('checkbox', { name: `Odcvičené: ${title}` });
@@ -50,7 +50,7 @@ test('switching plans asks first, and the old plan keeps its progress', async ({
   await expect(tick(page, 'Nohy')).toBeChecked();
   await page.goto(`${server.url}/plans/${other.id}`);
   await button(page, 'Prejsť na tento plán').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Prejsť na tento plán' }).click();
+  await inSheet(page, 'Prejsť na tento plán').click();
   await expect(button(page, 'Cvičiť: Stred')).toBeVisible();
   await page.goto(server.url);
   await expect(button(page, /Ďalší tréning.*Iný plán/)).toBeVisible();

@@ -1,7 +1,7 @@
 import { accountApi } from '@coaching/core/account/contract';
 import { tinyPng } from '../apps/server/src/features/uploads/testing/files';
 import { expect, openAs, test } from './testing/fixtures';
-import { button, expectSoundScreen, field, text } from './testing/screen';
+import { button, expectSoundScreen, field, pickFiles, text } from './testing/screen';
 
 test('a member changes her name, bio and photo, and is asked before losing typed text', async ({
   page,
@@ -16,9 +16,11 @@ test('a member changes her name, bio and photo, and is asked before losing typed
   await expect(text(page, 'Zahodiť zmeny?')).toBeVisible();
   await button(page, 'Zrušiť').click();
 
-  const choosing = page.waitForEvent('filechooser');
-  await text(page, 'Vybrať fotku').click();
-  await (await choosing).setFiles({ name: 'ja.png', mimeType: 'image/png', buffer: await tinyPng() });
+  await pickFiles(text(page, 'Vybrať fotku'), {
+    name: 'ja.png',
+    mimeType: 'image/png',
+    buffer: await tinyPng(),
+  });
   await expect(page.locator('img[src*="/v1/files/"]').first()).toBeVisible();
   await expectSoundScreen(page, 'edit-profile');
   await button(page, 'Uložiť').click();

@@ -1,7 +1,7 @@
 import { DAY } from '@coaching/core/time/calendar';
 import { makePartner } from '../apps/server/src/features/referrals/testing/builders';
 import { expect, openAs, test } from './testing/fixtures';
-import { button, expectSoundScreen, field, tab, text } from './testing/screen';
+import { button, expectSoundScreen, field, inSheet, tab, text } from './testing/screen';
 
 test('11. Referral form scrolls to the error', async ({ page, server }) => {
   // As little room as an open keyboard leaves.
@@ -54,7 +54,7 @@ test('12. Partner dashboard updates', async ({ page, server, newPhone }) => {
   await tab(admin, 'Vyplatiť').click();
   await button(admin, 'Zapísať výplatu').click();
   await field(admin, 'Referencia prevodu').fill('VS 2027001');
-  await admin.getByRole('dialog').getByRole('button', { name: 'Zapísať výplatu' }).click();
+  await inSheet(admin, 'Zapísať výplatu').click();
   await expect(text(admin, 'Nikto tu nie je')).toBeVisible();
 
   await tab(page, 'Výplaty').click();

@@ -6,7 +6,7 @@ import { filesOnDisk, readyVideo, upload } from '../apps/server/src/features/upl
 import { film, HEVC } from '../apps/server/src/features/uploads/testing/videos';
 import { hasFfmpeg } from '../apps/server/src/features/uploads/video/ffmpeg';
 import { expect, openAs, test } from './testing/fixtures';
-import { button, expectSoundScreen, goOffline, text } from './testing/screen';
+import { button, expectSoundScreen, goOffline, pickFiles, text } from './testing/screen';
 
 const UPLOADS = '**/v1/uploads?*';
 const clip = async (name: string, buffer?: Buffer) => ({
@@ -15,11 +15,6 @@ const clip = async (name: string, buffer?: Buffer) => ({
   buffer: buffer ?? (await sampleClip()),
 });
 const row = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-
-async function choose(page: Page, label: string, files) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
-  await chooser.setFiles(files);
-}
 
 test('clips become draft exercises named after their files, and are published together', async ({
   page,
@@ -34,7 +29,7 @@ test('clips become draft exercises named after their files, and are published to
   await expectSoundScreen(page, 'clips-empty');
 
   const cutOff = await clip('výpad.mp4', (await sampleClip()).subarray(0, 9000));
-  await choose(page, 'Vybrať videá', [
+  await pickFiles(button(page, 'Vybrať videá'), [
     await clip('01_bulharský_drep.mp4'),
     cutOff,
     await clip('mrtvy-tah.MP4'),
@@ -58,7 +53,7 @@ test('an upload can be cancelled, and a failed one is marked and retried', async
   await openAs(page, server, coach, '/coach/videos');
   const held: Route[] = [];
   await page.route(UPLOADS, (route) => void held.push(route));
-  await choose(page, 'Vybrať videá', [
+  await pickFiles(button(page, 'Vybrať videá'), [
     await clip('drep.mp4'),
     await clip('kľuk.mp4'),
     await clip('zhyb.mp4'),
@@ -83,7 +78,7 @@ test('a clip picked offline is sent when the connection returns', async ({ page,
   await openAs(page, server, await server.coach(), '/coach/videos');
   await expect(button(page, 'Vybrať videá')).toBeVisible();
   const goOnline = await goOffline(page);
-  await choose(page, 'Vybrať videá', await clip('drep.mp4'));
+  await pickFiles(button(page, 'Vybrať videá'), await clip('drep.mp4'));
   await expect(row(page, 'drep.mp4')).toContainText('Nenahralo sa');
   await goOnline();
   await expect(row(page, 'Drep')).toContainText('Pripravené');
@@ -116,8 +111,12 @@ test('without ffmpeg the coach picks the poster herself', async ({ page, server 
   await openAs(page, server, await server.coach(), '/coach/videos');
   process.env.PATH = server.deps.settings.DATA_DIR;
   try {
-    await choose(page, 'Vybrať videá', await clip('drep.mp4'));
-    await choose(page, 'Vybrať náhľad', { name: 'drep.png', mimeType: 'image/png', buffer: await tinyPng() });
+    await pickFiles(button(page, 'Vybrať videá'), await clip('drep.mp4'));
+    await pickFiles(button(page, 'Vybrať náhľad'), {
+      name: 'drep.png',
+      mimeType: 'image/png',
+      buffer: await tinyPng(),
+    });
     await expect(row(page, 'Drep').locator('img[src*="/v1/files/"]')).toHaveJSProperty('naturalWidth', 40);
   } finally {
     process.env.PATH = PATH;
@@ -133,12 +132,12 @@ test('the editor replaces a video only once the new one has arrived, and the old
     body: { category: 'exercise', title: 'Doska', videoId: old.id },
   });
   await openAs(page, server, coach, `/coach/exercises/${id}`);
-  await choose(page, 'Nahradiť video', await clip('chybné.mp4', Buffer.from('nie je to video')));
+  await pickFiles(button(page, 'Nahradiť video'), await clip('chybné.mp4', Buffer.from('nie je to video')));
   await expect(row(page, 'chybné.mp4')).toContainText('Použite video MP4 alebo MOV');
   await expect(row(page, 'doska.mp4')).toContainText('Pripravené');
   await expectSoundScreen(page, 'video-field');
 
-  await choose(page, 'Nahradiť video', await clip('nová doska.mp4'));
+  await pickFiles(button(page, 'Nahradiť video'), await clip('nová doska.mp4'));
   await expect(row(page, 'nová doska.mp4')).toContainText('Pripravené');
   await expect(row(page, 'doska.mp4')).toBeHidden();
   await button(page, /^Uložiť( zmeny)?$/).click();

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 
 // Screens further down the stack stay in the page, hidden, so each of these looks only at what is visible.
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
@@ -8,6 +8,13 @@ export const field = (page: Page, label: string) =>
 export const text = (page: Page, words: string | RegExp) =>
   page.getByText(words).filter({ visible: true }).first();
 export const tab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name });
+export const inSheet = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true });
+
+export async function pickFiles(opener: Locator, files: Parameters<FileChooser['setFiles']>[0]) {
+  const [chooser] = await Promise.all([opener.page().waitForEvent('filechooser'), opener.click()]);
+  await chooser.setFiles(files);
+}
 
 export async function signIn(page: Page, server: { url: string }, user: { email: string; password: string }) {
   await page.goto(server.url);

@@ -4,7 +4,7 @@ import { ball, rod, shape, type Shape, type Solid } from './shapes';
 import type { Pose } from './skeleton';
 
 /** A box between two corners, with its lit faces drawn over its body. */
-export function block(from: Vec, to: Vec, colour: string, litColour: string): Shape[] {
+function block(from: Vec, to: Vec, colour: string, litColour: string): Shape[] {
   const face = (y: number): Solid[] =>
     [from.x, to.x].flatMap((x) => [from.z, to.z].map((z) => ball(vec(x, y, z), 0.8)));
   return [shape(colour, ...face(from.y), ...face(to.y)), shape(litColour, ...face(to.y))];

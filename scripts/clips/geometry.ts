@@ -10,8 +10,8 @@ export const add = (...terms: Vec[]): Vec => terms.reduce((a, b) => vec(a.x + b.
 export const times = (a: Vec, factor: number): Vec => vec(a.x * factor, a.y * factor, a.z * factor);
 export const minus = (a: Vec, b: Vec): Vec => add(a, times(b, -1));
 export const dot = (a: Vec, b: Vec): number => a.x * b.x + a.y * b.y + a.z * b.z;
-export const size = (a: Vec): number => Math.sqrt(dot(a, a));
-export const unit = (a: Vec): Vec => times(a, 1 / size(a));
+const size = (a: Vec): number => Math.sqrt(dot(a, a));
+const unit = (a: Vec): Vec => times(a, 1 / size(a));
 export const atDepth = (a: Vec, z: number): Vec => ({ ...a, z });
 
 export const mix = (from: number, to: number, share: number): number => from + (to - from) * share;

@@ -31,7 +31,7 @@ export function rod(colour: string, from: Vec, to: Vec, radius: number, endRadiu
 const CAMERA_TILT = 9;
 
 /** `turn` is 0 for a view from the side and 90 for one from the front. */
-export function project({ x, y, z }: Vec, turn: number): Point {
+function project({ x, y, z }: Vec, turn: number): Point {
   const nearness = x * sin(turn) + z * cos(turn);
   return { x: x * cos(turn) - z * sin(turn), y: nearness * sin(CAMERA_TILT) - y * cos(CAMERA_TILT) };
 }

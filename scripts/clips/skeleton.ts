@@ -15,7 +15,7 @@ import type { Shape } from './shapes';
 
 export const BONE = { thigh: 43, shin: 42, trunk: 50, upperArm: 30, forearm: 29 };
 export const HIP_OFFSET = 8.5;
-export const SHOULDER_OFFSET = 17;
+const SHOULDER_OFFSET = 17;
 const SPINE_LINKS = 6;
 
 /** 1 is the side nearer to the camera. */

@@ -1,18 +1,15 @@
 import type { PlanExercise } from '@coaching/core/plans/plan';
 import { formatAmount } from '@coaching/core/text/numbers';
+import { formatClock } from '@coaching/core/time/clock-face';
 import type { Amounts } from '@coaching/core/training/prefill';
 import type { Measure } from '@coaching/core/training/records';
 import { i18n } from '@/locales/i18n';
-
-/** `1:05` */
-export function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
+import { joinMeta } from './join-meta';
 
 /** `45 s`, `90 s`, `3 min`, `2:30 min` */
 export function formatSeconds(seconds: number): string {
   if (seconds < 120) return formatAmount(seconds, 's');
-  return seconds % 60 === 0 ? formatAmount(seconds / 60, 'min') : `${formatCountdown(seconds)}\u00a0min`;
+  return seconds % 60 === 0 ? formatAmount(seconds / 60, 'min') : `${formatClock(seconds)}\u00a0min`;
 }
 
 export function formatMinutes(seconds: number): string {
@@ -36,12 +33,12 @@ export function dayName(title: string, day: number): string {
   return title || i18n.t('training:day', { day });
 }
 
-export function joinMeta(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** `3 × 8-12 · prestávka 90 s`, with the repetitions as the coach wrote them. */
-export function formatPrescription({ sets, reps, restSeconds }: PlanExercise): string {
+export function formatPrescription({
+  sets,
+  reps,
+  restSeconds,
+}: Pick<PlanExercise, 'sets' | 'reps' | 'restSeconds'>): string {
   return joinMeta(
     reps ? `${sets} × ${reps}` : i18n.t('training:sets', { count: sets }),
     restSeconds ? i18n.t('training:plan.rest', { time: formatSeconds(restSeconds) }) : null,

@@ -5,7 +5,7 @@ import { typedNumber } from '@coaching/core/http/fields';
 import { Refusal } from '@coaching/core/http/refusal';
 import * as v from 'valibot';
 
-export const DEFAULT_RATE_LIMIT = 600;
+const DEFAULT_RATE_LIMIT = 600;
 
 function address(schemes: string[], example: string): v.GenericSchema<string> {
   return v.pipe(

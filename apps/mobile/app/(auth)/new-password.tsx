@@ -4,7 +4,7 @@ import { NewPasswordForm } from '@/components/account/new-password-form';
 import { Loaded } from '@/components/data/loaded';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { useMailedLink } from '@/hooks/use-mailed-link';
+import { useMailedLink } from '@/hooks/account/use-mailed-link';
 
 export default function NewPasswordRoute() {
   const { t } = useTranslation('account');

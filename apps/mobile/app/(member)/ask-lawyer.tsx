@@ -10,7 +10,7 @@ import { LeaveGuard } from '@/components/form/leave-guard';
 import { Banner } from '@/components/ui/banner';
 import { Screen } from '@/components/ui/screen';
 import { AttachmentField } from '@/components/uploads/attachment-field';
-import { useAttachments } from '@/hooks/use-attachments';
+import { useAttachments } from '@/hooks/uploads/use-attachments';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useMe } from '@/hooks/use-me';
 import { outbox } from '@/services/offline/outbox';

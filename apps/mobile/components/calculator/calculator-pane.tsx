@@ -6,7 +6,7 @@ import { radius, spacing } from '@/constants/theme';
 import { useCalculatorForm } from '@/hooks/calculator/use-calculator-form';
 import { useSavedResults } from '@/hooks/calculator/use-saved-results';
 import type { ShownResult } from '@/hooks/calculator/use-unsent-results';
-import { useMealPlans } from '@/hooks/use-meal-plans';
+import { useMealPlans } from '@/hooks/meals/use-meal-plans';
 import { useScroller } from '@/hooks/use-scroller';
 import { AmountFields } from './amount-fields';
 import { ActivityChoice, SexChoice } from './choices';

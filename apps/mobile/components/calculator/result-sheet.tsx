@@ -14,6 +14,7 @@ import { AMOUNTS, reuseInputs } from '@/services/calculator/draft';
 import { removeResult, restoreResult } from '@/services/calculator/results';
 import { showFailure } from '@/services/failure';
 import { showToast } from '@/services/toast';
+import { joinMeta } from '@/utils/join-meta';
 import { describeActivity } from './words';
 
 type Props = { result: ShownResult; onClose: () => void; onReused: () => void };
@@ -38,7 +39,7 @@ export function ResultSheet({ result, onClose, onReused }: Props) {
 
   return (
     <Sheet open onClose={onClose} title={formatDateTime(result.createdAt)}>
-      <Text tone="secondary">{person.join(' · ')}</Text>
+      <Text tone="secondary">{joinMeta(...person)}</Text>
       <Card gap="xs">
         <Fact label={t('fields.activity')} value={describeActivity(result.activity).label} />
         <Fact label={t('result.bmr')} value={formatAmount(result.bmr, 'kcal')} />

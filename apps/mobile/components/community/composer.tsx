@@ -10,7 +10,7 @@ import { Row, Stack } from '@/components/ui/stack';
 import { AttachmentList } from '@/components/uploads/attachment-list';
 import { spacing } from '@/constants/theme';
 import { useDraft } from '@/hooks/community/use-draft';
-import { useAttachments } from '@/hooks/use-attachments';
+import { useAttachments } from '@/hooks/uploads/use-attachments';
 import { messageOf } from '@/services/api/client';
 import { queuePost } from '@/services/community/actions';
 import { showToast } from '@/services/toast';

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { AttachmentField } from '@/components/uploads/attachment-field';
 import { FileRow } from '@/components/uploads/file-row';
 import type { ContentForm } from '@/hooks/content/use-content-form';
-import { useAttachments } from '@/hooks/use-attachments';
+import { useAttachments } from '@/hooks/uploads/use-attachments';
 
 type Props = {
   form: ContentForm;

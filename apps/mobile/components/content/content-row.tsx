@@ -8,6 +8,7 @@ import type { BadgeProps } from '@/components/ui/badge';
 import { MediaRow } from '@/components/ui/media-row';
 import { useAdmitted } from '@/hooks/use-admitted';
 import { resourceOf } from '@/services/offline/resources';
+import { joinMeta } from '@/utils/join-meta';
 
 const ICONS = {
   mindset: 'bulb-outline',
@@ -61,7 +62,7 @@ export const ContentRow = memo(function ContentRow({ item, onPress, badges = [],
       imageUrl={item.posterUrl}
       icon={ICONS[item.category]}
       title={item.title}
-      meta={facts.filter(Boolean).join(' · ')}
+      meta={joinMeta(...facts)}
       badges={shownBadges}
       locked={locked}
       trailing={trailing}

@@ -1,7 +1,8 @@
 import { formatDate } from '@coaching/core/time/format';
 import type { Performance } from '@coaching/core/training/records';
 import { List } from '@/components/ui/list';
-import { formatSet, joinMeta } from '@/utils/training-text';
+import { joinMeta } from '@/utils/join-meta';
+import { formatSet } from '@/utils/training-text';
 import { HistoryRow } from './history-row';
 import { RecordCard } from './record-card';
 

@@ -12,7 +12,8 @@ import { Card } from '@/components/ui/card';
 import { List } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { now } from '@/services/clock';
-import { dayName, formatMinutes, joinMeta } from '@/utils/training-text';
+import { joinMeta } from '@/utils/join-meta';
+import { dayName, formatMinutes } from '@/utils/training-text';
 import { HistoryRow } from './history-row';
 import { MonthCalendar } from './month-calendar';
 

@@ -5,7 +5,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { List } from '@/components/ui/list';
 import { Notice } from '@/components/ui/notice';
-import { formatMeasure, joinMeta } from '@/utils/training-text';
+import { joinMeta } from '@/utils/join-meta';
+import { formatMeasure } from '@/utils/training-text';
 import { HistoryRow } from './history-row';
 
 function ExerciseRow({ contentId, title, sets }: ExerciseSets) {

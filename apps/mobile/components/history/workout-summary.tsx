@@ -11,7 +11,8 @@ import { TextLink } from '@/components/ui/text-link';
 import { confirm } from '@/services/confirm';
 import { showFailure } from '@/services/failure';
 import { markDay, removeWorkout } from '@/services/training/logging';
-import { dayName, joinMeta } from '@/utils/training-text';
+import { joinMeta } from '@/utils/join-meta';
+import { dayName } from '@/utils/training-text';
 import { LoggedExercises } from './logged-exercises';
 import { WorkoutTotals } from './workout-totals';
 

@@ -12,7 +12,7 @@ import type { SheetPreview } from '@/hooks/imports/use-sheet-preview';
 import { useAction } from '@/hooks/use-action';
 import { request } from '@/services/api/client';
 import { showToast } from '@/services/toast';
-import { joinMeta } from '@/utils/training-text';
+import { joinMeta } from '@/utils/join-meta';
 import { NameList, type Chosen } from './name-list';
 import { PreviewScreen } from './preview-screen';
 import { ProblemList } from './problem-list';

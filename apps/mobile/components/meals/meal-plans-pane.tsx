@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/data/paged-list';
 import { Notice } from '@/components/ui/notice';
-import { useMealPlans } from '@/hooks/use-meal-plans';
+import { useMealPlans } from '@/hooks/meals/use-meal-plans';
 import { MealPlanRow } from './meal-plan-row';
 
 export function MealPlansPane() {

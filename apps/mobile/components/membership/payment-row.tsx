@@ -7,6 +7,7 @@ import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { joinMeta } from '@/utils/join-meta';
 
 export function PaymentRow({ payment }: { payment: Payment }) {
   const { t } = useTranslation('membership');
@@ -19,9 +20,7 @@ export function PaymentRow({ payment }: { payment: Payment }) {
           {formatCents(amountCents, currency)}
         </Text>
       </Row>
-      <Text variant="meta">
-        {[t(`sources.${source}`), plan && t(`periods.${plan}`)].filter(Boolean).join(' · ')}
-      </Text>
+      <Text variant="meta">{joinMeta(t(`sources.${source}`), plan && t(`periods.${plan}`))}</Text>
       {refunded ? (
         <Badge tone="warning" label={t('payments.refunded')} />
       ) : (

@@ -10,7 +10,7 @@ import { goBack } from '@/components/ui/screen-header';
 import { Row, Stack } from '@/components/ui/stack';
 import { TextLink } from '@/components/ui/text-link';
 import { AttachmentList } from '@/components/uploads/attachment-list';
-import { useAttachments } from '@/hooks/use-attachments';
+import { useAttachments } from '@/hooks/uploads/use-attachments';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useMe } from '@/hooks/use-me';
 import { request } from '@/services/api/client';

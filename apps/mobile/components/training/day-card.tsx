@@ -10,7 +10,8 @@ import { Row, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
-import { dayName, joinMeta } from '@/utils/training-text';
+import { joinMeta } from '@/utils/join-meta';
+import { dayName } from '@/utils/training-text';
 import { DayExercises } from './day-exercises';
 
 type Props = {

@@ -1,17 +1,14 @@
 import type { ExerciseCard } from '@coaching/core/content/exercise-card';
 import type { PlanExercise } from '@coaching/core/plans/plan';
-import { supersetsOf } from '@coaching/core/training/steps';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
 import { Touchable } from '@/components/ui/touchable';
-import { spacing } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
 import { formatPrescription } from '@/utils/training-text';
+import { Supersets } from './supersets';
 
 function ExerciseLine({ entry, card }: { entry: PlanExercise; card: ExerciseCard | undefined }) {
   return (
@@ -29,23 +26,10 @@ function ExerciseLine({ entry, card }: { entry: PlanExercise; card: ExerciseCard
 type Props = { entries: PlanExercise[]; library: ExerciseCard[] };
 
 export const DayExercises = memo(function DayExercises({ entries, library }: Props) {
-  const { t } = useTranslation('training');
-  const colors = useColors();
-  return supersetsOf(entries).map((group, index) => (
-    <Stack key={index} gap="sm" style={group.length > 1 && [styles.superset, { borderColor: colors.accent }]}>
-      {group.length > 1 && (
-        <Text variant="meta" tone="accent">
-          {t('plan.superset')}
-        </Text>
-      )}
-      {group.map((entry) => (
-        <ExerciseLine key={entry.id} entry={entry} card={library.find(({ id }) => id === entry.contentId)} />
-      ))}
-    </Stack>
-  ));
+  const row = (entry: PlanExercise) => (
+    <ExerciseLine entry={entry} card={library.find(({ id }) => id === entry.contentId)} />
+  );
+  return <Supersets entries={entries} row={row} />;
 });
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  superset: { borderLeftWidth: 3, paddingLeft: spacing.sm },
-});
+const styles = StyleSheet.create({ line: { flexDirection: 'row', alignItems: 'center', gap: 12 } });

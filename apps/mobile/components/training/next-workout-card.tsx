@@ -8,7 +8,8 @@ import { useCatchUp, useLogbook } from '@/hooks/training/use-logbook';
 import { useFollowedRun, usePlan, useProgress } from '@/hooks/training/use-plan';
 import { useSessionUnderWay } from '@/hooks/training/use-workout-session';
 import { useAdmitted } from '@/hooks/use-admitted';
-import { dayName, joinMeta } from '@/utils/training-text';
+import { joinMeta } from '@/utils/join-meta';
+import { dayName } from '@/utils/training-text';
 
 function WorkoutCard({ place, isBegun }: { place: Place; isBegun: boolean }) {
   const { t } = useTranslation('training');

@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { useFollowedRun } from '@/hooks/training/use-plan';
 import { useAdmitted } from '@/hooks/use-admitted';
 import { useResource } from '@/hooks/use-resource';
-import { joinMeta } from '@/utils/training-text';
+import { joinMeta } from '@/utils/join-meta';
 
 function PlanRow({ plan }: { plan: PlanSummary }) {
   const { t } = useTranslation(['training', 'exercises', 'common']);

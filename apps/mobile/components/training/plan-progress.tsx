@@ -4,7 +4,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import type { PlanTracking } from '@/hooks/training/use-plan-tracking';
-import { joinMeta } from '@/utils/training-text';
+import { joinMeta } from '@/utils/join-meta';
 
 export function PlanProgress({ progress: { schedule, done, skipped, run } }: Pick<PlanTracking, 'progress'>) {
   const { t } = useTranslation('training');

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
 import { Row, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import type { Attachments } from '@/hooks/use-attachments';
+import type { Attachments } from '@/hooks/uploads/use-attachments';
 import { AttachmentList } from './attachment-list';
 
 type Props = {

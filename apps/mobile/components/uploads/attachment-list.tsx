@@ -1,5 +1,5 @@
 import { Stack } from '@/components/ui/stack';
-import type { Attachments } from '@/hooks/use-attachments';
+import type { Attachments } from '@/hooks/uploads/use-attachments';
 import { GalleryRefused } from './gallery-refused';
 import { TransferRow } from './transfer-row';
 

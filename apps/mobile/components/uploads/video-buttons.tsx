@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonVariant } from '@/components/ui/button';
-import type { FilePickers } from '@/hooks/use-file-pickers';
+import type { FilePickers } from '@/hooks/uploads/use-file-pickers';
 import { HAS_GALLERY } from '@/services/uploads/gallery';
 
 type Props = { pickers: FilePickers; label: string; variant: ButtonVariant; size?: 'sm' };

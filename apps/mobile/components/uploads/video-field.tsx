@@ -5,7 +5,7 @@ import { FieldError } from '@/components/ui/field-error';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { useAttachments } from '@/hooks/use-attachments';
+import { useAttachments } from '@/hooks/uploads/use-attachments';
 import { AttachmentList } from './attachment-list';
 import { VideoButtons } from './video-buttons';
 import { VideoRow } from './video-row';

@@ -6,10 +6,11 @@ import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Row } from '@/components/ui/stack';
+import { useAttachments } from '@/hooks/uploads/use-attachments';
+import { useUploadedVideo } from '@/hooks/uploads/use-uploaded-video';
 import { useAction } from '@/hooks/use-action';
-import { useAttachments } from '@/hooks/use-attachments';
-import { useUploadedVideo } from '@/hooks/use-uploaded-video';
 import { request } from '@/services/api/client';
+import { joinMeta } from '@/utils/join-meta';
 import { AttachmentList } from './attachment-list';
 import { FileRow } from './file-row';
 
@@ -39,9 +40,7 @@ export function VideoRow({ id, title, note, trailing, posterChoice }: Props) {
   return (
     <FileRow
       name={title ?? video?.name ?? t('video.label')}
-      meta={
-        video ? [note ?? size, status].filter(Boolean).join(' · ') : error ? undefined : t('common:loading')
-      }
+      meta={video ? joinMeta(note ?? size, status) : error ? undefined : t('common:loading')}
       icon="videocam-outline"
       imageUrl={video?.posterUrl}
       failed={video?.state === 'failed'}

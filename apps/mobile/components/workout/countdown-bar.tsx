@@ -1,3 +1,4 @@
+import { formatClock } from '@coaching/core/time/clock-face';
 import type { Countdown } from '@coaching/core/training/session';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import { Touchable } from '@/components/ui/touchable';
 import { radius, spacing } from '@/constants/theme';
 import { useCountdown } from '@/hooks/training/use-countdown';
 import { useColors } from '@/hooks/use-colors';
-import { formatCountdown } from '@/utils/training-text';
 
 type Props = { countdown: Countdown; nextTitle: string; onExtend: () => void; onStop: () => void };
 
@@ -36,7 +36,7 @@ export function CountdownBar({ countdown, nextTitle, onExtend, onStop }: Props) 
             {t(`timer.${kind}`)}
           </Text>
           <Text variant="number" style={[styles.digits, ink]}>
-            {formatCountdown(left)}
+            {formatClock(left)}
           </Text>
         </Stack>
         {control(t('timer.extend'), onExtend)}

@@ -1,7 +1,7 @@
 import type { WeekKey } from '@coaching/core/plans/edit-days';
 import type { PlanDay, PlanSummary } from '@coaching/core/plans/plan';
 import { useTranslation } from 'react-i18next';
-import { joinMeta } from '@/utils/training-text';
+import { joinMeta } from '@/utils/join-meta';
 
 interface PlanWords {
   facts(plan: Pick<PlanSummary, 'weeks' | 'daysPerWeek'>): string;

@@ -18,7 +18,7 @@ export const imports = {
     days: 'Plán',
     names: 'Cviky ({{count, number}})',
     problems: 'Problémy ({{count, number}})',
-    check: 'Niektoré riadky sme vynechali alebo sme si ich museli vyložiť.',
+    check: 'Niektoré riadky sme vynechali alebo si nimi nie sme istí.',
     showProblems: 'Skontrolovať',
     noProblems: 'Všetkým riadkom sme porozumeli',
     ignoredColumns: 'Vynechané stĺpce: {{names}}.',

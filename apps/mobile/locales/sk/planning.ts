@@ -26,7 +26,7 @@ export const planning = {
     edit: 'Upraviť údaje o pláne',
     untitled: 'Bez názvu',
     name: 'Názov plánu',
-    description: 'Opis',
+    description: 'Popis',
     weeks: 'Počet týždňov',
     level: 'Úroveň',
     shorter: 'O týždeň menej',

@@ -36,6 +36,12 @@ export const referrals = {
     title: 'Partneri a výplaty',
     groups: { pending: 'Noví', due: 'Vyplatiť', approved: 'Aktívni', rejected: 'Odmietnutí' },
     nobody: 'Nikto tu nie je',
+    empty: {
+      pending: 'Objavia sa tu žiadosti, ktoré treba schváliť.',
+      due: 'Partner sa tu objaví, keď jeho schválené provízie dosiahnu 20\u00a0€.',
+      approved: 'Partnerov schválite v časti Noví.',
+      rejected: 'Odmietnutý partner môže žiadosť poslať znova.',
+    },
     taxId: 'DIČ',
     approve: 'Schváliť',
     reject: 'Odmietnuť',

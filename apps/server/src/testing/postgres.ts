@@ -12,8 +12,6 @@ function controlProgram() {
   return newest ? join(DEBIAN_HOME, newest, 'bin/pg_ctl') : findProgram(['pg_ctl']);
 }
 
-export const hasPostgres = () => existsSync(controlProgram() ?? '');
-
 export async function freePort() {
   const probe = createServer();
   await new Promise<void>((resolve) => probe.listen(0, '127.0.0.1', resolve));

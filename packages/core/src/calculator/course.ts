@@ -1,9 +1,9 @@
 import { dayOf, daysBetween, type Day } from '../time/calendar';
 import type { WeighIn } from './contract';
 
-export const KCAL_PER_KG = 7700;
-export const LEAST_RESULTS = 3;
-export const LEAST_DAYS = 14;
+const KCAL_PER_KG = 7700;
+const LEAST_RESULTS = 3;
+const LEAST_DAYS = 14;
 
 /** Older weights say little about the present, so they count only where the newer are too few. */
 const RECENT_DAYS = 56;

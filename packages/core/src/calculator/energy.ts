@@ -1,7 +1,7 @@
 import type { CalculatorInputs, Goal, Sex } from './inputs';
 
 export const SEX_TERM: Record<Sex, number> = { male: 5, female: -161 };
-export const FLOOR_KCAL: Record<Sex, number> = { male: 1500, female: 1200 };
+const FLOOR_KCAL: Record<Sex, number> = { male: 1500, female: 1200 };
 export const GOAL_KCAL: Record<Goal, number> = { lose: -500, keep: 0, gain: 300 };
 
 export interface Figures {

@@ -16,7 +16,7 @@ export type DayKey = Pick<PlanDay, 'week' | 'id'>;
 
 export const DAY_NUMBERS = Array.from({ length: PLAN_LIMITS.daysPerWeek }, (_, index) => index + 1);
 
-export function isDay(key: DayKey): (day: DayKey) => boolean {
+function isDay(key: DayKey): (day: DayKey) => boolean {
   return (day) => day.week === key.week && day.id === key.id;
 }
 

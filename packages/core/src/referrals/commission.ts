@@ -1,6 +1,6 @@
 import { DAY } from '../time/calendar';
 
-export const COMMISSION_PERCENT = 20;
+const COMMISSION_PERCENT = 20;
 export const REFUND_WINDOW = 30 * DAY;
 export const LEAST_PAYOUT_CENTS = 2000;
 

@@ -30,7 +30,7 @@ export default function PartnersRoute() {
       <PagedList
         list={useResource(referralsApi.partners, { query: { group } })}
         row={(partner) => <PartnerCard partner={partner} onPayOut={() => setPayee(partner)} />}
-        empty={<Notice icon="gift-outline" title={t('admin.nobody')} />}
+        empty={<Notice icon="gift-outline" title={t('admin.nobody')} text={t(`admin.empty.${group}`)} />}
       />
       <Sheet open={payee !== undefined} onClose={close} title={payee?.fullName ?? ''}>
         {payee && <PayoutForm partner={payee} onDone={close} />}

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useResource } from '@/hooks/use-resource';
+import { joinMeta } from '@/utils/join-meta';
 
 export default function CoachQuestionsRoute() {
   const { t } = useTranslation('coaching');
@@ -19,8 +20,10 @@ export default function CoachQuestionsRoute() {
     <Card onPress={() => setChosen(question)}>
       <Text variant="cardTitle">{question.text}</Text>
       <Text variant="meta">
-        {[question.askerName, formatDate(question.createdAt), t(question.public ? 'public' : 'private')].join(
-          ' · ',
+        {joinMeta(
+          question.askerName,
+          formatDate(question.createdAt),
+          t(question.public ? 'public' : 'private'),
         )}
       </Text>
     </Card>

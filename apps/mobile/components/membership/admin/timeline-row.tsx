@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Row, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/theme';
+import { joinMeta } from '@/utils/join-meta';
 
 const MARKS = {
   paid: { name: 'card-outline', tone: 'success' },
@@ -47,7 +48,7 @@ export function TimelineRow({ entry }: { entry: TimelineEntry }) {
           {until ? <Text tone="secondary">{until}</Text> : null}
           {reason ? <Text tone="secondary">„{reason}“</Text> : null}
           <Text variant="meta">
-            {[t(`sources.${origin}`), plan && t(`periods.${plan}`), adminName].filter(Boolean).join(' · ')}
+            {joinMeta(t(`sources.${origin}`), plan && t(`periods.${plan}`), adminName)}
           </Text>
           <Text variant="meta">{formatDateTime(at)}</Text>
         </Stack>

@@ -5,7 +5,7 @@ import { MealPlanRow } from '@/components/meals/meal-plan-row';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { useMealPlans } from '@/hooks/use-meal-plans';
+import { useMealPlans } from '@/hooks/meals/use-meal-plans';
 
 export default function CoachMealPlansRoute() {
   const { t } = useTranslation('meals');

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
+import { Text } from '@/components/ui/text';
 import { useResource } from '@/hooks/use-resource';
 import { useSettled } from '@/hooks/use-settled';
 
@@ -36,6 +37,7 @@ export default function MembersRoute() {
       <SearchField label={t('admin.search')} value={typed} onChangeText={setTyped} maxLength={254} />
       <PagedList
         list={accounts}
+        header={!q && <Text variant="meta">{t('admin.emptyText')}</Text>}
         row={(account) => <AccountRow account={account} onPress={() => openMember(account.email)} />}
         empty={
           address ? (

@@ -1,6 +1,6 @@
 import { uploadsApi, type Uploaded } from '@coaching/core/uploads/contract';
 import { useEffect } from 'react';
-import { useResource, type Resource } from './use-resource';
+import { useResource, type Resource } from '../use-resource';
 
 const LOOK_EVERY_MS = 1500;
 

@@ -3,7 +3,7 @@ import type { OutputOf } from '@coaching/core/http/endpoint';
 import type { Refusal } from '@coaching/core/http/refusal';
 import { useCallback, useEffect, useState } from 'react';
 import { request } from '@/services/api/client';
-import type { Resource } from './use-resource';
+import type { Resource } from '../use-resource';
 
 type Link = Pick<Resource<OutputOf<typeof accountApi.inspectLink>>, 'data' | 'error' | 'refresh'>;
 

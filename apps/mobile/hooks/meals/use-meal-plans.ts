@@ -1,6 +1,6 @@
 import type { Page } from '@coaching/core/http/paging';
 import { mealsApi, MOST_MEAL_PLANS, type MealPlanSummary } from '@coaching/core/meals/contract';
-import { useResource, type Resource } from './use-resource';
+import { useResource, type Resource } from '../use-resource';
 
 /** Every meal plan in one page. */
 export function useMealPlans(): Resource<Page<MealPlanSummary>> {
