@@ -19,7 +19,7 @@ export const PLAN_SHEET_LIMITS: SheetLimits = {
 
 export const MEMBER_SHEET_LIMITS: SheetLimits = {
   bytes: 40 * MEGABYTE,
-  unpackedBytes: 80 * MEGABYTE,
+  unpackedBytes: 64 * MEGABYTE,
   rows: 100_000,
   cells: 6_000_000,
 };
