@@ -18,6 +18,13 @@ async function send(page: Page, words: string) {
 
 const longPress = (page: Page, words: string) => text(page, words).click({ delay: 900 });
 
+test('a name of one long word stays inside its profile', async ({ page, server }) => {
+  const other = await server.member({ displayName: 'Nadmieru'.repeat(6) });
+  await openAs(page, server, await server.member(), `/users/${other.id}`);
+  await expect(button(page, 'Napísať správu')).toBeVisible();
+  await expectSoundScreen(page, 'long-name');
+});
+
 test('9. Blocking hides messages', async ({ page, server, newPhone }) => {
   const [anna, boris] = [
     await server.member({ displayName: 'Anna' }),

@@ -41,3 +41,11 @@ test('a lapsed member reads what is free, and a lock opens the Paywall', async (
   await locked.click();
   await expect(page).toHaveURL(/paywall/);
 });
+
+test('Home tells a lapsed member why it has locks, and leads to the Paywall', async ({ page, server }) => {
+  await openAs(page, server, await server.lapsed());
+  await expect(text(page, /Vaše členstvo sa skončilo \d/)).toBeVisible();
+  await expectSoundScreen(page, 'home-lapsed');
+  await button(page, 'Obnoviť členstvo').click();
+  await expect(text(page, 'Odomknite všetko')).toBeVisible();
+});

@@ -59,3 +59,27 @@ test('signing out warns of a workout under way and of a typed message, and not o
   await button(page, 'Odhlásiť sa').click();
   await expect(text(page, 'Vitajte späť')).toBeVisible();
 });
+
+test('a half-written legal question outlives the app, until it is sent or discarded', async ({
+  page,
+  server,
+}) => {
+  await openAs(page, server, await server.member(), '/legal');
+  const ask = () => button(page, 'Opýtať sa právnika').click();
+  await ask();
+  await field(page, 'Nadpis').fill('Kaucia');
+  await field(page, 'Opis situácie').fill('Nevrátili mi ju.');
+  await page.reload();
+  await expect(field(page, 'Nadpis')).toHaveValue('Kaucia');
+  await expect(field(page, 'Opis situácie')).toHaveValue('Nevrátili mi ju.');
+  await button(page, 'Odoslať').click();
+  await expect(text(page, 'Čaká na odpoveď')).toBeVisible();
+
+  await ask();
+  await expect(field(page, 'Opis situácie')).toHaveValue('');
+  await field(page, 'Nadpis').fill('Omyl');
+  await button(page, 'Späť').click();
+  await button(page, 'Zahodiť').click();
+  await ask();
+  await expect(field(page, 'Nadpis')).toHaveValue('');
+});

@@ -199,3 +199,26 @@ test('a workout is finished and saved after the membership has ended and the pla
   await button(page, 'Dokončiť tréning').click();
   await expect.poll(async () => (await savedLogs())[0]?.sets).toHaveLength(4);
 });
+
+test('a timed set logged before its timer ends is as long as it was held', async ({ page, server }) => {
+  const { member, workoutPath, savedLogs } = await startTraining(server);
+  const start = Date.now();
+  await page.clock.setFixedTime(start);
+  await openAs(page, server, member, workoutPath);
+  await tab(page, /Doska/).click();
+  await button(page, 'Štart').click();
+  await expect(button(page, 'Štart')).toBeDisabled();
+  await page.clock.setFixedTime(start + 20_000);
+  await logSets(page, 1);
+  await expect.poll(savedLogs).toMatchObject([{ sets: [{ seconds: 20 }] }]);
+});
+
+test("offline, a started plan's exercise that was never opened shows its cues", async ({ page, server }) => {
+  const { member, plan } = await startTraining(server);
+  await openAs(page, server, member, `/plans/${plan.id}`);
+  await expect(button(page, /^Cvičiť/)).toBeVisible();
+  await goOffline(page);
+  await button(page, /^Drep/).click();
+  await expect(text(page, 'Kolená von.')).toBeVisible();
+  await expectSoundScreen(page, 'exercise-offline');
+});

@@ -6,10 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { FormCheckbox, FormText } from '@/components/form/fields';
 import { FormSubmit } from '@/components/form/form-submit';
 import { LeaveGuard } from '@/components/form/leave-guard';
+import { SuspensionBanner } from '@/components/profile/suspension-banner';
 import { Screen } from '@/components/ui/screen';
 import { useCheckedForm } from '@/hooks/use-checked-form';
+import { useKeptEdits } from '@/hooks/use-kept-edits';
 import { useMe } from '@/hooks/use-me';
 import { outbox } from '@/services/offline/outbox';
+
+const KEPT_FIELDS = ['text', 'public'] as const;
 
 export default function AskCoachRoute() {
   const { t } = useTranslation(['coaching', 'common']);
@@ -24,11 +28,14 @@ export default function AskCoachRoute() {
         { body: { ...question, id: randomUUID() } },
         { refreshes: [coachingApi.mine] },
       );
+      form.reset();
       router.dismissTo('/questions?section=mine');
     },
   });
+  useKeptEdits(form, 'coach-question', KEPT_FIELDS);
   return (
     <Screen back title={t('ask')} footer={<FormSubmit form={form} label={t('common:send')} />}>
+<SuspensionBanner />
       <FormText
         form={form}
         name="text"
@@ -38,7 +45,7 @@ export default function AskCoachRoute() {
         limit={QUESTION_LIMIT}
       />
       <FormCheckbox form={form} name="public" label={t('allowPublishing')} />
-      <LeaveGuard form={form} />
+      <LeaveGuard form={form} onLeave={() => form.reset()} />
     </Screen>
   );
 }

@@ -7,14 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/form/fields';
 import { FormSubmit } from '@/components/form/form-submit';
 import { LeaveGuard } from '@/components/form/leave-guard';
+import { SuspensionBanner } from '@/components/profile/suspension-banner';
 import { Banner } from '@/components/ui/banner';
 import { Screen } from '@/components/ui/screen';
 import { AttachmentField } from '@/components/uploads/attachment-field';
 import { useAttachments } from '@/hooks/uploads/use-attachments';
 import { useCheckedForm } from '@/hooks/use-checked-form';
+import { useKeptEdits } from '@/hooks/use-kept-edits';
 import { useMe } from '@/hooks/use-me';
 import { outbox } from '@/services/offline/outbox';
 import { push } from '@/services/push/push';
+
+const KEPT_FIELDS = ['title', 'body'] as const;
 
 export default function AskLawyerRoute() {
   const { t } = useTranslation(['legal', 'common']);
@@ -29,16 +33,20 @@ export default function AskLawyerRoute() {
       const body = { ...question, attachmentIds: files.ids, requestId: randomUUID() };
       await outbox.add(legalApi.ask, { body }, { refreshes: [legalApi.questions, legalApi.mine] });
       void push.register();
+      form.reset();
       router.dismissTo('/legal?section=mine');
     },
   });
+  // Android may end the app while the file picker is in front.
+  useKeptEdits(form, 'legal-question', KEPT_FIELDS);
   return (
     <Screen back title={t('ask.title')} footer={<FormSubmit form={form} label={t('common:send')} />}>
+<SuspensionBanner />
       <Banner text={t('ask.privacy')} />
       <FormText form={form} name="title" label={t('ask.subject')} />
       <FormText form={form} name="body" label={t('ask.body')} multiline limit={BODY_LIMIT} />
       <AttachmentField attachments={files} label={t('attachments')} hint={t('ask.filesHint')} />
-      <LeaveGuard form={form} />
+      <LeaveGuard form={form} onLeave={() => form.reset()} />
     </Screen>
   );
 }

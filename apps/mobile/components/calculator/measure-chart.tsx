@@ -1,7 +1,7 @@
 import type { Course, WeighDay } from '@coaching/core/calculator/course';
 import { formatAmount, formatChange, formatNumber } from '@coaching/core/text/numbers';
 import { dayOf } from '@coaching/core/time/calendar';
-import { formatDay, formatNumericDay } from '@coaching/core/time/format';
+import { formatDay, formatShortDayAndYear } from '@coaching/core/time/format';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -60,7 +60,7 @@ export function MeasureChart({ days, measure, trend }: Props) {
       <TrendChart
         points={days.map((day) => ({ x: Date.parse(day.day), y: day[measure] }))}
         dashed={dashed}
-        formatX={(x) => formatNumericDay(dayOf(x))}
+        formatX={(x) => formatShortDayAndYear(dayOf(x))}
         formatY={(y) => formatNumber(y, decimals)}
         summary={summary}
       />

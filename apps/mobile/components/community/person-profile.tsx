@@ -50,8 +50,10 @@ export function PersonProfile({ profile }: { profile: PublicProfile }) {
   const me = useMe();
   return (
     <Stack gap="lg">
-      <Stack gap="sm" align="center">
+      <Stack gap="sm">
+<Stack align="center">
         <Avatar name={profile.displayName} url={profile.avatarUrl} size={96} />
+</Stack>
         <Text variant="title" aria-level={2} center>
           {profile.displayName}
         </Text>

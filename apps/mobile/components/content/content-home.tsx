@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/data/paged-list';
 import { RefusedBanner } from '@/components/data/refused-banner';
 import { ExpiryBanner } from '@/components/membership/expiry-banner';
+import { JoinBanner } from '@/components/membership/join-banner';
 import { Banner } from '@/components/ui/banner';
 import { Notice } from '@/components/ui/notice';
 import { SearchField } from '@/components/ui/search-field';
@@ -31,6 +32,7 @@ export function ContentHome({ children }: { children?: ReactNode }) {
             <>
               <RefusedBanner />
               <ExpiryBanner />
+<JoinBanner />
               {children}
               <Banner text={t('common:disclaimer')} />
               <Segments label={t('categories')} options={options} value={category} onChange={setCategory} />

@@ -18,7 +18,7 @@ export function RefusalNotice({ refusal, onRetry }: { refusal: Refusal; onRetry?
     <Notice
       icon="cloud-offline-outline"
       title={t('tryLater')}
-      text={t(isOnline ? 'unreachable' : 'offline')}
+      text={t(isOnline ? 'unreachable' : 'notStored')}
       action={onRetry && { label: t('retry'), onPress: onRetry }}
     />
   );

@@ -21,7 +21,8 @@ export function ExportButton() {
   if (useLogbook().history().length === 0) return null;
   return (
     <IconButton
-      icon="download-outline"
+      icon="share-outline"
+ tone="primary"
       label={t('history.export')}
       disabled={busy}
       onPress={() => void run()}

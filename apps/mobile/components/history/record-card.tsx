@@ -1,5 +1,5 @@
 import { dayOf } from '@coaching/core/time/calendar';
-import { formatShortDay } from '@coaching/core/time/format';
+import { formatShortDayAndYear } from '@coaching/core/time/format';
 import { bestOf, recordsOf, type Measure, type Performance } from '@coaching/core/training/records';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +12,7 @@ import { formatMeasure } from '@/utils/training-text';
 
 /** Short, but with its year: a record may be years old. */
 function formatWhen(moment: string | number): string {
-  const day = dayOf(moment);
-  return `${formatShortDay(day)} ${day.slice(0, 4)}`;
+  return formatShortDayAndYear(dayOf(moment));
 }
 
 /** One exercise's record, and a chart of its best set in each workout. */

@@ -1,6 +1,6 @@
 import { parseDecimal } from '@coaching/core/text/numbers';
 import { counterpart, weightStep } from '@coaching/core/training/prefill';
-import { withCountdown, withDraft } from '@coaching/core/training/session';
+import { secondsHeld, withCountdown, withDraft } from '@coaching/core/training/session';
 import type { Step } from '@coaching/core/training/steps';
 import { readTyped, type TypedSet } from '@coaching/core/training/typed-set';
 import { useCallback, useState } from 'react';
@@ -17,6 +17,9 @@ export function SetLogger({ workout, step }: { workout: GuidedWorkout; step: Ste
   const [tried, setTried] = useState(false);
   const { entry, card, target, typed, isLoaded, update } = workout;
   const { amounts, errors } = readTyped(typed, target.unit);
+
+  const { countdown } = workout.session;
+  const hold = countdown?.kind === 'hold' && countdown.entryId === entry.id ? countdown : null;
 
   const edit = useCallback(
     (change: Partial<TypedSet>) => update((current) => withDraft(current, entry.id, change)),
@@ -35,6 +38,9 @@ export function SetLogger({ workout, step }: { workout: GuidedWorkout; step: Ste
         withCountdown(current, { kind: 'hold', entryId: entry.id }, seconds ?? 0, Date.now()),
       ),
     );
+  // Logged in the middle of a hold, the set is as long as it was really held.
+  const log = () =>
+    submit((valid) => workout.logSet({ ...valid, seconds: secondsHeld(hold, Date.now()) ?? valid.seconds }));
 
   return (
     <>
@@ -53,14 +59,15 @@ export function SetLogger({ workout, step }: { workout: GuidedWorkout; step: Ste
             variant="ghost"
             icon="timer-outline"
             label={t('timer.start')}
-            onPress={startHold}
+            disabled={hold !== null}
+ onPress={startHold}
           />
         )}
         <Button
           size="lg"
           icon={target.unit === 'seconds' ? undefined : 'checkmark'}
           label={t('set.log', { number: step.index + 1 })}
-          onPress={() => submit(workout.logSet)}
+          onPress={log}
           style={styles.log}
         />
       </Row>

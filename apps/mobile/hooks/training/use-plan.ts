@@ -1,3 +1,4 @@
+import type { ExerciseCard } from '@coaching/core/content/exercise-card';
 import { plansApi } from '@coaching/core/plans/contract';
 import type { TrainingPlan } from '@coaching/core/plans/plan';
 import type { PlanRun } from '@coaching/core/training/contract';
@@ -6,6 +7,7 @@ import { followedRun, progressOf, type Progress } from '@coaching/core/training/
 import { useEffect, useMemo } from 'react';
 import { followedPlan, keepForOffline } from '@/services/training/followed-plan';
 import { knownRuns } from '@/services/training/runs';
+import { useAdmitted } from '../use-admitted';
 import { useKept } from '../use-kept';
 import { useResource, type Resource } from '../use-resource';
 import { useLogbook } from './use-logbook';
@@ -29,6 +31,12 @@ export function usePlan(id: string): Resource<TrainingPlan> {
 
   const mayUseSpare = spare?.id === id && (!error || error.isTemporary);
   return { ...resource, data: data ?? (mayUseSpare ? spare : undefined) };
+}
+
+/** An exercise of the followed plan, from the device. It locks with the membership. */
+export function useFollowedCard(id: string): ExerciseCard | undefined {
+  const plan = useKept(followedPlan);
+  return useAdmitted('member') ? plan?.library.find((card) => card.id === id) : undefined;
 }
 
 export function useProgress(plan: TrainingPlan): Progress & { run: number } {

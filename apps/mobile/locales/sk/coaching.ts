@@ -2,7 +2,7 @@ export const coaching = {
   lists: { feed: 'Odpovede', mine: 'Moje otázky' },
   ask: 'Opýtať sa trénerky',
   question: 'Vaša otázka',
-  allowPublishing: 'Otázku s odpoveďou môžete zverejniť, bez môjho mena',
+  allowPublishing: 'Otázku s odpoveďou môžete zverejniť bez môjho mena',
   askHint: 'Naraz môžete mať otvorené najviac 3 otázky.',
   coachSays: 'Trénerka',
   public: 'Verejná',

@@ -25,6 +25,7 @@ export const common = {
   tryLater: 'Skúste neskôr',
   retry: 'Skúsiť znova',
   offline: 'Ste bez pripojenia',
+  notStored: 'Ste bez pripojenia a tieto údaje nie sú uložené v zariadení.',
   offlineText: 'Bez internetu. Zobrazujeme uložené údaje.',
   unreachable: 'Nepodarilo sa spojiť so serverom. Skontrolujte pripojenie.',
   deviceFull: 'V zariadení nie je voľné miesto. Uvoľnite ho a skúste to znova.',

@@ -4,7 +4,7 @@ export const community = {
   noRooms: { title: 'Zatiaľ tu nie je žiadna miestnosť', text: 'Keď ju správca vytvorí, nájdete ju tu.' },
   noConversations: {
     title: 'Zatiaľ nemáte žiadne správy',
-    text: 'V miestnosti ťuknite na fotku človeka a zvoľte Napísať správu.',
+    text: 'V miestnosti ťuknite na fotku člena a zvoľte „Napísať správu“.',
   },
   noMessages: { title: 'Zatiaľ žiadne správy', text: 'Napíšte prvú.' },
   noReply: 'Zatiaľ bez odpovede',

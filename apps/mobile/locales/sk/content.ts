@@ -13,7 +13,7 @@ export const content = {
   empty: { title: 'Zatiaľ tu nič nie je', text: 'Nový obsah sa tu objaví hneď po zverejnení.' },
   noMatch: 'Skúste iné alebo kratšie slovo.',
   free: 'Zadarmo',
-  video: 'Video {{length}}',
+  video: 'Video\u00a0{{length}}',
   files: 'Súbory',
   download: 'Stiahnuť',
   status: { draft: 'Koncept', published: 'Zverejnené', retired: 'Vyradené' },

@@ -12,6 +12,12 @@ export const legal = {
     mine: 'Ešte ste sa nepýtali',
     queue: 'Všetko je zodpovedané',
   },
+  emptyText: {
+    articles: 'Články právnika sa tu objavia hneď po zverejnení.',
+    questions: 'Položte prvú otázku. Vaše meno nikto neuvidí.',
+    mine: 'Svoje otázky a odpovede právnika nájdete tu.',
+    queue: 'Nové otázky členov sa objavia tu.',
+  },
   question: 'Otázka',
   article: 'Článok',
   attachments: 'Prílohy',
@@ -24,7 +30,7 @@ export const legal = {
       'Vaše meno nikto neuvidí, ani právnik. Otázku aj prílohy si však môžu otvoriť všetci členovia a mená napísané v nich zostanú viditeľné.',
     subject: 'Nadpis',
     body: 'Opis situácie',
-    filesHint: 'Najviac 5 súborov PDF, JPEG alebo PNG, každý do 10 MB.',
+    filesHint: 'Najviac 5 súborov PDF, JPEG alebo PNG, každý do 10\u00a0MB.',
     filesIncomplete:
       'Počkajte, kým sa prílohy nahrajú. Tie, ktoré sa nenahrali, skúste nahrať znova alebo ich odstráňte.',
   },

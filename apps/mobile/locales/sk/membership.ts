@@ -22,6 +22,7 @@ export const membership = {
     ended: 'Skončilo sa {{day}}',
     none: 'Členstvom odomknete videá, plány, poradňu aj komunitu.',
   },
+  endedOn: 'Vaše členstvo sa skončilo {{day}}, preto je obsah zamknutý.',
   lastDay: 'Posledný deň',
   left_one: 'Ešte {{count}} deň',
   left_few: 'Ešte {{count}} dni',

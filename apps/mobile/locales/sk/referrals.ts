@@ -1,7 +1,7 @@
 export const referrals = {
   title: 'Odporúčací program',
   pitch:
-    'Odporučte nás a získajte 20 % z prvej platby každého, kto sa zaregistruje cez váš odkaz. Províziu schválime po 30 dňoch bez vrátenia platby a vyplácame od 20 €.',
+    'Odporučte nás a získajte 20\u00a0% z prvej platby každého, kto sa zaregistruje cez váš odkaz. Províziu schválime po 30 dňoch bez vrátenia platby a vyplácame od 20\u00a0€.',
   form: {
     fullName: 'Celé meno',
     iban: 'IBAN',
@@ -30,7 +30,7 @@ export const referrals = {
     title: 'Zatiaľ žiadna provízia',
     text: 'Pribudne, keď niekto cez váš odkaz prvýkrát zaplatí.',
   },
-  noPayouts: { title: 'Zatiaľ žiadna výplata', text: 'Pošleme ju, keď schválené provízie dosiahnu 20 €.' },
+  noPayouts: { title: 'Zatiaľ žiadna výplata', text: 'Pošleme ju, keď schválené provízie dosiahnu 20\u00a0€.' },
   statuses: { pending: 'Čaká', approved: 'Schválená', paid: 'Vyplatená', reversed: 'Stornovaná' },
   admin: {
     title: 'Partneri a výplaty',

@@ -1,4 +1,5 @@
 import { slotKey } from '@coaching/core/training/log';
+import { stateOf } from '@coaching/core/training/progress';
 import { keptNames } from '../offline/kept';
 import { outbox } from '../offline/outbox';
 import { logStore } from '../training/logbook';
@@ -11,7 +12,7 @@ const DRAFTS = ['draft/', 'chat-draft/', 'plan-draft/'];
 function isTraining(): boolean {
   const session = openWorkout().peek();
   if (!session || !isUnderWay(session)) return false;
-  return (logStore().book.peek().logOf(slotKey(session.place))?.status ?? 'open') === 'open';
+  return stateOf(logStore().book.peek().logOf(slotKey(session.place))) === 'begun';
 }
 
 /** What only this device has, and signing out would erase. */

@@ -20,6 +20,11 @@ export function formatShortDay(day: Day): string {
   return `${date}. ${month + 1}.`;
 }
 
+/** `31. 1. 2027` */
+export function formatShortDayAndYear(day: Day): string {
+  return `${formatShortDay(day)} ${partsOf(day).year}`;
+}
+
 /** `31.1.2027`, which a Slovak spreadsheet reads as a date. */
 export function formatNumericDay(day: Day): string {
   const { year, month, date } = partsOf(day);

@@ -140,12 +140,18 @@ export function withLongerCountdown({ countdown, ...session }: Session): Session
   return { ...session, countdown: countdown && { ...countdown, endsAt: countdown.endsAt + EXTENSION_MS } };
 }
 
-/** A hold that ends, in time or early, leaves its real length in the field. One stopped at once was a slip. */
+/** How long a hold has lasted. Undefined for a rest, and for a hold so short that starting it was a slip. */
+export function secondsHeld(countdown: Countdown | null, now: number): number | undefined {
+  if (countdown?.kind !== 'hold') return undefined;
+  const held = Math.round((Math.min(now, countdown.endsAt) - countdown.startedAt) / 1000);
+  return held < SHORTEST_HOLD ? undefined : held;
+}
+
+/** A hold that ends, in time or early, leaves its real length in the field. */
 export function afterCountdown({ countdown, ...rest }: Session, now: number): Session {
   const session = { ...rest, countdown: null };
-  if (countdown?.kind !== 'hold') return session;
-  const held = Math.round((Math.min(now, countdown.endsAt) - countdown.startedAt) / 1000);
-  return held < SHORTEST_HOLD ? session : withDraft(session, countdown.entryId, { amount: String(held) });
+  const held = secondsHeld(countdown, now);
+  return countdown && held ? withDraft(session, countdown.entryId, { amount: String(held) }) : session;
 }
 
 /** Moves on from a set that has just been logged, and starts the rest. */

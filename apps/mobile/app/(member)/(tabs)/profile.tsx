@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MembershipCard } from '@/components/membership/membership-card';
 import { ProfileHead } from '@/components/profile/profile-head';
 import { ProfileMenu } from '@/components/profile/profile-menu';
+import { SuspensionBanner } from '@/components/profile/suspension-banner';
 import { ThemeCard } from '@/components/profile/theme-card';
 import { Screen } from '@/components/ui/screen';
 import { TextLink } from '@/components/ui/text-link';
@@ -15,6 +16,7 @@ export default function ProfileRoute() {
       action={<TextLink label={t('edit')} onPress={() => router.push('/edit-profile')} />}
     >
       <ProfileHead />
+<SuspensionBanner />
       <MembershipCard />
       <ThemeCard />
       <ProfileMenu />

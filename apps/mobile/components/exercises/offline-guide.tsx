@@ -1,0 +1,23 @@
+import type { ExerciseCard } from '@coaching/core/content/exercise-card';
+import { useTranslation } from 'react-i18next';
+import { ExerciseRecord } from '@/components/history/exercise-record';
+import { VideoPlayer } from '@/components/player/video-player';
+import { Section } from '@/components/ui/section';
+import { Stack } from '@/components/ui/stack';
+import { CueList } from './cue-list';
+
+/** What the followed plan carries of an exercise, for when its own page cannot be fetched. */
+export function OfflineGuide({ card }: { card: ExerciseCard }) {
+  const { t } = useTranslation('exercises');
+  return (
+    <Stack gap="lg">
+      <VideoPlayer mode="compact" video={card} />
+      {card.cues.length > 0 && (
+        <Section title={t('cues')}>
+          <CueList cues={card.cues} />
+        </Section>
+      )}
+      <ExerciseRecord contentId={card.id} />
+    </Stack>
+  );
+}
