@@ -17,13 +17,6 @@ const shelf = perAccount((storage) => ({
   slots: new Map<string, { value: Cell<unknown>; lastChange: Promise<unknown> }>(),
 }));
 
-/** The names that hold something other than their initial value. */
-export function keptNames(prefix: string): string[] {
-  return shelf()
-    .storage.names(PREFIX + prefix)
-    .map((key) => key.slice(PREFIX.length));
-}
-
 /** Two calls with one name give the same value, so a name may be made on the fly: `draft/${id}`. */
 export function kept<Value>(name: string, initial: Value): Kept<Value> {
   const key = PREFIX + name;
@@ -57,7 +50,7 @@ export function kept<Value>(name: string, initial: Value): Kept<Value> {
 
 /** What follows `prefix` in the name of each value that is kept now. */
 export function keptUnder(prefix: string): string[] {
-  const start = `kept/${prefix}`;
+  const start = `${PREFIX}${prefix}`;
   return shelf()
     .storage.names(start)
     .map((key) => key.slice(start.length));

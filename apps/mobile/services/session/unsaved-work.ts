@@ -1,13 +1,13 @@
 import { slotKey } from '@coaching/core/training/log';
 import { stateOf } from '@coaching/core/training/progress';
-import { keptNames } from '../offline/kept';
+import { keptUnder } from '../offline/kept';
 import { outbox } from '../offline/outbox';
 import { logStore } from '../training/logbook';
 import { isUnderWay, openWorkout } from '../training/open-workout';
 
 export type UnsavedWork = 'unsent' | 'workout' | 'drafts';
 
-const DRAFTS = ['draft/', 'chat-draft/', 'plan-draft/'];
+const DRAFTS = ['edits/', 'chat-draft/', 'plan-draft/'];
 
 function isTraining(): boolean {
   const session = openWorkout().peek();
@@ -20,6 +20,6 @@ export function unsavedWork(): UnsavedWork[] {
   const found: UnsavedWork[] = [];
   if (outbox.entries().some((entry) => !entry.outlivesSignOut && !entry.quiet)) found.push('unsent');
   if (isTraining()) found.push('workout');
-  if (DRAFTS.some((prefix) => keptNames(prefix).length > 0)) found.push('drafts');
+  if (DRAFTS.some((prefix) => keptUnder(prefix).length > 0)) found.push('drafts');
   return found;
 }
