@@ -32,6 +32,7 @@ test('an admin finds a lapsed member, grants days, ends the grant and gives a ro
   await expect.poll(() => isLetIn(member)).toBe(false);
 
   await page.getByRole('checkbox', { name: 'Právnik' }).click();
+  await expect(text(page, 'odpovedá na právne otázky')).toBeVisible();
   await button(page, 'Prideliť').click();
   await expect(page.getByRole('checkbox', { name: 'Právnik' })).toBeChecked();
   expect((await member.call(accountApi.me)).roles).toContain('lawyer');

@@ -55,6 +55,7 @@ test('12. Partner dashboard updates', async ({ page, server, newPhone }) => {
   await button(admin, 'Zapísať výplatu').click();
   await field(admin, 'Referencia prevodu').fill('VS 2027001');
   await inSheet(admin, 'Zapísať výplatu').click();
+  await expect(text(admin, 'Výplata je zapísaná')).toBeVisible();
   await expect(text(admin, 'Nikto tu nie je')).toBeVisible();
 
   await tab(page, 'Výplaty').click();

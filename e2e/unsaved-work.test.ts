@@ -13,18 +13,27 @@ const EDITORS = [
 
 for (const { name, role, path, label } of EDITORS)
   test(`the unsaved text of ${name} survives a reload, until it is thrown away`, async ({ page, server }) => {
+    const box = page.getByRole('textbox', { name: label, exact: true });
     await openAs(page, server, await server[role](), path);
-    await field(page, label).fill('Rozpísané');
+    await box.fill('Rozpísané');
     await page.reload();
-    await expect(field(page, label)).toHaveValue('Rozpísané');
+    await expect(box).toHaveValue('Rozpísané');
     await expect(text(page, 'Obnovili sme zmeny')).toBeVisible();
 
     await button(page, 'Späť').click();
     await button(page, 'Zahodiť').click();
-    await expect(field(page, label)).toBeHidden();
+    await expect(box).toBeHidden();
     await page.goto(server.url + path);
-    await expect(field(page, label)).toHaveValue('');
+    await expect(box).toHaveValue('');
   });
+
+test('an editor that was opened by its address closes on saving', async ({ page, server }) => {
+  await openAs(page, server, await server.coach(), '/coach/content/new');
+  await field(page, 'Názov').fill('Prvý článok');
+  await button(page, 'Uložiť koncept').click();
+  await expect(text(page, 'Uložené')).toBeVisible();
+  await expect(field(page, 'Názov')).toBeHidden();
+});
 
 test('what was saved does not come back in the next new item', async ({ page, server }) => {
   await openAs(page, server, await server.coach(), '/coach/content');

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { contentHref } from '@/components/content/content-row';
+import { ArticleField } from '@/components/form/article-field';
 import { FormChoice, FormText } from '@/components/form/fields';
 import { FormField } from '@/components/form/form-field';
 import { UnsavedWork } from '@/components/form/unsaved-work';
@@ -112,7 +113,7 @@ export function EditorScreen({ shelf, item, onEdit }: Props) {
       ) : (
         <>
           <FormChoice form={form} name="category" label={t('categories')} options={ARTICLE_OPTIONS} />
-          <FormText form={form} name="body" label={t('editor.body')} hint={t('editor.bodyHint')} multiline />
+          <ArticleField form={form} name="body" label={t('editor.body')} />
           <FilesField form={form} stored={item?.files} onIncompleteChange={setFilesIncomplete} />
         </>
       )}

@@ -25,7 +25,8 @@ export function LeaveGuard<Values extends FieldValues>({ form, uploading = false
     };
     if (!form.isSaving() && !(await confirm(question))) return;
     onLeave?.();
-    navigation.dispatch(data.action);
+    // Unless told, `dispatch` names this screen as the source, and an outer navigator then ignores the action.
+    navigation.dispatch({ ...data.action, source: data.action.source });
   });
   return null;
 }

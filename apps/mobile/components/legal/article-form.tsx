@@ -2,6 +2,7 @@ import { ARTICLE_STATUSES, legalApi, type LegalArticle } from '@coaching/core/le
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ArticleField } from '@/components/form/article-field';
 import { FormChoice, FormText } from '@/components/form/fields';
 import { FormSubmit } from '@/components/form/form-submit';
 import { UnsavedWork } from '@/components/form/unsaved-work';
@@ -29,7 +30,7 @@ export function ArticleForm({ article }: { article?: LegalArticle }) {
     <>
       <UnsavedWork form={form} keptAs={`legal-article/${article?.id ?? 'new'}`} fields={KEPT_FIELDS} />
       <FormText form={form} name="title" label={t('ask.subject')} />
-      <FormText form={form} name="body" label={t('workspace.articleText')} multiline />
+      <ArticleField form={form} name="body" label={t('workspace.articleText')} />
       <FormChoice form={form} name="status" label={t('workspace.articleStatus')} options={statuses} />
       <FormSubmit form={form} label={t('common:save')} />
     </>

@@ -9,6 +9,7 @@ import { FormSubmit } from '@/components/form/form-submit';
 import { Text } from '@/components/ui/text';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { request } from '@/services/api/client';
+import { showToast } from '@/services/toast';
 
 export function PayoutForm({ partner, onDone }: { partner: ManagedPartner; onDone: () => void }) {
   const { t } = useTranslation('referrals');
@@ -16,7 +17,11 @@ export function PayoutForm({ partner, onDone }: { partner: ManagedPartner; onDon
   const form = useCheckedForm({
     schema: referralsApi.recordPayout.body,
     defaults: { partnerId: partner.id, amountCents: partner.balanceCents, reference: '' },
-    onSubmit: (body) => request(referralsApi.recordPayout, { params: { id }, body }).then(onDone),
+    async onSubmit(body) {
+      await request(referralsApi.recordPayout, { params: { id }, body });
+      showToast({ text: t('admin.recorded') });
+      onDone();
+    },
   });
   return (
     <>

@@ -106,6 +106,11 @@ export const membership = {
     awaitsProof: 'Čaká na overenie e-mailu',
     rolesTitle: 'Roly',
     roles: { coach: 'Trénerka', lawyer: 'Právnik', admin: 'Správca' },
+    powers: {
+      coach: 'Tréner zverejňuje videá, plány, články a jedálničky, odpovedá na otázky a rieši nahlásenia.',
+      lawyer: 'Právnik odpovedá na právne otázky a píše právne články.',
+      admin: 'Správca môže všetko, čo tréner, a navyše spravuje členov, roly, miestnosti a výplaty.',
+    },
     giveRole: 'Prideliť rolu {{role}}?',
     takeRole: 'Odobrať rolu {{role}}?',
     give: 'Prideliť',

@@ -48,6 +48,7 @@ export const referrals = {
     rejectTitle: 'Odmietnuť partnera?',
     rejectText: 'Jeho odkaz prestane platiť. Získané provízie mu zostanú.',
     record: 'Zapísať výplatu',
+    recorded: 'Výplata je zapísaná',
     transfer: 'Pošlite v banke {{amount}} na účet {{iban}} a potom zapíšte referenciu prevodu.',
     reference: 'Referencia prevodu',
     referenceHint: 'Napríklad variabilný symbol. Nepíšte sem osobné údaje.',

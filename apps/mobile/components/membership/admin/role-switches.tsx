@@ -11,7 +11,7 @@ export function RoleSwitches({ account }: { account: MemberAccount }) {
   const change = useAction(async (role: (typeof STAFF_ROLES)[number], held: boolean) => {
     const question = {
       title: t(held ? 'admin.giveRole' : 'admin.takeRole', { role: t(`admin.roles.${role}`) }),
-      text: `${account.displayName} (${account.email})`,
+      text: `${account.displayName} (${account.email})\n\n${t(`admin.powers.${role}`)}`,
       confirmLabel: t(held ? 'admin.give' : 'admin.take'),
       danger: !held,
     };
