@@ -13,6 +13,15 @@ const layer = (files, banned, message) => ({
 });
 const OUTSIDE_APP = ['/server/', '^node:', '^@expo/vector-icons$', '^date-fns$'];
 
+/** What Node and browsers have and the phone's engine lacks. Anything after ES2023 is left out by the app's `lib`. */
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((member) => ({ ...member, message: 'Hermes does not have this.' }));
+
 export default defineConfig([
   { ignores: ['**/dist', '**/.expo', 'data', 'test-results', '**/expo-env.d.ts'] },
   { files: ['apps/mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
@@ -21,7 +30,18 @@ export default defineConfig([
     extends: [typescript.configs.recommended],
     languageOptions: { globals: globals.node },
   },
-  { files: ['apps/mobile/*.js', ...TESTS], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    files: ['apps/mobile/*.js', ...TESTS],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+  {
+    files: ['apps/mobile/**', 'packages/core/**'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+      'no-restricted-globals': ['error', 'crypto', 'localStorage', 'sessionStorage', 'Buffer'],
+    },
+  },
   layer(
     ['packages/core/**'],
     ['^node:', '/apps/', '^react', '^date-fns$'],

@@ -1,5 +1,5 @@
 // Makes whatever is missing or stale. It runs before anything is installed, so it needs only Node.
-// Usage: node scripts/setup.js [server] [web] [build] [browser]
+// Usage: node scripts/setup.js [server] [web] [build] [browser] [routes]
 import { existsSync } from 'node:fs';
 import { ensure, isInstallStale, run } from './setup/steps.js';
 
@@ -27,3 +27,4 @@ if (wanted.includes('web')) {
   );
 }
 if (wanted.includes('browser')) (await import('./setup/browser.js')).ensureBrowser();
+if (wanted.includes('routes')) (await import('./setup/web.js')).writeRouteTypes();

@@ -8,9 +8,9 @@ import { run } from './steps.js';
 
 const OUTPUT = 'apps/mobile/dist';
 
-export function expoExport(args) {
+function expo(args) {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
-  run('npx', ['expo', 'export', ...args], { cwd: 'apps/mobile', env, stdio: ['ignore', 'pipe', 'inherit'] });
+  run('npx', ['expo', ...args], { cwd: 'apps/mobile', env, stdio: ['ignore', 'pipe', 'inherit'] });
 }
 
 /** Tells the service worker which files make up this build. */
@@ -23,6 +23,11 @@ async function listForOffline(names) {
     `const FILES = ${files};\nconst VERSION = '${version}';\n${await readFile(worker)}`,
   );
 }
+
+export const expoExport = (args) => expo(['export', ...args]);
+
+/** Without these types, any string passes for a route. */
+export const writeRouteTypes = () => expo(['customize', 'tsconfig.json']);
 
 export async function buildWeb() {
   expoExport(['--platform', 'web']);

@@ -1,3 +1,4 @@
+import './hermes';
 import '@/locales/i18n';
 
 jest.mock('@react-native-async-storage/async-storage', () =>

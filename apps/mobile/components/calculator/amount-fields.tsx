@@ -78,6 +78,7 @@ const AmountField = memo(function AmountField({
         accessibilityHint={error}
         inputMode={name === 'age' ? 'numeric' : 'decimal'}
         enterKeyHint={nextRef ? 'next' : 'done'}
+        submitBehavior={nextRef ? 'submit' : 'blurAndSubmit'}
         autoComplete="off"
         maxLength={12}
         value={value}

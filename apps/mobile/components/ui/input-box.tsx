@@ -20,7 +20,7 @@ export function InputBox({ invalid, leading, trailing, style, onFocus, onBlur, .
       <TextInput
         placeholderTextColor={colors.muted}
         // An iPhone's number pads have no key that closes them. This adds one, which would otherwise be in English.
-        inputAccessoryViewButtonLabel={t('done')}
+        inputAccessoryViewButtonLabel={t(rest.enterKeyHint === 'next' ? 'continue' : 'done')}
         {...rest}
         aria-invalid={invalid}
         onFocus={(event) => {
