@@ -88,7 +88,7 @@ test("an iPhone's HEVC clip is converted, gets its poster and plays", async ({ p
   test.skip(!(await hasFfmpeg()), 'needs ffmpeg');
   const coach = await server.coach();
   await openAs(page, server, coach, '/coach/videos');
-  await choose(
+  await pickFiles(
     page,
     'Vybrať videá',
     await clip('drep.mov', await film({ codecs: HEVC, wrapping: '-metadata:s:v rotate=90' })),
