@@ -210,6 +210,8 @@ test('a timed set logged before its timer ends is as long as it was held', async
   await expect(button(page, 'Štart')).toBeDisabled();
   await page.clock.setFixedTime(start + 20_000);
   await logSets(page, 1);
+  await expect(field(page, 'Kg')).toBeVisible();
+  await finishEarly(page);
   await expect.poll(savedLogs).toMatchObject([{ sets: [{ seconds: 20 }] }]);
 });
 
