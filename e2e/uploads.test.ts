@@ -89,8 +89,7 @@ test("an iPhone's HEVC clip is converted, gets its poster and plays", async ({ p
   const coach = await server.coach();
   await openAs(page, server, coach, '/coach/videos');
   await pickFiles(
-    page,
-    'Vybrať videá',
+    button(page, 'Vybrať videá'),
     await clip('drep.mov', await film({ codecs: HEVC, wrapping: '-metadata:s:v rotate=90' })),
   );
   await expect(row(page, 'Drep').locator('img')).toHaveJSProperty('naturalHeight', 128, { timeout: 60_000 });
