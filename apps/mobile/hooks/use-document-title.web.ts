@@ -1,11 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { i18n } from '@/locales/i18n';
 
 export function useDocumentTitle(title: string | undefined): void {
-  const appName = useTranslation().t('appName');
-  const focused = useIsFocused();
-  useEffect(() => {
-    if (focused) document.title = title ? `${title} · ${appName}` : appName;
-  }, [focused, title, appName]);
+  useFocusEffect(
+    useCallback(() => {
+      document.title = [title, i18n.t('common:appName')].filter(Boolean).join(' · ');
+    }, [title]),
+  );
 }

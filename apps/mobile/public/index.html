@@ -21,6 +21,17 @@
       #root {
         display: flex;
       }
+      /*
+       * Screens behind the front one keep their layout and cost nothing. React Navigation would take a stack's
+       * away, so that its lists are measured again on each return, and would go on drawing a tab's.
+       */
+      @supports (content-visibility: hidden) {
+        [aria-hidden='true'][style*='display: none'],
+        [style*='z-index: -1'] > [aria-hidden='true'] {
+          display: flex !important;
+          content-visibility: hidden;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0b1120;

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useRef, type ReactNode, type RefObject } from 'react';
+import { useContext, useDeferredValue, useRef, type ReactNode, type RefObject } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '@/constants/theme';
@@ -31,6 +31,8 @@ export function Screen({ scroll = true, footer, wide, scrollRef, children, ...he
   const ownRef = useRef<ScrollView>(null);
   const { contentRef, scrollTo, handlers } = useScroller(scrollRef ?? ownRef);
   useDocumentTitle(header.title);
+  // The header answers the tap at once, and the rest is drawn after it without holding up another tap.
+  const isFilled = useDeferredValue(true, false);
 
   const column = [styles.column, wide && styles.wide];
   const safeArea = {
@@ -56,15 +58,15 @@ export function Screen({ scroll = true, footer, wide, scrollRef, children, ...he
               contentContainerStyle={styles.grow}
             >
               <Stack ref={contentRef} collapsable={false} style={[column, styles.body, styles.scrolled]}>
-                {children}
+                {isFilled && children}
               </Stack>
             </ScrollView>
           ) : (
             <Stack grow style={[column, styles.body]}>
-              {children}
+              {isFilled && children}
             </Stack>
           )}
-          {footer ? (
+          {isFilled && footer ? (
             <View style={[styles.footer, { borderColor: colors.divider }]}>
               <Stack gap="sm" style={[column, styles.footerContent]}>
                 {footer}

@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
@@ -10,16 +11,23 @@ type Props<T> = { options: readonly Option<T>[]; value: T; onChange: (value: T) 
 /** Sub-tabs. Each is as wide as its label needs, and with large text they wrap to a second line. */
 export function Segments<T>({ options, value, onChange, label }: Props<T>) {
   const colors = useColors();
+  // The pressed segment lights up at once, while what it shows is still being drawn.
+  const [shown, show] = useOptimistic(value);
+  const choose = (next: T) =>
+    startTransition(() => {
+      show(next);
+      onChange(next);
+    });
   return (
     <View role="tablist" aria-label={label} style={[styles.track, { backgroundColor: colors.divider }]}>
       {options.map((option) => {
-        const selected = option.value === value;
+        const selected = option.value === shown;
         return (
           <Touchable
             key={String(option.value)}
             role="tab"
             aria-selected={selected}
-            onPress={() => onChange(option.value)}
+            onPress={() => choose(option.value)}
             style={styles.segment}
           >
             <View style={[styles.face, selected && { backgroundColor: colors.card }]}>

@@ -2,13 +2,16 @@ import type { Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing, type Gap } from '@/constants/theme';
 
-const ALIGNMENTS = {
-  start: 'flex-start',
-  center: 'center',
-  end: 'flex-end',
-  baseline: 'baseline',
-  stretch: 'stretch',
-} as const;
+const ALIGNMENTS = StyleSheet.create({
+  start: { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  end: { alignItems: 'flex-end' },
+  baseline: { alignItems: 'baseline' },
+  stretch: {},
+});
+
+// No style for `none`: in a browser even a gap of 0 would override a `columnGap` in the caller's style.
+const GAPS = StyleSheet.create(Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])));
 
 type StackProps = ViewProps & {
   gap?: Gap | 'none';
@@ -19,9 +22,7 @@ type StackProps = ViewProps & {
 type RowProps = StackProps & { wrap?: boolean; between?: boolean };
 
 export function Stack({ gap = 'md', align = 'stretch', grow, style, ...rest }: StackProps) {
-  // In a browser even a gap of 0 would override a `columnGap` in the caller's style.
-  const layout = { gap: gap === 'none' ? undefined : spacing[gap], alignItems: ALIGNMENTS[align] };
-  return <View {...rest} style={[layout, grow && styles.grow, style]} />;
+  return <View {...rest} style={[GAPS[gap], ALIGNMENTS[align], grow && styles.grow, style]} />;
 }
 
 export function Row({ gap = 'sm', align = 'center', wrap, between, style, ...rest }: RowProps) {

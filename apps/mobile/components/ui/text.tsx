@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { toneColor, typography, type Tone } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { palettes, typography, type Colors, type Tone } from '@/constants/theme';
+import { useScheme } from '@/hooks/use-colors';
 
 export type TextVariant = keyof typeof typography;
 export type TextProps = NativeTextProps & {
@@ -19,7 +19,7 @@ const BY_VARIANT: Partial<Record<TextVariant, TextProps>> = {
 };
 
 export function Text({ variant = 'body', ...props }: TextProps) {
-  const colors = useColors();
+  const inks = INKS[useScheme()];
   const { tone = 'default', center, style, ...rest } = { ...BY_VARIANT[variant], ...props };
   return (
     <NativeText
@@ -27,7 +27,7 @@ export function Text({ variant = 'body', ...props }: TextProps) {
       style={[
         styles.text,
         styles[variant],
-        { color: toneColor(colors, tone) },
+        inks[tone === 'default' ? 'text' : tone],
         center && styles.center,
         style,
       ]}
@@ -40,3 +40,8 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
 });
+
+// Registered styles cost far less to apply in a browser than ones made while rendering.
+const inksOf = (colors: Colors) =>
+  StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])));
+const INKS = { light: inksOf(palettes.light), dark: inksOf(palettes.dark) };
