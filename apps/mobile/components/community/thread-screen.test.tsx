@@ -6,6 +6,7 @@ import { followCommunity } from '@/services/community/live';
 import { stayConnected } from '@/services/realtime/stay-connected';
 import { startFakeServer } from '@/testing/fake-server';
 import { fakeSocket } from '@/testing/fake-socket';
+import { pass } from '@/testing/steps';
 import { ThreadScreen } from './thread-screen';
 
 jest.mock('@react-navigation/native', () => ({
@@ -19,7 +20,6 @@ const messageOf = (seq, text, more = {}) => ({
   ...{ senderId: 'boris', senderName: 'Boris', ...more },
 });
 const sentTypes = () => fakeSocket.received.map(({ type }) => type);
-const pass = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
 async function write(text) {
   fireEvent.changeText(screen.getByLabelText('Správa'), text);

@@ -1,9 +1,8 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { confirm } from '@/services/confirm';
 import { showToast } from '@/services/toast';
+import { press } from '@/testing/steps';
 import { AppFrame } from './app-frame';
-
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 function ask(title, onAnswer) {
   return act(async () => void confirm({ title, confirmLabel: 'Odstrániť' }).then(onAnswer));

@@ -2,12 +2,13 @@ import '@/testing/phone-form-data';
 import { Refusal } from '@coaching/core/http/refusal';
 import { uploadsApi } from '@coaching/core/uploads/contract';
 import { MB } from '@coaching/core/uploads/purposes';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { useAttachments } from '@/hooks/uploads/use-attachments';
 import { startFakeServer } from '@/testing/fake-server';
+import { press } from '@/testing/steps';
 import { AttachmentField } from './attachment-field';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -34,8 +35,6 @@ async function open() {
   render(<Form />);
   return { server, sent };
 }
-
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 function pickPdfs(...sizes) {
   const assets = sizes.map((size, at) => ({

@@ -3,7 +3,7 @@ import { day, row } from '@coaching/core/plans/testing/parts';
 import { placeOf, slotKey } from '@coaching/core/training/log';
 import { uuid } from '@coaching/core/training/testing/samples';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import * as Notifications from 'expo-notifications';
@@ -12,6 +12,7 @@ import WorkoutRoute from '@/app/(member)/workout/[slot]';
 import { restoreSession } from '@/services/session/session';
 import { showToast } from '@/services/toast';
 import { startFakeServer } from '@/testing/fake-server';
+import { pass } from '@/testing/steps';
 
 jest.mock('expo-router', () => ({ useLocalSearchParams: jest.fn(), router: {} }));
 jest.mock('expo-haptics', () => ({
@@ -39,7 +40,6 @@ const legs = day(null, 1, { exercises: [row({ contentId: squat.id, restSeconds: 
 const plan = { id: uuid(2), title: 'Silový základ', weeks: 1, days: [legs], library: [squat] };
 
 const logButton = (number) => screen.findByRole('button', { name: `Zapísať sériu ${number}` });
-const pass = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
 async function logSet(number) {
   fireEvent.press(await logButton(number));

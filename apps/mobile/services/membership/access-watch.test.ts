@@ -6,10 +6,10 @@ import { startFakeServer } from '@/testing/fake-server';
 import { now } from '../clock';
 import { online } from '../connection';
 import { refreshMe, restoreSession } from '../session/session';
+import { pass } from '@/testing/steps';
 import { watchAccess } from './access-watch';
 
 let server, user, stop, start;
-const pass = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 const setOnline = (isOnline) => act(async () => online.set((server.reachable = isOnline)));
 
 async function restart() {
