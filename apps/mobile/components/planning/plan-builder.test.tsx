@@ -76,6 +76,15 @@ test('typing in one cell is undone in one step, back to nothing unsaved', async 
   expect(screen.queryByText('Neuložené zmeny')).toBeNull();
 });
 
+test('a cell that is left with a wrong value goes back, and says so', async () => {
+  await openBuilder();
+  await type('Série', '45');
+  expect(screen.getByText('Zadajte počet sérií od 1 do 30.')).toBeTruthy();
+  fireEvent(screen.getByLabelText('Série'), 'blur');
+  expect(screen.getByLabelText('Série').props.value).toBe('3');
+  expect(screen.getByText('Chybný údaj sme vrátili na pôvodný.')).toBeTruthy();
+});
+
 test('edits of a plan that someone has removed can be saved as a new draft', async () => {
   const { server, state } = await openBuilder();
   await type('Série', '5');

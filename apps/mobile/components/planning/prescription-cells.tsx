@@ -71,7 +71,9 @@ export function PrescriptionCells({ row, onChange, trailing }: Props) {
         </Row>
         {trailing}
       </Row>
-      <FieldError error={error?.message} />
+      <FieldError
+        error={error && (typing?.field === error.field ? error.message : t('exercise.keptValue'))}
+      />
     </Stack>
   );
 }

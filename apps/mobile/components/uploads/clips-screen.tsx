@@ -44,7 +44,11 @@ export function ClipsScreen() {
           title={t('clips.arrived', { arrived, total: transfers.length })}
           action={{ label: t('clips.library'), onPress: () => router.push('/coach/exercises') }}
         >
-          <Text variant="meta">{t(transfers.some(isUnderWay) ? 'clips.keepOpen' : 'clips.next')}</Text>
+          {transfers.some(isUnderWay) ? (
+            <Text variant="meta">{t('clips.keepOpen')}</Text>
+          ) : (
+            arrived > 0 && <Text variant="meta">{t('clips.next')}</Text>
+          )}
         </Section>
       )}
     </Stack>

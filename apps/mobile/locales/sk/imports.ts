@@ -38,7 +38,7 @@ export const imports = {
     newNames_many: '{{count, number}} cviku nie je v knižnici.',
     newNames_other: '{{count, number}} cvikov nie je v knižnici. Priraďte ich, inak vzniknú ako koncepty.',
     save: 'Uložiť ako koncept',
-    saved: 'Plán je uložený ako koncept.',
+    saved: 'Plán je uložený ako koncept',
   },
   members: {
     title: 'Import členov',
@@ -55,7 +55,7 @@ export const imports = {
     noProblems: 'Žiadny riadok sa nevynechal',
     nobody: 'Zatiaľ nie je koho importovať',
     until: 'Platí do {{date}}',
-    endedOn: 'Skončilo {{date}}',
+    endedOn: 'Skončilo sa {{date}}',
     dateOrder: { label: 'Ako čítať dátum 1/2/2027?', dmy: '1. februára', mdy: '2. januára' },
     period: {
       label: 'Súbor má iba dátumy platieb. Na ako dlho sa platilo?',

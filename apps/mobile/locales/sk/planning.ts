@@ -66,6 +66,7 @@ export const planning = {
     sets: 'Série',
     reps: 'Opakovania',
     restSeconds: 'Prestávka (s)',
+    keptValue: 'Chybný údaj sme vrátili na pôvodný.',
     up: 'Posunúť vyššie',
     down: 'Posunúť nižšie',
     more: 'Poznámka, superséria a náhrady',

@@ -30,7 +30,10 @@ export const referrals = {
     title: 'Zatiaľ žiadna provízia',
     text: 'Pribudne, keď niekto cez váš odkaz prvýkrát zaplatí.',
   },
-  noPayouts: { title: 'Zatiaľ žiadna výplata', text: 'Pošleme ju, keď schválené provízie dosiahnu 20\u00a0€.' },
+  noPayouts: {
+    title: 'Zatiaľ žiadna výplata',
+    text: 'Pošleme ju, keď schválené provízie dosiahnu 20\u00a0€.',
+  },
   statuses: { pending: 'Čaká', approved: 'Schválená', paid: 'Vyplatená', reversed: 'Stornovaná' },
   admin: {
     title: 'Partneri a výplaty',
@@ -49,7 +52,7 @@ export const referrals = {
     rejectText: 'Jeho odkaz prestane platiť. Získané provízie mu zostanú.',
     record: 'Zapísať výplatu',
     recorded: 'Výplata je zapísaná',
-    transfer: 'Pošlite v banke {{amount}} na účet {{iban}} a potom zapíšte referenciu prevodu.',
+    transfer: 'Pošlite {{amount}} na účet {{iban}} a potom zapíšte referenciu prevodu.',
     reference: 'Referencia prevodu',
     referenceHint: 'Napríklad variabilný symbol. Nepíšte sem osobné údaje.',
   },
