@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { AppFrame } from '@/components/ui/app-frame';
 import { STACK_OPTIONS } from '@/components/ui/stack-options';
 import { useSession } from '@/hooks/use-session';
+import '@/services/plain-http';
 
 export { CrashScreen as ErrorBoundary } from '@/components/ui/crash-screen';
 

@@ -1,0 +1,2 @@
+// Only a browser holds features back on a plain `http` address.
+export {};
