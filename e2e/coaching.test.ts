@@ -1,4 +1,5 @@
 import { coachingApi } from '@coaching/core/coaching/contract';
+import { setSuspended } from '../apps/server/src/features/moderation/suspensions';
 import { expect, openAs, test } from './testing/fixtures';
 import { button, expectSoundScreen, field, tab, text } from './testing/screen';
 
@@ -50,4 +51,13 @@ test('a fourth open question is refused with the cause, kept, and goes through o
   await expect(text(page, 'Zamietnutá')).toBeVisible();
   await expect(page.getByText('Štvrtá')).toHaveCount(1);
   await expect(button(page, 'Skúsiť znova')).toBeHidden();
+});
+
+test('a suspended member is told so before she writes a question', async ({ page, server }) => {
+  const member = await server.member();
+  await setSuspended(server.deps, member.id, true);
+  for (const path of ['/ask-coach', '/ask-lawyer', '/profile']) {
+    await openAs(page, server, member, path);
+    await expect(text(page, 'Váš účet je pozastavený.')).toBeVisible();
+  }
 });

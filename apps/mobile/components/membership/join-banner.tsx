@@ -15,7 +15,7 @@ export function JoinBanner() {
   if (isStaff || (state.kind !== 'none' && state.kind !== 'ended')) return null;
   return (
     <Banner
-      tone="warning"
+      tone={state.kind === 'ended' ? 'warning' : 'info'}
       text={state.kind === 'ended' ? t('endedOn', { day: formatDay(state.lastDay) }) : t('date.none')}
       action={{ label: t(`join.${state.kind}`), onPress: () => router.push('/paywall') }}
     />

@@ -28,7 +28,7 @@ export const membership = {
   left_few: 'Ešte {{count}} dni',
   left_many: 'Ešte {{count, number}} dňa',
   left_other: 'Ešte {{count}} dní',
-  join: { none: 'Vybrať si plán', ended: 'Obnoviť členstvo' },
+  join: { none: 'Vybrať si členstvo', ended: 'Obnoviť členstvo' },
   manage: 'Spravovať predplatné',
   details: 'Podrobnosti a platby',
   howTo: {
