@@ -1,4 +1,4 @@
-/* global FILES, VERSION, caches, self -- the build writes the first two above this */
+/* global FILES, VERSION -- the build writes them above this */
 
 // Keeps the app's own files, so that it opens with no signal. Users' data never passes through here.
 

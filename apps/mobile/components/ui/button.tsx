@@ -9,7 +9,7 @@ const VARIANTS = {
   primary: { ground: 'primary', edge: 'primary', ink: 'onPrimary' },
   secondary: { ground: 'text', edge: 'text', ink: 'onPrimary' },
   outline: { ground: 'card', edge: 'primary', ink: 'primary' },
-  ghost: { ground: 'primaryTint', edge: 'primaryTint', ink: 'onPrimaryTint' },
+  ghost: { ground: 'primaryTint', edge: 'divider', ink: 'onPrimaryTint' },
   danger: { ground: 'error', edge: 'error', ink: 'onPrimary' },
 } satisfies Record<string, Record<string, keyof Colors>>;
 

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   subHeader: {
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
     minHeight: 56,
   },
   action: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
