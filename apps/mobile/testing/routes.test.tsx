@@ -5,6 +5,7 @@ import * as Notifications from 'expo-notifications';
 import { ExpoRoot, router } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { Linking } from 'react-native';
+import { unstable_IdlePriority, unstable_scheduleCallback } from 'scheduler';
 import { Placeholder } from '@/components/ui/placeholder';
 import { Screen } from '@/components/ui/screen';
 import { i18n } from '@/locales/i18n';
@@ -48,8 +49,14 @@ function wordsOf({ type, children }) {
   );
 }
 
+/** A screen draws its frame first and its content later, so this waits until React has nothing left to do. */
+const drawn = () => new Promise((resolve) => unstable_scheduleCallback(unstable_IdlePriority, resolve));
+
 async function expectScreen(path) {
-  await waitFor(() => {
+  await waitFor(async () => {
+    // The second round is for the requests that the first one's effects begin.
+    await drawn();
+    await drawn();
     expect(store.getRouteInfo().pathname).toBe(path.split('?')[0]);
     expect(server.busy).toBe(0);
     expect(screen.UNSAFE_queryAllByType(Screen).length).toBeGreaterThan(0);
@@ -59,6 +66,7 @@ async function expectScreen(path) {
   // A browser shows words outside `Text`, and a phone does not.
   expect(words.filter(({ parent }) => parent !== 'Text')).toEqual([]);
   const shown = words.map(({ text }) => text);
+  expect(shown.length).toBeGreaterThan(1);
   for (const failure of ['crash.title', 'notFound', 'unavailable', 'tryLater', 'unlock'])
     expect(shown).not.toContain(i18n.t(failure));
   expect(errors.mock.calls).toEqual([]);
