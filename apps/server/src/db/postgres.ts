@@ -4,13 +4,12 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Database, Listener } from './database';
-
-const MIGRATION_LOCK = 7_461_001;
+import { LOCKS } from './locks';
 
 async function migrateAlone(pool: pg.Pool, migrationsFolder: string): Promise<void> {
   const client = await pool.connect();
   try {
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await client.query('select pg_advisory_lock($1)', [LOCKS.migrations]);
     await migrate(drizzle(client), { migrationsFolder });
   } finally {
     client.release(true);

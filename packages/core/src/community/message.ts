@@ -29,7 +29,6 @@ export const preview = v.pick(message, ['senderId', 'senderName', 'text', 'creat
 
 export type Person = v.InferOutput<typeof person>;
 export type Message = v.InferOutput<typeof message>;
-export type Preview = v.InferOutput<typeof preview>;
 
 export interface Place {
   roomId?: string | null;

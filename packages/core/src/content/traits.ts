@@ -16,8 +16,6 @@ export const LOADS = ['weight', 'bodyweight'] as const;
 export const CONTENT_STATUSES = ['draft', 'published', 'retired'] as const;
 
 export type Category = (typeof CATEGORIES)[number];
-export type Muscle = (typeof MUSCLES)[number];
 export type Equipment = (typeof EQUIPMENT)[number];
 export type Level = (typeof LEVELS)[number];
-export type Load = (typeof LOADS)[number];
 export type ContentStatus = (typeof CONTENT_STATUSES)[number];

@@ -1,12 +1,12 @@
 import { termsOf, type Entry, type Origin } from '@coaching/core/membership/ledger';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
+import { takeLock } from '../../db/locks';
 import { incoming } from '../../db/upsert';
 import { inTransaction, type Deps } from '../../deps';
 import { columnsOf, entryOf } from './entry-rows';
 import { refreshMemberships } from './merged';
 import { ledgerEntries, subscriptions, type Subscription } from './tables';
 
-const LEDGER_LOCK = 7_461_002;
 const NO_TERMS = { plan: null, status: null, expiresAt: null, autoRenew: null };
 
 export type Holder = Pick<Subscription, 'userId' | 'addressKey'>;
@@ -32,7 +32,7 @@ export interface Posting {
  */
 export function inLedger<Result>(deps: Deps, work: (tx: Deps) => Promise<Result>): Promise<Result> {
   return inTransaction(deps, async (tx) => {
-    await tx.db.execute(sql`select pg_advisory_xact_lock(${LEDGER_LOCK})`);
+    await takeLock(tx.db, 'ledger');
     return work(tx);
   });
 }

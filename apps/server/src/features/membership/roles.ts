@@ -1,15 +1,14 @@
 import type { Role } from '@coaching/core/account/contract';
 import { found, Refusal } from '@coaching/core/http/refusal';
-import { arrayContains, eq, sql } from 'drizzle-orm';
+import { arrayContains, eq } from 'drizzle-orm';
+import { takeLock } from '../../db/locks';
 import { inTransaction, type Deps } from '../../deps';
 import { users } from '../account/tables';
 import { setRole } from '../account/users';
 
-const ADMINS_LOCK = 7_461_003;
-
 /** Call it in the transaction that takes the role or the account away: its lock makes two such requests take turns. */
 export async function assertNotLastAdmin({ db }: Deps, userId: string): Promise<void> {
-  await db.execute(sql`select pg_advisory_xact_lock(${ADMINS_LOCK})`);
+  await takeLock(db, 'admins');
   const admins = await db
     .select({ id: users.id })
     .from(users)
