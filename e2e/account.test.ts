@@ -24,9 +24,17 @@ test('a member signs in, stays signed in over a reload, and leaves nothing behin
     .toEqual([]);
 });
 
-test('the register form marks each wrong field, and a taken address', async ({ page, server }) => {
+test('the register form links to the terms, and marks each wrong field and a taken address', async ({
+  page,
+  server,
+}) => {
   const { email } = await server.signUp();
+  server.deps.settings.TERMS_URL = `${server.url}/v1/health?terms`;
   await page.goto(`${server.url}/register`);
+  const opening = page.context().waitForEvent('page');
+  await text(page, 'Prečítať si podmienky').click();
+  await expect(await opening).toHaveURL(server.deps.settings.TERMS_URL);
+  await page.bringToFront();
   await button(page, 'Vytvoriť účet').click();
   await expect(text(page, 'Zadajte meno.')).toBeVisible();
   await expect(text(page, 'Heslo musí mať aspoň 8 znakov.')).toBeVisible();
