@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import type { CachedResource } from '@/services/offline/resources';
 import { show } from '@/services/offline/shown';
+import { afterPaint } from '@/utils/after-paint';
 
 /** Fetches on mounting, on focus, on reconnecting and after a save. */
 export function useFreshWhileShown(
@@ -12,7 +13,7 @@ export function useFreshWhileShown(
   useEffect(() => {
     if (!active) return;
     void resource.load();
-    const stopListening = navigation?.addListener('focus', () => void resource.load());
+    const stopListening = navigation?.addListener('focus', () => afterPaint(resource.load));
     const hide = show({ resource, isFocused: () => navigation?.isFocused() ?? true });
     return () => {
       stopListening?.();

@@ -24,7 +24,7 @@ const sentTypes = () => fakeSocket.received.map(({ type }) => type);
 async function write(text) {
   fireEvent.changeText(screen.getByLabelText('Správa'), text);
   fireEvent.press(screen.getByRole('button', { name: 'Odoslať' }));
-  await pass();
+  await pass(100);
 }
 
 let server, user, stored, stops;

@@ -1,6 +1,7 @@
 import { requestOf, type Endpoint, type InputOf, type OutputOf } from '@coaching/core/http/endpoint';
 import { Refusal } from '@coaching/core/http/refusal';
 import { randomUUID } from 'expo-crypto';
+import { afterPaint } from '@/utils/after-paint';
 import { cell } from '@/utils/cell';
 import { send } from '../api/client';
 import { accountStorage, perAccount } from './account-storage';
@@ -110,7 +111,7 @@ export const outbox = {
           .filter(isOutdated)
           .map(({ id }) => id),
       );
-    void flush();
+    afterPaint(flush);
     return entry.id;
   },
 

@@ -48,12 +48,12 @@ function listBy(column: 'sortKey' | 'listedAt', order: 'asc' | 'desc') {
     by: [items[column], items.id],
     select: (db, given: Params<Filters>, after) =>
       db
-        .select({ ...SUMMARY, place: items[column] })
+        .select({ ...SUMMARY, [column]: items[column] } as typeof SUMMARY & { sortKey: typeof items.sortKey })
         .from(items)
         .leftJoin(uploads, ITS_VIDEO)
         .where(and(matching(db, given), after))
         .$dynamic(),
-    key: (row) => [row.place, row.id],
+    key: (row) => [row[column], row.id],
   });
 }
 

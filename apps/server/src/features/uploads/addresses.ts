@@ -14,6 +14,19 @@ const WINDOW = 3 * HOUR;
 const signatureOf = (deps: Deps, id: string, expires: number, payerId: unknown = ''): string =>
   deps.sign('file', `${id}\n${expires}\n${payerId}`);
 
+const MOST_REMEMBERED = 20_000;
+const remembered = new WeakMap<Deps['sign'], Map<string, string>>();
+
+/** Every list signs its posters, and within a window the answer is the same for everyone. */
+function sharedSignatureOf(deps: Deps, id: string, expires: number): string {
+  let known = remembered.get(deps.sign);
+  if (!known || known.size >= MOST_REMEMBERED) remembered.set(deps.sign, (known = new Map()));
+  const key = id + expires;
+  const signature = known.get(key) ?? signatureOf(deps, id, expires);
+  known.set(key, signature);
+  return signature;
+}
+
 /**
  * A signed address that needs no header. It never works at or after `until`: the end of the reader's paid time.
  * With `payerId` it also stops when that member's access is cut short, as by a refund.
@@ -21,7 +34,9 @@ const signatureOf = (deps: Deps, id: string, expires: number, payerId: unknown =
 export function fileUrl(deps: Deps, uploadId: string, until?: Moment | null, payerId?: string): string {
   const usualEnd = (Math.floor(deps.now().getTime() / WINDOW) + 2) * WINDOW;
   const expires = Math.min(usualEnd, new Date(until ?? usualEnd).getTime());
-  const query = `expires=${expires}${payerId ? `&payer=${payerId}` : ''}&signature=${signatureOf(deps, uploadId, expires, payerId)}`;
+  const query = payerId
+    ? `expires=${expires}&payer=${payerId}&signature=${signatureOf(deps, uploadId, expires, payerId)}`
+    : `expires=${expires}&signature=${sharedSignatureOf(deps, uploadId, expires)}`;
   return `${deps.publicUrl()}${FILES_PATH}/${uploadId}?${query}`;
 }
 

@@ -1,0 +1,13 @@
+/** For work that a tap starts but need not wait for. A hidden browser tab paints nothing, so a timer backs it up. */
+export function afterPaint(work: () => unknown): void {
+  const backUp = setTimeout(run, 100);
+  const frame = requestAnimationFrame(() => setTimeout(run));
+  let hasRun = false;
+  function run(): void {
+    if (hasRun) return;
+    hasRun = true;
+    clearTimeout(backUp);
+    cancelAnimationFrame(frame);
+    work();
+  }
+}
