@@ -1,7 +1,8 @@
 import { serviceApi } from '@coaching/core/service/contract';
-import { openURL } from 'expo-linking';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+// In a browser, expo-linking would leave the page and lose the form; this opens a new tab.
+import { Linking } from 'react-native';
 import { FormCheckbox, FormText } from '@/components/form/fields';
 import type { Bound } from '@/components/form/form-field';
 import { Stack } from '@/components/ui/stack';
@@ -43,7 +44,7 @@ export function ConsentField<Values extends FieldValues>(props: Bound<Values> & 
   return (
     <Stack gap="none" align="start">
       <FormCheckbox label={t('consent')} {...props} />
-      {termsUrl ? <TextLink label={t('readTerms')} onPress={() => void openURL(termsUrl)} /> : null}
+      {termsUrl ? <TextLink label={t('readTerms')} onPress={() => void Linking.openURL(termsUrl)} /> : null}
     </Stack>
   );
 }
