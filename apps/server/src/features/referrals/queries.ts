@@ -20,9 +20,9 @@ function statusAt(now: Now): SQL<Commission['status']> {
     else 'approved' end`;
 }
 
-/** The `from` and `where` of a partner's payable commissions in these statuses. `offset 0` keeps the planner on the index. */
+/** The `from` and `where` of a partner's payable commissions in these statuses. */
 function ofStatus(partnerId: unknown, now: Now, ...statuses: Commission['status'][]): SQL {
-  return sql`from ${commissions} cross join lateral (select * from ${payments} where ${ITS_PAYMENT} offset 0) payments
+  return sql`from ${commissions} join ${payments} on ${ITS_PAYMENT}
     where ${commissions.partnerUserId} = ${partnerId} and ${payments.currency} = ${PAYOUT_CURRENCY} and ${statusAt(now)} in ${statuses}`;
 }
 
