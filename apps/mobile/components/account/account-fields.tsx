@@ -1,14 +1,10 @@
-import { serviceApi } from '@coaching/core/service/contract';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-// In a browser, expo-linking would leave the page and lose the form; this opens a new tab.
-import { Linking } from 'react-native';
 import { FormCheckbox, FormText } from '@/components/form/fields';
 import type { Bound } from '@/components/form/form-field';
 import { Stack } from '@/components/ui/stack';
 import type { TextFieldProps } from '@/components/ui/text-field';
-import { TextLink } from '@/components/ui/text-link';
-import { useResource } from '@/hooks/use-resource';
+import { TermsLink } from './terms-link';
 
 type Props<Values extends FieldValues> = Bound<Values> & Partial<TextFieldProps>;
 
@@ -40,11 +36,10 @@ export function NewPasswordField<Values extends FieldValues>(props: Props<Values
 
 export function ConsentField<Values extends FieldValues>(props: Bound<Values> & { label?: string }) {
   const { t } = useTranslation('account');
-  const termsUrl = useResource(serviceApi.info).data?.termsUrl;
   return (
     <Stack gap="none" align="start">
       <FormCheckbox label={t('consent')} {...props} />
-      {termsUrl ? <TextLink label={t('readTerms')} onPress={() => void Linking.openURL(termsUrl)} /> : null}
+      <TermsLink label={t('readTerms')} />
     </Stack>
   );
 }

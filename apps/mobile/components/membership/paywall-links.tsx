@@ -1,25 +1,22 @@
-import { serviceApi } from '@coaching/core/service/contract';
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { TermsLink } from '@/components/account/terms-link';
 import { Row } from '@/components/ui/stack';
 import { TextLink } from '@/components/ui/text-link';
 import { spacing } from '@/constants/theme';
 import type { RunningAction } from '@/hooks/use-action';
 import { useManageSubscription } from '@/hooks/membership/use-manage-subscription';
-import { useResource } from '@/hooks/use-resource';
 
 export function PaywallLinks({ restoring }: { restoring: RunningAction<[]> }) {
   const { t } = useTranslation('membership');
   const manage = useManageSubscription();
-  const termsUrl = useResource(serviceApi.info).data?.termsUrl;
   return (
     <Row wrap gap="none" style={styles.links}>
       <TextLink label={t('paywall.restore')} onPress={restoring.run} disabled={restoring.busy} />
       <TextLink label={t('manage')} onPress={manage.run} disabled={manage.busy} />
       <TextLink label={t('paywall.fromWeb')} onPress={() => router.push('/reset?for=web')} />
-      {termsUrl ? <TextLink label={t('paywall.terms')} onPress={() => void openURL(termsUrl)} /> : null}
+      <TermsLink label={t('paywall.terms')} />
     </Row>
   );
 }
