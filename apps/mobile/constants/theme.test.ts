@@ -1,4 +1,4 @@
-import { palettes, tintColors } from './theme';
+import { palettes, tintNames } from './theme';
 
 function luminance(hex) {
   const [red, green, blue] = hex.match(/\w\w/g).map((pair) => {
@@ -20,7 +20,7 @@ describe.each(Object.entries(palettes))('the %s palette', (_, colors) => {
     const pairs = [
       ...inks.flatMap((ink) => [colors.page, colors.card].map((ground) => [colors[ink], ground])),
       ...[colors.primary, colors.text, colors.error].map((ground) => [colors.onPrimary, ground]),
-      ...tints.map((tint) => Object.values(tintColors(colors, tint))),
+      ...tints.map((tint) => Object.values(tintNames(tint)).map((name) => colors[name])),
       [colors.secondary, colors.divider],
     ];
     expect(pairs.filter((pair) => contrast(pair) < 4.5)).toEqual([]);

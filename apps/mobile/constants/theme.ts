@@ -80,11 +80,10 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 /** The colour of text or of an icon, on the page or on a card. */
-export type Tone =
-  'default' | 'secondary' | 'muted' | 'primary' | 'success' | 'warning' | 'error' | 'accent' | 'onPrimary';
+export type Tone = 'default' | keyof Colors;
 
-export function toneColor(colors: Colors, tone: Tone): string {
-  return tone === 'default' ? colors.text : colors[tone];
+export function toneName(tone: Tone): keyof Colors {
+  return tone === 'default' ? 'text' : tone;
 }
 
 const TINTS = {
@@ -99,7 +98,7 @@ const TINTS = {
 /** A pale ground with the ink that reads on it. */
 export type Tint = keyof typeof TINTS;
 
-export function tintColors(colors: Colors, tint: Tint): { ground: string; ink: string } {
+export function tintNames(tint: Tint): Record<'ground' | 'ink', keyof Colors> {
   const [ground, ink] = TINTS[tint];
-  return { ground: colors[ground], ink: colors[ink] };
+  return { ground, ink };
 }

@@ -2,7 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 /** The sub-tab named by `?section=`, or else the first, and the way to choose another. */
-export function useSection<Section extends string>(sections: readonly Section[]): [Section, (section: Section) => void] {
+export function useSection<Section extends string>(
+  sections: readonly Section[],
+): [Section, (section: Section) => void] {
   const params = useLocalSearchParams<{ section?: string }>();
   const named = sections.find((name) => name === params.section) ?? (sections[0] as Section);
   // Changing the address redraws every navigator, so it follows the choice instead of carrying it.

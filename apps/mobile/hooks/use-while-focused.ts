@@ -1,9 +1,22 @@
-import { useSelector } from '@legendapp/state/react';
-import { useIsFocused } from '@react-navigation/native';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 import type { Cell } from '@/utils/cell';
 
-/** Follows a value only on the front screen, so that a change does not also redraw the screens under it. */
-export function useWhileFocused<Value>(source: () => Pick<Cell<Value>, 'get' | 'peek'>): Value {
-  const isFocused = useIsFocused();
-  return useSelector(() => (isFocused ? source().get() : source().peek()));
+/**
+ * Follows a value only on the front screen, so that a change does not also redraw the screens under it.
+ * Coming back to the screen redraws it only if the value is another. Without `onChange`, that is the only time it is read.
+ */
+export function useWhileFocused<Value>(read: () => Value, onChange?: Cell<Value>['onChange']): Value {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (redraw: () => void) => {
+      const stops = [
+        navigation?.addListener('focus', redraw),
+        onChange?.(() => (navigation?.isFocused() ?? true) && redraw()),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation, onChange],
+  );
+  return useSyncExternalStore(subscribe, read);
 }

@@ -35,7 +35,7 @@ export default function AskCoachRoute() {
   useKeptEdits(form, 'coach-question', KEPT_FIELDS);
   return (
     <Screen back title={t('ask')} footer={<FormSubmit form={form} label={t('common:send')} />}>
-<SuspensionBanner />
+      <SuspensionBanner />
       <FormText
         form={form}
         name="text"

@@ -41,7 +41,7 @@ export default function AskLawyerRoute() {
   useKeptEdits(form, 'legal-question', KEPT_FIELDS);
   return (
     <Screen back title={t('ask.title')} footer={<FormSubmit form={form} label={t('common:send')} />}>
-<SuspensionBanner />
+      <SuspensionBanner />
       <Banner text={t('ask.privacy')} />
       <FormText form={form} name="title" label={t('ask.subject')} />
       <FormText form={form} name="body" label={t('ask.body')} multiline limit={BODY_LIMIT} />

@@ -1,91 +1,98 @@
-import { memo, useId, useRef, useState, type RefObject } from 'react';
+import { useSelector } from '@legendapp/state/react';
+import { useId, useRef, useState, type ComponentProps, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { FieldError } from '@/components/ui/field-error';
 import { InputBox } from '@/components/ui/input-box';
 import { Row, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import type { CalculatorForm } from '@/hooks/calculator/use-calculator-form';
+import type { CalculatorForm } from '@/services/calculator/form';
 import { AMOUNTS, type Amount } from '@/services/calculator/draft';
 
 const WIDTHS: Record<Amount, number> = { age: 72, heightCm: 106, weightKg: 106 };
 
-/** Age, height and weight in one row. Their errors run under the whole row, where they have room. */
-export function AmountFields({ form: { typed, errors, change } }: { form: CalculatorForm }) {
-  const errorId = useId();
-  const [height, weight] = [useRef<TextInput>(null), useRef<TextInput>(null)];
-  // "8" on the way to "80" is no mistake, so an error waits until the field is left.
-  const [unfinished, setUnfinished] = useState<Amount>();
-  const errorOf = (name: Amount) => (typed[name] && name !== unfinished ? errors[name] : undefined);
-  const field = (name: Amount) => ({
-    name,
-    value: typed[name],
-    error: errorOf(name),
-    errorId: errorId + name,
-    change,
-    setUnfinished,
-  });
+type Props = { form: CalculatorForm; errorId: string; unfinished: Amount | undefined };
 
+/** "8" on the way to "80" is no mistake, so an error waits until the field is left. */
+function useError(name: Amount, { form, unfinished }: Props): string | undefined {
+  return useSelector(() => {
+    const { typed, errors } = form.read();
+    return typed[name] && name !== unfinished ? errors[name] : undefined;
+  });
+}
+
+/** Age, height and weight in one row. Their errors run under the whole row, where they have room. */
+export function AmountFields({ form }: { form: CalculatorForm }) {
+  'use memo';
+  const errorId = useId();
+  const height = useRef<TextInput>(null);
+  const weight = useRef<TextInput>(null);
+  const [unfinished, setUnfinished] = useState<Amount>();
+  const shared = { form, errorId, unfinished };
   return (
     <Stack gap="xs">
       <Row wrap align="end">
-        <AmountField {...field('age')} nextRef={height} />
-        <AmountField {...field('heightCm')} ref={height} nextRef={weight} />
-        <AmountField {...field('weightKg')} ref={weight} />
+        <AmountField {...shared} name="age" setUnfinished={setUnfinished} nextRef={height} />
+        <AmountField
+          {...shared}
+          name="heightCm"
+          setUnfinished={setUnfinished}
+          ref={height}
+          nextRef={weight}
+        />
+        <AmountField {...shared} name="weightKg" setUnfinished={setUnfinished} ref={weight} />
       </Row>
-      {AMOUNTS.filter(errorOf).map((name) => (
-        <View key={name} id={errorId + name}>
-          <FieldError error={errorOf(name)} />
-        </View>
+      {AMOUNTS.map((name) => (
+        <AmountError key={name} {...shared} name={name} />
       ))}
     </Stack>
   );
 }
 
-type FieldProps = {
+function AmountError({ name, ...shared }: Props & { name: Amount }) {
+  const error = useError(name, shared);
+  if (!error) return null;
+  return (
+    <View id={shared.errorId + name}>
+      <FieldError error={error} />
+    </View>
+  );
+}
+
+type FieldProps = Props & {
   name: Amount;
-  value: string;
-  error?: string;
-  errorId: string;
-  change: CalculatorForm['change'];
   setUnfinished: (name?: Amount) => void;
   ref?: RefObject<TextInput | null>;
   nextRef?: RefObject<TextInput | null>;
 };
 
-const AmountField = memo(function AmountField({
-  name,
-  value,
-  error,
-  errorId,
-  change,
-  setUnfinished,
-  ref,
-  nextRef,
-}: FieldProps) {
+function AmountField({ name, ref, nextRef, setUnfinished, ...shared }: FieldProps) {
   const { t } = useTranslation('calculator');
   const { fontScale } = useWindowDimensions();
+  const { form, errorId } = shared;
+  const error = useError(name, shared);
   const label = t(`fields.${name}`);
   return (
     <Stack gap="xs" style={{ flexGrow: 1, flexBasis: WIDTHS[name] * fontScale }}>
       <Text variant="label" tone="secondary" aria-hidden>
         {label}
       </Text>
-      <InputBox
+      <AmountInput
+        form={form}
+        name={name}
         ref={ref}
         aria-label={label}
-        aria-describedby={error && errorId}
+        aria-describedby={error && errorId + name}
         accessibilityHint={error}
         inputMode={name === 'age' ? 'numeric' : 'decimal'}
         enterKeyHint={nextRef ? 'next' : 'done'}
         submitBehavior={nextRef ? 'submit' : 'blurAndSubmit'}
         autoComplete="off"
         maxLength={12}
-        value={value}
         invalid={Boolean(error)}
         onChangeText={(text) => {
           setUnfinished(name);
-          change(name, text);
+          form.change(name, text);
         }}
         onBlur={() => setUnfinished(undefined)}
         onSubmitEditing={() => nextRef?.current?.focus()}
@@ -98,7 +105,15 @@ const AmountField = memo(function AmountField({
       />
     </Stack>
   );
-});
+}
+
+function AmountInput({
+  form,
+  name,
+  ...rest
+}: ComponentProps<typeof InputBox> & Pick<FieldProps, 'form' | 'name'>) {
+  return <InputBox {...rest} value={useSelector(() => form.read().typed[name])} />;
+}
 
 const styles = StyleSheet.create({
   input: { paddingRight: 0, fontWeight: '600' },

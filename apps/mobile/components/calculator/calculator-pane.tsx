@@ -1,13 +1,13 @@
 import type { MealPlanSummary } from '@coaching/core/meals/contract';
-import { useRef } from 'react';
+import { memo, useMemo, useRef } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { Stack } from '@/components/ui/stack';
 import { radius, spacing } from '@/constants/theme';
-import { useCalculatorForm } from '@/hooks/calculator/use-calculator-form';
 import { useSavedResults } from '@/hooks/calculator/use-saved-results';
 import type { ShownResult } from '@/hooks/calculator/use-unsent-results';
 import { useMealPlans } from '@/hooks/meals/use-meal-plans';
 import { useScroller } from '@/hooks/use-scroller';
+import { calculatorForm } from '@/services/calculator/form';
 import { AmountFields } from './amount-fields';
 import { ActivityChoice, SexChoice } from './choices';
 import { LastWeight } from './last-weight';
@@ -21,8 +21,8 @@ export function CalculatorPane() {
 type Props = { latest?: ShownResult; mealPlans?: readonly MealPlanSummary[] };
 
 /** The result stays pinned above the form, so that it is in sight with the keyboard open. */
-function Calculator({ latest, mealPlans }: Props) {
-  const form = useCalculatorForm(latest);
+const Calculator = memo(function Calculator({ latest, mealPlans }: Props) {
+  const form = useMemo(() => calculatorForm(latest), [latest]);
   const scrollRef = useRef<ScrollView>(null);
   const { contentRef, handlers } = useScroller(scrollRef);
 
@@ -40,15 +40,15 @@ function Calculator({ latest, mealPlans }: Props) {
       >
         <Stack ref={contentRef} collapsable={false} style={styles.content}>
           {latest && <LastWeight latest={latest} />}
-          <SexChoice value={form.typed.sex} change={form.change} />
+          <SexChoice form={form} />
           <AmountFields form={form} />
-          <ActivityChoice value={form.typed.activity} change={form.change} />
+          <ActivityChoice form={form} />
           <Outcome form={form} latest={latest} mealPlans={mealPlans} />
         </Stack>
       </ScrollView>
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   underResult: { marginTop: -radius.card },

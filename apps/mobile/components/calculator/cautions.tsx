@@ -2,10 +2,11 @@ import { cautionsFor } from '@coaching/core/calculator/cautions';
 import { calculate } from '@coaching/core/calculator/energy';
 import type { CalculatorInputs } from '@coaching/core/calculator/inputs';
 import { formatAmount } from '@coaching/core/text/numbers';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 
-export function Cautions({ inputs }: { inputs: CalculatorInputs }) {
+export const Cautions = memo(function Cautions({ inputs }: { inputs: CalculatorInputs }) {
   const { t } = useTranslation('calculator');
   const { targetKcal, tdee } = calculate(inputs);
   const amounts = { target: formatAmount(targetKcal, 'kcal'), tdee: formatAmount(tdee, 'kcal') };
@@ -16,4 +17,4 @@ export function Cautions({ inputs }: { inputs: CalculatorInputs }) {
       text={t(`cautions.${caution}`, amounts)}
     />
   ));
-}
+});

@@ -1,4 +1,5 @@
-import { ACTIVITIES, SEXES, type Activity, type Sex } from '@coaching/core/calculator/inputs';
+import { ACTIVITIES, SEXES } from '@coaching/core/calculator/inputs';
+import { useSelector } from '@legendapp/state/react';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,12 +10,13 @@ import { Icon } from '@/components/ui/icon';
 import { Row, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { radius } from '@/constants/theme';
-import type { CalculatorForm } from '@/hooks/calculator/use-calculator-form';
+import type { CalculatorForm } from '@/services/calculator/form';
 import { describeActivity } from './words';
 
-type Props<Value> = { value?: Value; change: CalculatorForm['change'] };
+type Props = { form: CalculatorForm };
 
-export const SexChoice = memo(function SexChoice({ value, change }: Props<Sex>) {
+export const SexChoice = memo(function SexChoice({ form: { read, change } }: Props) {
+  const value = useSelector(() => read().typed.sex);
   const { t } = useTranslation('calculator');
   return (
     <Row role="radiogroup" aria-label={t('fields.sex')}>
@@ -33,7 +35,8 @@ export const SexChoice = memo(function SexChoice({ value, change }: Props<Sex>) 
 });
 
 /** A prefilled level is folded into one row, so that a returning user sees the whole form at once. */
-export const ActivityChoice = memo(function ActivityChoice({ value, change }: Props<Activity>) {
+export const ActivityChoice = memo(function ActivityChoice({ form: { read, change } }: Props) {
+  const value = useSelector(() => read().typed.activity);
   const { t } = useTranslation('calculator');
   const [unfolded, setUnfolded] = useState(false);
 

@@ -9,7 +9,7 @@ import { Row, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, spacing } from '@/constants/theme';
-import type { CalculatorForm } from '@/hooks/calculator/use-calculator-form';
+import type { CalculatorForm } from '@/services/calculator/form';
 import { useColors } from '@/hooks/use-colors';
 
 const ICONS = { lose: 'trending-down', keep: 'arrow-forward', gain: 'trending-up' } as const;

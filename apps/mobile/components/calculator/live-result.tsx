@@ -1,6 +1,7 @@
 import { calculate, type Figures } from '@coaching/core/calculator/energy';
 import { macroShares } from '@coaching/core/calculator/macros';
 import { formatNumber } from '@coaching/core/text/numbers';
+import { useSelector } from '@legendapp/state/react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/card';
@@ -8,49 +9,58 @@ import { Icon } from '@/components/ui/icon';
 import { Row, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { radius, spacing } from '@/constants/theme';
-import type { CalculatorForm, FieldName } from '@/hooks/calculator/use-calculator-form';
-import { useColors } from '@/hooks/use-colors';
+import type { CalculatorForm, FieldName } from '@/services/calculator/form';
+import { usePaint } from '@/hooks/use-paint';
 import { AMOUNTS } from '@/services/calculator/draft';
 import { MACRO_COLORS } from './words';
 
 /** The card is pinned, so at the system's largest text it would leave the form no room. */
 const MOST_SCALE = 1.3;
 
-export function LiveResult({ form }: { form: CalculatorForm }) {
-  const { t } = useTranslation('calculator');
+type Props = { form: CalculatorForm };
+
+export function LiveResult({ form }: Props) {
   return (
     <Card accessible role="status" aria-live="polite" testID="live-result" style={styles.card}>
-      {form.inputs ? (
-        <Headline figures={calculate(form.inputs)} />
-      ) : (
-        <Row gap="md">
-          <Icon name="calculator-outline" size={32} tone="primary" />
-          <Stack gap="none" grow>
-            <Text variant="cardTitle" maxFontSizeMultiplier={MOST_SCALE}>
-              {t('result.incomplete')}
-            </Text>
-            <Text variant="meta" maxFontSizeMultiplier={MOST_SCALE}>
-              {AMOUNTS.some((name) => form.typed[name])
-                ? t('result.missing', {
-                    fields: (Object.keys(form.errors) as FieldName[])
-                      .map((name) => t(`fields.${name}`).toLowerCase())
-                      .join(', '),
-                  })
-                : t('result.start')}
-            </Text>
-          </Stack>
-        </Row>
-      )}
+      <ResultOrHint form={form} />
     </Card>
+  );
+}
+
+function ResultOrHint({ form }: Props) {
+  const inputs = useSelector(() => form.read().inputs);
+  return inputs ? <Headline figures={calculate(inputs)} /> : <Hint form={form} />;
+}
+
+function Hint({ form }: Props) {
+  const { t } = useTranslation('calculator');
+  const hint = useSelector(() => {
+    const { typed, errors } = form.read();
+    if (!AMOUNTS.some((name) => typed[name])) return t('result.start');
+    const names = (Object.keys(errors) as FieldName[]).map((name) => t(`fields.${name}`).toLowerCase());
+    return t('result.missing', { fields: names.join(', ') });
+  });
+  return (
+    <Row gap="md">
+      <Icon name="calculator-outline" size={32} tone="primary" />
+      <Stack gap="none" grow>
+        <Text variant="cardTitle" maxFontSizeMultiplier={MOST_SCALE}>
+          {t('result.incomplete')}
+        </Text>
+        <Text variant="meta" maxFontSizeMultiplier={MOST_SCALE}>
+          {hint}
+        </Text>
+      </Stack>
+    </Row>
   );
 }
 
 function Headline({ figures }: { figures: Figures }) {
   const { t } = useTranslation('calculator');
-  const colors = useColors();
+  const { ground } = usePaint();
   return (
     <>
-      <Row between wrap align="end">
+      <View style={styles.figures}>
         <View>
           <Text variant="meta" maxFontSizeMultiplier={MOST_SCALE}>
             {t('result.target')}
@@ -58,27 +68,24 @@ function Headline({ figures }: { figures: Figures }) {
           <Text variant="number" tone="primary" maxFontSizeMultiplier={MOST_SCALE}>
             {formatNumber(figures.targetKcal)}
             <Text variant="cardTitle" tone="muted" maxFontSizeMultiplier={MOST_SCALE}>
-              {' '}
-              kcal
+              {' kcal'}
             </Text>
           </Text>
         </View>
-        <Stack gap="none" style={styles.bases}>
+        <View style={styles.bases}>
           {(['bmr', 'tdee'] as const).map((name) => (
-            <Row key={name} between align="baseline">
-              <Text variant="meta" maxFontSizeMultiplier={MOST_SCALE}>
-                {t(`result.${name}`)}{' '}
+            <Text key={name} variant="cardTitle" maxFontSizeMultiplier={MOST_SCALE} style={styles.figure}>
+              <Text variant="meta" maxFontSizeMultiplier={MOST_SCALE} style={styles.name}>
+                {`${t(`result.${name}`)} `}
               </Text>
-              <Text variant="cardTitle" maxFontSizeMultiplier={MOST_SCALE} style={styles.figure}>
-                {formatNumber(figures[name])}
-              </Text>
-            </Row>
+              {formatNumber(figures[name])}
+            </Text>
           ))}
-        </Stack>
-      </Row>
+        </View>
+      </View>
       <View style={styles.bar}>
         {macroShares(figures).map(({ macro, percent }) => (
-          <View key={macro} style={{ flex: percent, backgroundColor: colors[MACRO_COLORS[macro]] }} />
+          <View key={macro} style={[ground[MACRO_COLORS[macro]], { flexGrow: percent }]} />
         ))}
       </View>
     </>
@@ -95,7 +102,15 @@ const styles = StyleSheet.create({
     zIndex: 1,
     boxShadow: '0 6px 14px -4px rgba(15, 23, 42, 0.22)',
   },
-  bases: { paddingBottom: 6 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  bases: { alignItems: 'flex-end', paddingBottom: 6 },
+  name: { fontWeight: '400' },
   figure: { fontVariant: ['tabular-nums'] },
   bar: { flexDirection: 'row', gap: 2, height: spacing.sm, borderRadius: radius.pill, overflow: 'hidden' },
 });

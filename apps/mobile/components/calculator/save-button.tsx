@@ -1,30 +1,36 @@
-import type { CalculatorInputs } from '@coaching/core/calculator/inputs';
 import { dayOf } from '@coaching/core/time/calendar';
+import { useSelector } from '@legendapp/state/react';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingMark } from '@/components/data/pending-mark';
 import { Button } from '@/components/ui/button';
 import { Stack } from '@/components/ui/stack';
-import type { FieldName } from '@/hooks/calculator/use-calculator-form';
+import { useWhileFocused } from '@/hooks/use-while-focused';
+import type { CalculatorForm, FieldName } from '@/services/calculator/form';
 import type { ShownResult } from '@/hooks/calculator/use-unsent-results';
 import { useAction } from '@/hooks/use-action';
 import { saveResult } from '@/services/calculator/results';
 import { now } from '@/services/clock';
 import { showToast } from '@/services/toast';
 
-type Props = { inputs: CalculatorInputs; latest?: ShownResult };
+type Props = { form: CalculatorForm; latest?: ShownResult };
 
 /** Once these values are saved today, it leads to the history, so that a second tap saves no twin. */
-export function SaveButton({ inputs, latest }: Props) {
+export const SaveButton = memo(function SaveButton({ form, latest }: Props) {
   const { t } = useTranslation('calculator');
   const save = useAction(async () => {
+    const { inputs } = form.read();
+    if (!inputs) return;
     await saveResult(inputs);
     showToast({ text: t('result.saved') });
   });
-  const isSaved =
-    latest &&
-    dayOf(latest.createdAt) === dayOf(now()) &&
-    (Object.keys(inputs) as FieldName[]).every((name) => latest[name] === inputs[name]);
+  const isLatest = useSelector(() => {
+    const { inputs } = form.read();
+    return inputs && (Object.keys(inputs) as FieldName[]).every((name) => latest?.[name] === inputs[name]);
+  });
+  const today = useWhileFocused(() => dayOf(now()));
+  const isSaved = latest && isLatest && dayOf(latest.createdAt) === today;
 
   return (
     <Stack gap="sm">
@@ -41,4 +47,4 @@ export function SaveButton({ inputs, latest }: Props) {
       {isSaved && latest.unsent && <PendingMark entry={latest.unsent} />}
     </Stack>
   );
-}
+});

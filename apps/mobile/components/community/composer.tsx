@@ -26,6 +26,7 @@ function browserProps(send: () => void): object {
 }
 
 export function Composer({ place }: { place: Place }) {
+  'use memo';
   const { t } = useTranslation(['community', 'common']);
   const [text, setText] = useDraft(threadIdOf(place));
   const attachments = useAttachments('chat');

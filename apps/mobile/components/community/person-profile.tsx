@@ -51,9 +51,9 @@ export function PersonProfile({ profile }: { profile: PublicProfile }) {
   return (
     <Stack gap="lg">
       <Stack gap="sm">
-<Stack align="center">
-        <Avatar name={profile.displayName} url={profile.avatarUrl} size={96} />
-</Stack>
+        <Stack align="center">
+          <Avatar name={profile.displayName} url={profile.avatarUrl} size={96} />
+        </Stack>
         <Text variant="title" aria-level={2} center>
           {profile.displayName}
         </Text>

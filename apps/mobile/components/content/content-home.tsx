@@ -32,7 +32,7 @@ export function ContentHome({ children }: { children?: ReactNode }) {
             <>
               <RefusedBanner />
               <ExpiryBanner />
-<JoinBanner />
+              <JoinBanner />
               {children}
               <Banner text={t('common:disclaimer')} />
               <Segments label={t('categories')} options={options} value={category} onChange={setCategory} />

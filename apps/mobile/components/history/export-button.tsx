@@ -22,7 +22,7 @@ export function ExportButton() {
   return (
     <IconButton
       icon="share-outline"
- tone="primary"
+      tone="primary"
       label={t('history.export')}
       disabled={busy}
       onPress={() => void run()}

@@ -13,7 +13,9 @@ export function ArticleList({ editing = false }: { editing?: boolean }) {
   return (
     <PagedList
       list={useResource(editing ? legalApi.allArticles : legalApi.articles)}
-      empty={<Notice icon="document-text-outline" title={t('empty.articles')} text={t('emptyText.articles')} />}
+      empty={
+        <Notice icon="document-text-outline" title={t('empty.articles')} text={t('emptyText.articles')} />
+      }
       row={({ id, title, status, publishedAt }) => (
         <MediaRow
           icon="document-text-outline"

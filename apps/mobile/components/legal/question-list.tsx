@@ -20,7 +20,11 @@ export function QuestionList({ list }: { list: 'questions' | 'mine' | 'queue' })
       key={list}
       list={useResource(legalApi[list])}
       header={unsent.length > 0 && unsent}
-      empty={unsent.length === 0 && <Notice icon="briefcase-outline" title={t(`empty.${list}`)} text={t(`emptyText.${list}`)} />}
+      empty={
+        unsent.length === 0 && (
+          <Notice icon="briefcase-outline" title={t(`empty.${list}`)} text={t(`emptyText.${list}`)} />
+        )
+      }
       row={(question) => (
         <Card gap="sm" onPress={() => router.push(`/legal/questions/${question.id}`)}>
           <Text variant="cardTitle">{question.title}</Text>

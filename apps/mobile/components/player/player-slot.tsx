@@ -38,6 +38,7 @@ type Props = { video: Video; mode: PlayerMode; hidden: boolean; watched: boolean
 
 /** Holds what must outlast a change of address: the viewer's settings and place. */
 export function PlayerSlot({ video, mode, hidden, watched, onFirstFrame }: Props) {
+  'use memo';
   const { t } = useTranslation('player');
   const { url, trouble, retry, reportFailure } = useVideoAddress(video.id, video.videoUrl, watched);
   const [settings, setSettings] = useState<PlaybackSettings>(MODES[mode]);

@@ -21,6 +21,7 @@ type Props = PlaybackOptions & {
 };
 
 export function PlayingVideo({ video, compact, onProgress, onFirstFrame, ...options }: Props) {
+  'use memo';
   const { t } = useTranslation('player');
   const colors = useColors();
   const playback = usePlayback(options);

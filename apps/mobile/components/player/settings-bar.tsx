@@ -19,6 +19,7 @@ type Props = {
 };
 
 export function SettingsBar({ settings: { muted, loop, speed }, onChange, children }: Props) {
+  'use memo';
   const { t } = useTranslation('player');
   const colors = useColors();
   const tint = { backgroundColor: colors.primaryTint };

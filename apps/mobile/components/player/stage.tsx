@@ -20,6 +20,7 @@ type Props = {
 
 /** The frame of the picture. An upright video gets a taller one, but never the whole screen. */
 export function Stage({ video, compact, covered, busy, children, overlay }: Props) {
+  'use memo';
   const { t } = useTranslation();
   const colors = useColors();
   const maxHeight = useWindowDimensions().height * (compact ? 0.28 : 0.55);

@@ -26,6 +26,7 @@ type Props = {
 };
 
 export function DayCard({ day, library, startsOpen = false, badge, leading, actions }: Props) {
+  'use memo';
   const { t } = useTranslation('training');
   const [open, setOpen] = useState(startsOpen);
   const count = day.exercises.length;

@@ -12,6 +12,7 @@ import { joinMeta } from '@/utils/join-meta';
 import { dayName } from '@/utils/training-text';
 
 function WorkoutCard({ place, isBegun }: { place: Place; isBegun: boolean }) {
+  'use memo';
   const { t } = useTranslation('training');
   return (
     <FeatureCard
@@ -25,6 +26,7 @@ function WorkoutCard({ place, isBegun }: { place: Place; isBegun: boolean }) {
 }
 
 function Invitation() {
+  'use memo';
   const { t } = useTranslation('training');
   const showPlans = () => router.navigate('/fitness?section=plans');
   return (
@@ -38,6 +40,7 @@ function Invitation() {
 }
 
 function NextOfPlan({ plan }: { plan: TrainingPlan }) {
+  'use memo';
   const { t } = useTranslation('training');
   const { next, run } = useProgress(plan);
   if (next)

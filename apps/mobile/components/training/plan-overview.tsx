@@ -1,4 +1,5 @@
 import type { PlanSummary, TrainingPlan } from '@coaching/core/plans/plan';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/badge';
 import { Row, Stack } from '@/components/ui/stack';
@@ -9,7 +10,7 @@ type Props = {
     Pick<TrainingPlan, 'description'>;
 };
 
-export function PlanOverview({ plan }: Props) {
+export const PlanOverview = memo(function PlanOverview({ plan }: Props) {
   const { t } = useTranslation(['training', 'exercises', 'common']);
   return (
     <Stack gap="sm">
@@ -31,4 +32,4 @@ export function PlanOverview({ plan }: Props) {
       )}
     </Stack>
   );
-}
+});

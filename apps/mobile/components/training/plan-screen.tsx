@@ -27,6 +27,7 @@ function MainAction({ tracking, isBegun }: { tracking: PlanTracking; isBegun: bo
 }
 
 function PlanMenu({ tracking, isBegun }: { tracking: PlanTracking; isBegun: boolean }) {
+  'use memo';
   const { t } = useTranslation('training');
   const [open, setOpen] = useState(false);
   const closing = (act: () => void) => () => {
@@ -47,11 +48,13 @@ function PlanMenu({ tracking, isBegun }: { tracking: PlanTracking; isBegun: bool
 }
 
 export function PlanScreen({ plan, isKnown }: { plan: TrainingPlan; isKnown: boolean }) {
+  'use memo';
   const { t } = useTranslation('training');
   const tracking = usePlanTracking(plan);
+  const { isFollowed, mark, train } = tracking;
   const { schedule, next, run } = tracking.progress;
   const isBegun = schedule.some(({ state }) => state !== 'waiting');
-  const isInUse = isBegun || tracking.isFollowed;
+  const isInUse = isBegun || isFollowed;
   const isWeekDone = (week: number) =>
     schedule.every((day) => day.week !== week || day.state === 'done' || day.state === 'skipped');
 
@@ -72,7 +75,16 @@ export function PlanScreen({ plan, isKnown }: { plan: TrainingPlan; isKnown: boo
         isWeekDone={isWeekDone}
         renderDay={(day, week) => {
           const scheduled = schedule.find((other) => other.week === week && other.day === day);
-          return scheduled && <TrackedDay plan={plan} scheduled={scheduled} tracking={tracking} />;
+          return (
+            scheduled && (
+              <TrackedDay
+                {...scheduled}
+                {...{ isFollowed, mark, train }}
+                library={plan.library}
+                isNext={scheduled === next}
+              />
+            )
+          );
         }}
       />
       <UnsentWork />

@@ -1,6 +1,6 @@
 import { weekNumbers } from '@coaching/core/plans/outline';
 import { daysOfWeek, type PlanDay, type TrainingPlan } from '@coaching/core/plans/plan';
-import { Fragment, useState, type ReactNode } from 'react';
+import { memo, Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/chip';
@@ -17,6 +17,23 @@ type Props = {
   renderDay?: (day: PlanDay, week: number) => ReactNode;
 };
 
+type ChipProps = { week: number; isDone?: boolean; selected: boolean; onChoose: (week: number) => void };
+
+const WeekChip = memo(function WeekChip({ week, isDone, selected, onChoose }: ChipProps) {
+  const { t } = useTranslation('training');
+  return (
+    <Chip
+      role="radio"
+      label={String(week)}
+      aria-label={t(isDone ? 'plan.weekDone' : 'week', { week })}
+      icon={isDone ? 'checkmark' : undefined}
+      selected={selected}
+      onPress={() => onChoose(week)}
+      style={styles.chip}
+    />
+  );
+});
+
 export function PlanWeeks({ plan, currentWeek = 1, isWeekDone, renderDay }: Props) {
   const { t } = useTranslation('training');
   const [chosen, setChosen] = useState(currentWeek);
@@ -26,15 +43,12 @@ export function PlanWeeks({ plan, currentWeek = 1, isWeekDone, renderDay }: Prop
       {plan.weeks > 1 && (
         <Row role="radiogroup" aria-label={t('plan.weeks')} gap="xs" wrap>
           {weekNumbers(plan.weeks).map((number) => (
-            <Chip
+            <WeekChip
               key={number}
-              role="radio"
-              label={String(number)}
-              aria-label={t(isWeekDone?.(number) ? 'plan.weekDone' : 'week', { week: number })}
-              icon={isWeekDone?.(number) ? 'checkmark' : undefined}
+              week={number}
+              isDone={isWeekDone?.(number)}
               selected={number === week}
-              onPress={() => setChosen(number)}
-              style={styles.chip}
+              onChoose={setChosen}
             />
           ))}
         </Row>

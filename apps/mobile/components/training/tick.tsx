@@ -2,13 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { radius } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { usePaint } from '@/hooks/use-paint';
 
 export function Tick({ label, checked, onPress }: { label: string; checked: boolean; onPress: () => void }) {
-  const colors = useColors();
-  const paint = checked
-    ? { backgroundColor: colors.success, borderColor: colors.success }
-    : { borderColor: colors.inputBorder };
+  const { ground, edge } = usePaint();
+  const paint = checked ? [ground.success, edge.success] : edge.inputBorder;
   return (
     <Touchable
       role="checkbox"
@@ -18,7 +16,7 @@ export function Tick({ label, checked, onPress }: { label: string; checked: bool
       style={styles.centre}
     >
       <View style={[styles.centre, styles.ring, paint]}>
-        <Icon name="checkmark" size={20} color={checked ? colors.onPrimary : colors.divider} />
+        <Icon name="checkmark" size={20} tone={checked ? 'onPrimary' : 'divider'} />
       </View>
     </Touchable>
   );

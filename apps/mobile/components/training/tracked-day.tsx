@@ -2,6 +2,7 @@ import type { TrainingPlan } from '@coaching/core/plans/plan';
 import { slotKey } from '@coaching/core/training/log';
 import type { ScheduledDay } from '@coaching/core/training/progress';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -15,13 +16,24 @@ import { Tick } from './tick';
 
 const TONES = { begun: 'accent', done: 'success', skipped: 'neutral', next: 'primary' } as const;
 
-type Props = { plan: TrainingPlan; scheduled: ScheduledDay; tracking: PlanTracking };
+type Props = ScheduledDay &
+  Pick<PlanTracking, 'isFollowed' | 'mark' | 'train'> &
+  Pick<TrainingPlan, 'library'> & { isNext: boolean };
 
-export function TrackedDay({ plan, scheduled, tracking }: Props) {
+export const TrackedDay = memo(function TrackedDay({
+  week,
+  day,
+  state,
+  log,
+  library,
+  isNext,
+  isFollowed,
+  mark,
+  train,
+}: Props) {
+  'use memo';
   const { t } = useTranslation('training');
-  const { day, state, log } = scheduled;
-  const isNext = tracking.progress.next === scheduled;
-  const mark = state !== 'waiting' ? state : isNext && tracking.isFollowed ? 'next' : undefined;
+  const badge = state !== 'waiting' ? state : isNext && isFollowed ? 'next' : undefined;
   const isDone = state === 'done';
   const isSkipped = state === 'skipped';
 
@@ -30,19 +42,19 @@ export function TrackedDay({ plan, scheduled, tracking }: Props) {
       ? { label: t('plan.showLog'), onPress: () => router.push(`/history/${slotKey(log)}`) }
       : {
           label: t(state === 'begun' ? 'next.begun' : 'plan.train'),
-          onPress: () => tracking.train(scheduled),
+          onPress: () => train({ week, day }),
         };
   return (
     <DayCard
       day={day}
-      library={plan.library}
+      library={library}
       startsOpen={isNext}
-      badge={mark && { label: t(`plan.states.${mark}`), tone: TONES[mark] }}
+      badge={badge && { label: t(`plan.states.${badge}`), tone: TONES[badge] }}
       leading={
         <Tick
           label={t('plan.tick', { title: dayName(day.title, day.day) })}
           checked={isDone}
-          onPress={() => tracking.mark(scheduled, isDone ? 'open' : 'done')}
+          onPress={() => mark({ week, day }, isDone ? 'open' : 'done')}
         />
       }
       actions={
@@ -51,7 +63,7 @@ export function TrackedDay({ plan, scheduled, tracking }: Props) {
           {!isDone && (
             <TextLink
               label={t(isSkipped ? 'plan.unskip' : 'plan.skip')}
-              onPress={() => tracking.mark(scheduled, isSkipped ? 'open' : 'skipped')}
+              onPress={() => mark({ week, day }, isSkipped ? 'open' : 'skipped')}
               style={styles.skip}
             />
           )}
@@ -59,6 +71,6 @@ export function TrackedDay({ plan, scheduled, tracking }: Props) {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ main: { flexGrow: 1 }, skip: { paddingHorizontal: spacing.sm } });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, sizes } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
@@ -15,7 +16,7 @@ function initials(name: string): string {
 }
 
 /** Hidden from screen readers, since the name always stands beside it. */
-export function Avatar({ name, url, size = sizes.target }: Props) {
+export const Avatar = memo(function Avatar({ name, url, size = sizes.target }: Props) {
   const colors = useColors();
   const letters = { color: colors.onPrimaryTint, fontSize: size * 0.38, lineHeight: size * 0.5 };
   return (
@@ -29,7 +30,7 @@ export function Avatar({ name, url, size = sizes.target }: Props) {
       {url ? <Picture url={url} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill, overflow: 'hidden' },

@@ -1,23 +1,26 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, spacing, tintColors, type Tint } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { radius, spacing, tintNames, type Tint } from '@/constants/theme';
+import { usePaint } from '@/hooks/use-paint';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
 export type BadgeTone = Tint;
 export type BadgeProps = { label: string; tone?: BadgeTone; icon?: IconName };
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
-  const { ground, ink } = tintColors(useColors(), tone);
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+  const { ground, ink } = tintNames(tone);
   return (
     <View style={styles.hug}>
-      <View style={[styles.badge, { backgroundColor: ground }]}>
-        {icon && <Icon name={icon} size={14} color={ink} />}
-        <Text style={[styles.label, { color: ink }]}>{label}</Text>
+      <View style={[styles.badge, usePaint().ground[ground]]}>
+        {icon && <Icon name={icon} size={14} tone={ink} />}
+        <Text tone={ink} style={styles.label}>
+          {label}
+        </Text>
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Keeps the pill as wide as its label in a column, and leaves a row's alignment alone.

@@ -1,6 +1,7 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, tintColors } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { radius, tintNames } from '@/constants/theme';
+import { usePaint } from '@/hooks/use-paint';
 import type { Action } from './button';
 import { Icon } from './icon';
 import { Stack } from './stack';
@@ -16,23 +17,23 @@ export const MESSAGE_ICONS = {
 
 type Props = { tone?: keyof typeof MESSAGE_ICONS; title?: string; text: string; action?: Action };
 
-export function Banner({ tone = 'info', title, text, action }: Props) {
-  const { ground, ink } = tintColors(useColors(), tone === 'info' ? 'primary' : tone);
+export const Banner = memo(function Banner({ tone = 'info', title, text, action }: Props) {
+  const { ground, ink } = tintNames(tone === 'info' ? 'primary' : tone);
   return (
-    <View role={tone === 'error' ? 'alert' : undefined} style={[styles.banner, { backgroundColor: ground }]}>
-      <Icon name={MESSAGE_ICONS[tone]} size={20} color={ink} />
+    <View role={tone === 'error' ? 'alert' : undefined} style={[styles.banner, usePaint().ground[ground]]}>
+      <Icon name={MESSAGE_ICONS[tone]} size={20} tone={ink} />
       <Stack gap="none" grow>
         {title ? (
-          <Text variant="label" style={{ color: ink }}>
+          <Text variant="label" tone={ink}>
             {title}
           </Text>
         ) : null}
-        <Text variant="meta" style={[styles.text, { color: ink }]}>
+        <Text variant="meta" tone={ink} style={styles.text}>
           {text}
         </Text>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
-            <Text variant="label" style={[styles.actionLabel, { color: ink }]}>
+            <Text variant="label" tone={ink} style={styles.actionLabel}>
               {action.label}
             </Text>
           </Touchable>
@@ -40,7 +41,7 @@ export function Banner({ tone = 'info', title, text, action }: Props) {
       </Stack>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: 10, padding: 12, borderRadius: radius.control },

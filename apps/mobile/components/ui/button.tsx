@@ -1,6 +1,7 @@
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radius, sizes, spacing, type Colors } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { usePaint } from '@/hooks/use-paint';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -20,7 +21,7 @@ export type Action = { label: string; onPress: () => void };
 type Props = TouchableProps &
   Action & { variant?: ButtonVariant; size?: 'sm' | 'md' | 'lg'; icon?: IconName; busy?: boolean };
 
-export function Button({
+export const Button = memo(function Button({
   label,
   variant = 'primary',
   size = 'md',
@@ -30,27 +31,33 @@ export function Button({
   style,
   ...rest
 }: Props) {
-  const colors = useColors();
+  const paint = usePaint();
   const { ground, edge, ink } = VARIANTS[variant];
-  const paint = { backgroundColor: colors[ground], borderColor: colors[edge] };
   return (
     <Touchable
       {...rest}
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[styles.button, styles[size], paint, busy && styles.busy, style]}
+      style={[
+        styles.button,
+        styles[size],
+        paint.ground[ground],
+        paint.edge[edge],
+        busy && styles.busy,
+        style,
+      ]}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={colors[ink]} />
+        <ActivityIndicator aria-hidden color={paint.ink[ink].color} />
       ) : (
-        icon && <Icon name={icon} size={20} color={colors[ink]} />
+        icon && <Icon name={icon} size={20} tone={ink} />
       )}
-      <Text variant={size === 'sm' ? 'label' : 'body'} center style={[styles.label, { color: colors[ink] }]}>
+      <Text variant={size === 'sm' ? 'label' : 'body'} tone={ink} center style={styles.label}>
         {label}
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,18 +1,15 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, spacing, type Gap } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { usePaint } from '@/hooks/use-paint';
+import { GAPS } from './stack';
 import { Touchable } from './touchable';
 
 type Props = ViewProps & { onPress?: () => void; onLongPress?: () => void; label?: string; gap?: Gap };
 
 /** With `onPress` the whole card is one button, so it must hold no other control. */
 export function Card({ onPress, onLongPress, label, gap = 'sm', style, ...rest }: Props) {
-  const colors = useColors();
-  const look = [
-    styles.card,
-    { backgroundColor: colors.card, borderColor: colors.divider, gap: spacing[gap] },
-    style,
-  ];
+  const { ground, edge } = usePaint();
+  const look = [styles.card, ground.card, edge.divider, GAPS[gap], style];
   if (onPress)
     return (
       <Touchable aria-label={label} {...rest} onPress={onPress} onLongPress={onLongPress} style={look} />

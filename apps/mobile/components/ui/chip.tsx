@@ -1,6 +1,7 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, spacing } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { usePaint } from '@/hooks/use-paint';
 import type { Action } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -9,12 +10,10 @@ import { Touchable, type TouchableProps } from './touchable';
 type Props = TouchableProps & Action & { selected?: boolean; icon?: IconName };
 
 /** A button, or a checkbox when it is given `selected`. */
-export function Chip({ label, selected, icon, style, ...rest }: Props) {
-  const colors = useColors();
+export const Chip = memo(function Chip({ label, selected, icon, style, ...rest }: Props) {
+  const { ground, edge } = usePaint();
   const tone = selected ? 'onPrimary' : 'secondary';
-  const paint = selected
-    ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { backgroundColor: colors.card, borderColor: colors.divider };
+  const paint = selected ? [ground.primary, edge.primary] : [ground.card, edge.divider];
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'checkbox'}
@@ -28,7 +27,7 @@ export function Chip({ label, selected, icon, style, ...rest }: Props) {
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, typography } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { usePaint } from '@/hooks/use-paint';
 import { Icon, type IconName } from './icon';
 import { Stack } from './stack';
 import { Text } from './text';
@@ -10,9 +10,9 @@ type Props = { icon: IconName; eyebrow?: string; title: string; subtitle?: strin
 
 /** The one filled card of a screen: the thing to do next. */
 export function FeatureCard({ icon, eyebrow, title, subtitle, onPress }: Props) {
-  const colors = useColors();
+  const { ground } = usePaint();
   return (
-    <Touchable onPress={onPress} style={[styles.card, { backgroundColor: colors.primary }]}>
+    <Touchable onPress={onPress} style={[styles.card, ground.primary]}>
       <View style={styles.emblem}>
         <Icon name={icon} size={26} tone="onPrimary" />
       </View>

@@ -1,22 +1,23 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { toneColor, type Tone } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { toneName, type Tone } from '@/constants/theme';
+import { usePaint } from '@/hooks/use-paint';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
-type Props = { name: IconName; size?: number; tone?: Tone; color?: string; label?: string };
+type Props = { name: IconName; size?: number; tone?: Tone; label?: string };
 
 /** Decoration unless it has a `label`. The box holds its place while the font loads. */
-export function Icon({ name, size = 22, tone = 'default', color, label }: Props) {
-  const colors = useColors();
+export const Icon = memo(function Icon({ name, size = 22, tone = 'default', label }: Props) {
+  const { ink } = usePaint();
   return (
     <View
       {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
       style={[styles.box, { width: size, height: size }]}
     >
-      <Ionicons name={name} size={size} color={color ?? toneColor(colors, tone)} />
+      <Ionicons name={name} size={size} style={ink[toneName(tone)]} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ box: { alignItems: 'center', justifyContent: 'center' } });

@@ -2,7 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { radius, sizes, spacing, typography } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { usePaint } from '@/hooks/use-paint';
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 type Props = InputProps & { invalid?: boolean; leading?: ReactNode; trailing?: ReactNode };
@@ -10,15 +10,21 @@ type Props = InputProps & { invalid?: boolean; leading?: ReactNode; trailing?: R
 /** The bare outlined input, for places where a visible label would be in the way. Give it an `aria-label`. */
 export function InputBox({ invalid, leading, trailing, style, onFocus, onBlur, ...rest }: Props) {
   const { t } = useTranslation();
-  const colors = useColors();
+  const { ground, edge, ink } = usePaint();
   const [focused, setFocused] = useState(false);
-  const edge = invalid ? colors.error : focused ? colors.primary : colors.inputBorder;
-  const paint = { backgroundColor: rest.editable === false ? colors.fill : colors.card, borderColor: edge };
+  const outline = invalid ? 'error' : focused ? 'primary' : 'inputBorder';
+  const paint = [ground[rest.editable === false ? 'fill' : 'card'], edge[outline]];
   return (
-    <View style={[styles.box, paint, (focused || invalid) && { boxShadow: `inset 0 0 0 1px ${edge}` }]}>
+    <View
+      style={[
+        styles.box,
+        paint,
+        (focused || invalid) && { boxShadow: `inset 0 0 0 1px ${String(ink[outline].color)}` },
+      ]}
+    >
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <TextInput
-        placeholderTextColor={colors.muted}
+        placeholderTextColor={ink.muted.color}
         // An iPhone's number pads have no key that closes them. This adds one, which would otherwise be in English.
         inputAccessoryViewButtonLabel={t(rest.enterKeyHint === 'next' ? 'continue' : 'done')}
         {...rest}
@@ -31,7 +37,7 @@ export function InputBox({ invalid, leading, trailing, style, onFocus, onBlur, .
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, { color: colors.text }, style]}
+        style={[styles.input, ink.text, style]}
       />
       {trailing}
     </View>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, spacing, toneColor, type Tone } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { radius, spacing, toneName, type Tone } from '@/constants/theme';
+import { usePaint } from '@/hooks/use-paint';
 
 /** `value` runs from 0 to 1. The label is for screen readers. */
 export function ProgressBar({
@@ -12,7 +12,7 @@ export function ProgressBar({
   label: string;
   tone?: Tone;
 }) {
-  const colors = useColors();
+  const { ground } = usePaint();
   const percent = Math.round(Math.min(1, Math.max(0, value || 0)) * 100);
   return (
     <View
@@ -22,9 +22,9 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.divider }]}
+      style={[styles.track, ground.divider]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: toneColor(colors, tone) }]} />
+      <View style={[styles.bar, ground[toneName(tone)], { width: `${percent}%` }]} />
     </View>
   );
 }

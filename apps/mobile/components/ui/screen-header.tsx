@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@/constants/theme';
@@ -23,7 +23,14 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export function ScreenHeader({ eyebrow, title, subtitle, back, action }: ScreenHeaderProps) {
+export const ScreenHeader = memo(function ScreenHeader({
+  eyebrow,
+  title,
+  subtitle,
+  back,
+  action,
+}: ScreenHeaderProps) {
+  'use memo';
   const { t } = useTranslation();
   if (!title && !back && !action) return null;
   const center = Boolean(back);
@@ -52,7 +59,7 @@ export function ScreenHeader({ eyebrow, title, subtitle, back, action }: ScreenH
       <View style={[styles.action, center && styles.counterweight]}>{action}</View>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { minHeight: 68, paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.sm },

@@ -3,7 +3,7 @@ import { useContext, useDeferredValue, useRef, type ReactNode, type RefObject } 
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { usePaint } from '@/hooks/use-paint';
 import { useDocumentTitle } from '@/hooks/use-document-title';
 import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 import { ScrollContext, useScroller } from '@/hooks/use-scroller';
@@ -24,7 +24,8 @@ export type ScreenProps = ScreenHeaderProps & {
 };
 
 export function Screen({ scroll = true, footer, wide, scrollRef, children, ...header }: ScreenProps) {
-  const colors = useColors();
+  'use memo';
+  const { ground, edge } = usePaint();
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const homeBar = useKeyboardOpen() || aboveTabs ? 0 : insets.bottom;
@@ -42,7 +43,7 @@ export function Screen({ scroll = true, footer, wide, scrollRef, children, ...he
     paddingBottom: homeBar,
   };
   return (
-    <KeyboardClear style={{ backgroundColor: colors.page }}>
+    <KeyboardClear style={ground.page}>
       <ScrollContext value={scrollTo}>
         <View role="main" style={[styles.fill, safeArea]}>
           <View style={column}>
@@ -67,7 +68,7 @@ export function Screen({ scroll = true, footer, wide, scrollRef, children, ...he
             </Stack>
           )}
           {isFilled && footer ? (
-            <View style={[styles.footer, { borderColor: colors.divider }]}>
+            <View style={[styles.footer, edge.divider]}>
               <Stack gap="sm" style={[column, styles.footerContent]}>
                 {footer}
               </Stack>

@@ -11,7 +11,9 @@ const ALIGNMENTS = StyleSheet.create({
 });
 
 // No style for `none`: in a browser even a gap of 0 would override a `columnGap` in the caller's style.
-const GAPS = StyleSheet.create(Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])));
+export const GAPS = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
 
 type StackProps = ViewProps & {
   gap?: Gap | 'none';

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '@/constants/theme';
 import type { Action } from './button';
@@ -7,7 +8,7 @@ import { Touchable, type TouchableProps } from './touchable';
 type Props = TouchableProps & Action & { tone?: Tone; center?: boolean };
 
 /** A button that looks like a link: react-native-web does not answer Enter on a link without an address. */
-export function TextLink({ label, tone = 'primary', center, style, ...rest }: Props) {
+export const TextLink = memo(function TextLink({ label, tone = 'primary', center, style, ...rest }: Props) {
   return (
     <Touchable {...rest} style={[styles.link, style]}>
       <Text variant="label" tone={tone} center={center}>
@@ -15,6 +16,6 @@ export function TextLink({ label, tone = 'primary', center, style, ...rest }: Pr
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({ link: { justifyContent: 'center', maxWidth: '100%' } });

@@ -1,6 +1,7 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { palettes, typography, type Colors, type Tone } from '@/constants/theme';
-import { useScheme } from '@/hooks/use-colors';
+import { toneName, typography, type Tone } from '@/constants/theme';
+import { usePaint } from '@/hooks/use-paint';
 
 export type TextVariant = keyof typeof typography;
 export type TextProps = NativeTextProps & {
@@ -18,30 +19,19 @@ const BY_VARIANT: Partial<Record<TextVariant, TextProps>> = {
   meta: { tone: 'muted' },
 };
 
-export function Text({ variant = 'body', ...props }: TextProps) {
-  const inks = INKS[useScheme()];
+export const Text = memo(function Text({ variant = 'body', ...props }: TextProps) {
+  const { ink } = usePaint();
   const { tone = 'default', center, style, ...rest } = { ...BY_VARIANT[variant], ...props };
   return (
     <NativeText
       {...rest}
-      style={[
-        styles.text,
-        styles[variant],
-        inks[tone === 'default' ? 'text' : tone],
-        center && styles.center,
-        style,
-      ]}
+      style={[styles.text, styles[variant], ink[toneName(tone)], center && styles.center, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...typography,
   text: { flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
 });
-
-// Registered styles cost far less to apply in a browser than ones made while rendering.
-const inksOf = (colors: Colors) =>
-  StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])));
-const INKS = { light: inksOf(palettes.light), dark: inksOf(palettes.dark) };

@@ -1,20 +1,21 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, sizes } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { usePaint } from '@/hooks/use-paint';
 import { Icon, type IconName } from './icon';
 import { Picture } from './picture';
 
 type Props = { url: string | null | undefined; icon: IconName; small?: boolean };
 
 /** The icon shows until the picture has loaded, and where there is none. */
-export function Thumbnail({ url, icon, small }: Props) {
+export const Thumbnail = memo(function Thumbnail({ url, icon, small }: Props) {
   return (
-    <View style={[styles.frame, small && styles.small, { backgroundColor: useColors().primaryTint }]}>
+    <View style={[styles.frame, small && styles.small, usePaint().ground.primaryTint]}>
       <Icon name={icon} size={small ? 24 : 32} tone="primary" />
       {url ? <Picture url={url} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {

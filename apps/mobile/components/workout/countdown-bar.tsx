@@ -12,6 +12,7 @@ import { useColors } from '@/hooks/use-colors';
 type Props = { countdown: Countdown; nextTitle: string; onExtend: () => void; onStop: () => void };
 
 export function CountdownBar({ countdown, nextTitle, onExtend, onStop }: Props) {
+  'use memo';
   const { t } = useTranslation('workout');
   const colors = useColors();
   const left = useCountdown(countdown, nextTitle, onStop);

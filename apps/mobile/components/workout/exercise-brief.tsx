@@ -10,6 +10,7 @@ import { formatPrescription } from '@/utils/training-text';
 
 /** What to do, in the coach's words, and when it is time for more weight. */
 export function ExerciseBrief({ workout }: { workout: GuidedWorkout }) {
+  'use memo';
   const { t } = useTranslation('workout');
   const { session, sets, entry, card, target, typed, suggestion, update } = workout;
   const superset = supersetsOf(session.day.exercises).find((group) => group.includes(entry)) ?? [];

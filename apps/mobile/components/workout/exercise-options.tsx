@@ -9,6 +9,7 @@ import type { GuidedWorkout } from '@/hooks/training/use-guided-workout';
 
 /** The coach's substitutes, and a load for a bodyweight exercise. */
 export function ExerciseOptions({ workout }: { workout: GuidedWorkout }) {
+  'use memo';
   const { t } = useTranslation(['workout', 'exercises']);
   const [swapping, setSwapping] = useState(false);
   const { session, entry, card, step, isLoaded, update } = workout;

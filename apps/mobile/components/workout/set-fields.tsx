@@ -20,6 +20,7 @@ type Props = {
 };
 
 export function SetFields({ typed, onChange, unit, weightStep, lastTime, errors }: Props) {
+  'use memo';
   const { t } = useTranslation('workout');
   const hintOf = (value: number | null | undefined) =>
     value ? t('set.lastTime', { value: formatNumber(value) }) : undefined;

@@ -60,7 +60,7 @@ export function SetLogger({ workout, step }: { workout: GuidedWorkout; step: Ste
             icon="timer-outline"
             label={t('timer.start')}
             disabled={hold !== null}
- onPress={startHold}
+            onPress={startHold}
           />
         )}
         <Button

@@ -19,6 +19,7 @@ type Props = {
 };
 
 export function SetRow({ number, value, hint, isCurrent, onCorrect, trailing }: Props) {
+  'use memo';
   const { t } = useTranslation('workout');
   const colors = useColors();
   const ink = { color: isCurrent ? colors.onPrimaryTint : colors.muted };

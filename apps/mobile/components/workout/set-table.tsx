@@ -72,6 +72,7 @@ const SetLine = memo(function SetLine({
 
 /** The sets of the shown exercise: done, current and to come. */
 export function SetTable({ workout }: { workout: GuidedWorkout }) {
+  'use memo';
   const { t } = useTranslation('workout');
   const [corrected, setCorrected] = useState<LoggedSet>();
   const { entry, lastTime, session, update } = workout;

@@ -5,7 +5,8 @@ import { useFreshWhileShown } from '../use-fresh-while-shown';
 import { useWhileFocused } from '../use-while-focused';
 
 export function useLogbook(): Logbook {
-  return useWhileFocused(() => logStore().book);
+  const { peek, onChange } = logStore().book;
+  return useWhileFocused(peek, onChange);
 }
 
 /** For a screen that should also show what was done on other phones. */

@@ -11,18 +11,21 @@ import { openWorkout } from '@/services/training/open-workout';
 import { choosePlan } from '@/services/training/runs';
 import { useFollowedRun, useProgress } from './use-plan';
 
+type DayOfWeek = Pick<ScheduledDay, 'week' | 'day'>;
+
 export interface PlanTracking {
   progress: ReturnType<typeof useProgress>;
   isFollowed: boolean;
   followsAnother: boolean;
-  mark(day: ScheduledDay, status: WorkoutLog['status']): void;
-  train(day: ScheduledDay): void;
+  mark(day: DayOfWeek, status: WorkoutLog['status']): void;
+  train(day: DayOfWeek): void;
   follow(): void;
   restart(): void;
   leave(): void;
 }
 
 export function usePlanTracking(plan: TrainingPlan): PlanTracking {
+  'use memo';
   const { t } = useTranslation('training');
   const progress = useProgress(plan);
   const followed = useFollowedRun();
@@ -49,10 +52,10 @@ export function usePlanTracking(plan: TrainingPlan): PlanTracking {
   }
 
   /** Working on a day starts its plan, unless that would take the member out of another. */
-  function enter({ week, day }: ScheduledDay): Place {
+  const enter = ({ week, day }: DayOfWeek): Place => {
     if (!followed) choose({ run, following: true });
     return placeOf(plan, run, week, day);
-  }
+  };
 
   return {
     progress,

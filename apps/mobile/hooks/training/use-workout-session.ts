@@ -5,14 +5,14 @@ import { placeOf, slotKey, slotOfKey } from '@coaching/core/training/log';
 import { newSession, type Session } from '@coaching/core/training/session';
 import { useMemo } from 'react';
 import { i18n } from '@/locales/i18n';
-import { isUnderWay, openWorkout } from '@/services/training/open-workout';
+import { openWorkout } from '@/services/training/open-workout';
 import type { Resource } from '../use-resource';
 import { useWhileFocused } from '../use-while-focused';
 import { usePlan } from './use-plan';
 
 export function useSessionUnderWay(): Session | undefined {
-  const session = useWhileFocused(openWorkout);
-  return session && isUnderWay(session) ? session : undefined;
+  const { underWay, onChange } = openWorkout();
+  return useWhileFocused(underWay, onChange);
 }
 
 function sessionFromPlan(plan: TrainingPlan, key: string): Session | undefined {

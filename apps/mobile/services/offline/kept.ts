@@ -1,5 +1,5 @@
 import { cell, type Cell } from '@/utils/cell';
-import { perAccount } from './account-storage';
+import { perAccount, type AccountStorage } from './account-storage';
 
 /** A value that the account keeps on the device until it signs out. Read it in a component with `useKept`. */
 export interface Kept<Value> {
@@ -7,6 +7,8 @@ export interface Kept<Value> {
   /** Changes run one after another. Each shows once it is on the device, and throws when it cannot be stored. */
   update(change: (current: Value) => Value): Promise<void>;
   set(value: Value): Promise<void>;
+  /** For what is being typed, which cannot wait for the device: it shows at once, and a failure to store it is ignored. */
+  jot(value: Value): void;
   clear(): Promise<void>;
 }
 
@@ -28,12 +30,15 @@ export function kept<Value>(name: string, initial: Value): Kept<Value> {
     return slots.get(key) as ReturnType<typeof slot>;
   }
 
+  const store = (storage: AccountStorage, value: Value): Promise<void> =>
+    value === initial ? storage.remove([key]) : storage.write(key, value);
+
   function update(change: (current: Value) => Value): Promise<void> {
     const { storage } = shelf();
     const own = slot();
     const done = own.lastChange.then(async () => {
       const next = change(own.value.peek());
-      await (next === initial ? storage.remove([key]) : storage.write(key, next));
+      await store(storage, next);
       own.value.set(next);
     });
     own.lastChange = done.catch(() => undefined);
@@ -44,6 +49,12 @@ export function kept<Value>(name: string, initial: Value): Kept<Value> {
     get: () => slot().value.get(),
     update,
     set: (value) => update(() => value),
+    jot(value) {
+      const { storage } = shelf();
+      const own = slot();
+      own.value.set(value);
+      own.lastChange = own.lastChange.then(() => store(storage, own.value.peek())).catch(() => undefined);
+    },
     clear: () => update(() => initial),
   };
 }

@@ -3,15 +3,15 @@ import { stateOf } from '@coaching/core/training/progress';
 import { keptUnder } from '../offline/kept';
 import { outbox } from '../offline/outbox';
 import { logStore } from '../training/logbook';
-import { isUnderWay, openWorkout } from '../training/open-workout';
+import { openWorkout } from '../training/open-workout';
 
 export type UnsavedWork = 'unsent' | 'workout' | 'drafts';
 
 const DRAFTS = ['edits/', 'chat-draft/', 'plan-draft/'];
 
 function isTraining(): boolean {
-  const session = openWorkout().peek();
-  if (!session || !isUnderWay(session)) return false;
+  const session = openWorkout().underWay();
+  if (!session) return false;
   return stateOf(logStore().book.peek().logOf(slotKey(session.place))) === 'begun';
 }
 

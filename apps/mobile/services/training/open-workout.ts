@@ -12,8 +12,12 @@ const LONGEST_PAUSE = 12 * HOUR;
 export const openWorkout = perAccount((storage) => {
   const session = cell(storage.read<Session>(NAME));
   return {
-    get: session.get,
     peek: session.peek,
+    onChange: session.onChange,
+    underWay(): Session | undefined {
+      const open = session.peek();
+      return open && now().getTime() - open.changedAt < LONGEST_PAUSE ? open : undefined;
+    },
     set(next: Session | undefined): void {
       if (session.peek()?.countdown && !next?.countdown) setCountdownAlert();
       session.set(next && { ...next, changedAt: now().getTime() });
@@ -22,7 +26,3 @@ export const openWorkout = perAccount((storage) => {
     },
   };
 });
-
-export function isUnderWay(session: Session): boolean {
-  return now().getTime() - session.changedAt < LONGEST_PAUSE;
-}

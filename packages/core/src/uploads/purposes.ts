@@ -45,7 +45,12 @@ export const PURPOSES = ['legal', 'chat', 'avatar', 'content', 'video', 'poster'
 export type Purpose = (typeof PURPOSES)[number];
 
 export const UPLOAD_RULES: Record<Purpose, Rules> = {
-  legal: { audience: 'legalReader', mostBytes: 10 * MB, kinds: ['pdf', 'jpg', 'png'], named: 'PDF, JPEG alebo PNG' },
+  legal: {
+    audience: 'legalReader',
+    mostBytes: 10 * MB,
+    kinds: ['pdf', 'jpg', 'png'],
+    named: 'PDF, JPEG alebo PNG',
+  },
   chat: { ...PICTURE, audience: 'member' },
   avatar: { ...PICTURE, audience: 'signedIn' },
   poster: { ...PICTURE, audience: 'coach' },
@@ -79,7 +84,10 @@ export function tooLarge(purpose: Purpose): Refusal {
 }
 
 export function wrongKind(purpose: Purpose): Refusal {
-  return new Refusal('invalid', `Tento typ súboru nie je podporovaný. Použite ${UPLOAD_RULES[purpose].named}.`);
+  return new Refusal(
+    'invalid',
+    `Tento typ súboru nie je podporovaný. Použite ${UPLOAD_RULES[purpose].named}.`,
+  );
 }
 
 export function emptyFile(): Refusal {
@@ -101,7 +109,8 @@ const family = (mime: string): string | undefined => mime.split('/')[0];
 export function refusalOfFile(purpose: Purpose, { mime, size }: FileFacts): Refusal | undefined {
   const { kinds, mostBytes } = UPLOAD_RULES[purpose];
   const isUnknown = !mime || mime === 'application/octet-stream';
-  if (!isUnknown && !kinds.some((kind) => family(FILE_TYPES[kind]) === family(mime))) return wrongKind(purpose);
+  if (!isUnknown && !kinds.some((kind) => family(FILE_TYPES[kind]) === family(mime)))
+    return wrongKind(purpose);
   if (size === 0) return emptyFile();
   return size !== undefined && size > mostBytes ? tooLarge(purpose) : undefined;
 }

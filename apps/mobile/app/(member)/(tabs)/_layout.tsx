@@ -1,40 +1,37 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { OfflineStrip } from '@/components/data/offline-strip';
-import { TabBar, tabIcon, useTabOptions } from '@/components/ui/tab-options';
+import { TabBar, type TabItem } from '@/components/ui/tab-bar';
 import { useUnreadConversations } from '@/hooks/community/use-unread-conversations';
 import { usePaywallAfterSignIn } from '@/hooks/use-paywall-after-sign-in';
 
-export default function TabsLayout() {
+const OPTIONS = { headerShown: false };
+
+function Bar(props: BottomTabBarProps) {
   const { t } = useTranslation();
-  usePaywallAfterSignIn();
-  const unread = useUnreadConversations();
+  const tabs: TabItem[] = [
+    { name: 'index', label: t('tabs.content'), icon: 'home' },
+    { name: 'fitness', label: t('tabs.fitness'), icon: 'barbell' },
+    { name: 'questions', label: t('tabs.coaching'), icon: 'help-circle' },
+    { name: 'legal', label: t('tabs.legal'), icon: 'briefcase' },
+    { name: 'community', label: t('tabs.community'), icon: 'chatbubbles', count: useUnreadConversations() },
+    { name: 'profile', label: t('tabs.profile'), icon: 'person' },
+  ];
   return (
-    <Tabs
-      screenOptions={useTabOptions()}
-      tabBar={(props) => (
-        <>
-          <OfflineStrip />
-          <TabBar {...props} />
-        </>
-      )}
-    >
-      <Tabs.Screen name="index" options={{ title: t('tabs.content'), tabBarIcon: tabIcon('home') }} />
-      <Tabs.Screen name="fitness" options={{ title: t('tabs.fitness'), tabBarIcon: tabIcon('barbell') }} />
-      <Tabs.Screen
-        name="questions"
-        options={{ title: t('tabs.coaching'), tabBarIcon: tabIcon('help-circle') }}
-      />
-      <Tabs.Screen name="legal" options={{ title: t('tabs.legal'), tabBarIcon: tabIcon('briefcase') }} />
-      <Tabs.Screen
-        name="community"
-        options={{
-          title: t('tabs.community'),
-          tabBarIcon: tabIcon('chatbubbles'),
-          tabBarBadge: unread || undefined,
-        }}
-      />
-      <Tabs.Screen name="profile" options={{ title: t('tabs.profile'), tabBarIcon: tabIcon('person') }} />
+    <>
+      <OfflineStrip />
+      <TabBar {...props} tabs={tabs} />
+    </>
+  );
+}
+
+export default function TabsLayout() {
+  usePaywallAfterSignIn();
+  return (
+    <Tabs screenOptions={OPTIONS} tabBar={(props) => <Bar {...props} />}>
+      {/* The first tab is where Android's back button leads. */}
+      <Tabs.Screen name="index" />
     </Tabs>
   );
 }

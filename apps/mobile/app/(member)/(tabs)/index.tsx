@@ -4,16 +4,13 @@ import { Screen } from '@/components/ui/screen';
 import { useGreeting } from '@/hooks/content/use-greeting';
 import { useTranslation } from 'react-i18next';
 
-// Made once, so that a new greeting does not redraw it.
-const HOME = (<ContentHome>
-        <NextWorkoutCard />
-      </ContentHome>);
-
 export default function ContentRoute() {
   const { t } = useTranslation('content');
   return (
     <Screen eyebrow={useGreeting()} title={t('headline')} scroll={false}>
-      {HOME}
+      <ContentHome>
+        <NextWorkoutCard />
+      </ContentHome>
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ export default function ProfileRoute() {
       action={<TextLink label={t('edit')} onPress={() => router.push('/edit-profile')} />}
     >
       <ProfileHead />
-<SuspensionBanner />
+      <SuspensionBanner />
       <MembershipCard />
       <ThemeCard />
       <ProfileMenu />

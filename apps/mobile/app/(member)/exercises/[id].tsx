@@ -16,8 +16,12 @@ export default function ExerciseRoute() {
   const { data, error } = resource;
   const card = useFollowedCard(id);
   if (!data && error?.isTemporary && card) {
- return (<Screen back title={card.title}><OfflineGuide card={card} /></Screen>);
-}
+    return (
+      <Screen back title={card.title}>
+        <OfflineGuide card={card} />
+      </Screen>
+    );
+  }
   return (
     <Screen back title={data?.title ?? t('title')} action={data && <FavouriteButton exercise={data} />}>
       <Loaded resource={resource}>

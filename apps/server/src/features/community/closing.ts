@@ -12,12 +12,16 @@ export async function releaseImagesIn(tx: Deps, whichThreads: SQL | undefined): 
     .from(messages)
     .innerJoin(threads, eq(threads.id, messages.threadId))
     .where(and(whichThreads, isNotNull(messages.imageId)));
-  await releaseUploads(tx, rows.map(({ imageId }) => imageId));
+  await releaseUploads(
+    tx,
+    rows.map(({ imageId }) => imageId),
+  );
 }
 
 /** The rows go by their foreign keys. This frees the other side's images and takes her messages off open screens. */
 export async function leaveCommunity(tx: Deps, userId: string): Promise<void> {
   await releaseImagesIn(tx, takesPart(userId));
   const hasPosted = (await tx.db.$count(messages, eq(messages.senderId, userId))) > 0;
-  if (hasPosted || (await tx.db.$count(threads, takesPart(userId))) > 0) await announce(tx.db, { kind: 'changed' });
+  if (hasPosted || (await tx.db.$count(threads, takesPart(userId))) > 0)
+    await announce(tx.db, { kind: 'changed' });
 }

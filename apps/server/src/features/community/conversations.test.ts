@@ -3,10 +3,21 @@ import { communityFrames } from '@coaching/core/community/frames';
 import { describe, expect, it } from 'vitest';
 import { sharedServer } from '../../testing/shared-server';
 import { openSocket } from '../realtime/testing/socket';
-import { heard, joinRoom, listedRoom, makeConversation, makeRoom, readTexts, say, tryToSay, writeMessage } from './testing/chat';
+import {
+  heard,
+  joinRoom,
+  listedRoom,
+  makeConversation,
+  makeRoom,
+  readTexts,
+  say,
+  tryToSay,
+  writeMessage,
+} from './testing/chat';
 
 const server = await sharedServer();
-const couple = async () => [await server.member({ displayName: 'Anna' }), await server.member({ displayName: 'Boris' })] as const;
+const couple = async () =>
+  [await server.member({ displayName: 'Anna' }), await server.member({ displayName: 'Boris' })] as const;
 
 describe('a conversation', () => {
   it('is one per pair, listed from its first message, and delivered with no join', async () => {
@@ -32,7 +43,11 @@ describe('a conversation', () => {
     const params = { id: talk.conversationId };
     await admin.call(communityApi.deleteRoom, { params });
     await writeMessage(server, anna, talk, 'Súkromné');
-    for (const route of [communityApi.conversation, communityApi.conversationMessages, communityApi.roomMessages]) {
+    for (const route of [
+      communityApi.conversation,
+      communityApi.conversationMessages,
+      communityApi.roomMessages,
+    ]) {
       expect((await admin.attempt(route, { params })).status).toBe(404);
     }
     expect((await admin.attempt(communityApi.saveRoom, { params, body: { name: 'Moja' } })).status).toBe(409);
@@ -64,13 +79,17 @@ describe('a block', () => {
     await say(his, room, 'od Borisa');
     expect(await listedRoom(anna, room)).toMatchObject({ unread: 0, preview: null });
     const { id } = await writeMessage(server, third, room, 'pre oboch');
-    await Promise.all([hers, his].flatMap((socket) => [socket.next('refresh'), socket.next('message', { id })]));
+    await Promise.all(
+      [hers, his].flatMap((socket) => [socket.next('refresh'), socket.next('message', { id })]),
+    );
     expect([heard(hers), await readTexts(anna, room)]).toEqual(Array(2).fill(['od Anny', 'pre oboch']));
     expect([heard(his), await readTexts(boris, room)]).toEqual(Array(2).fill(['od Borisa', 'pre oboch']));
     expect(await readTexts(third, room)).toHaveLength(3);
 
     await boris.call(communityApi.unblock, { params: { userId: anna.id } });
-    expect((await anna.call(communityApi.blocks)).items).toEqual([{ id: boris.id, displayName: 'Boris', avatarUrl: null }]);
+    expect((await anna.call(communityApi.blocks)).items).toEqual([
+      { id: boris.id, displayName: 'Boris', avatarUrl: null },
+    ]);
     await anna.call(communityApi.unblock, { params: { userId: boris.id } });
     expect(await readTexts(anna, room)).toHaveLength(3);
   });
@@ -79,10 +98,20 @@ describe('a block', () => {
     const [anna, boris] = await couple();
     const talk = await makeConversation(anna, boris);
     await anna.call(communityApi.block, { params: { userId: boris.id } });
-    for (const [user, other] of [[anna, boris], [boris, anna]] as const) {
-      expect(await tryToSay(await openSocket(server, user), talk, 'Haló')).toMatchObject({ type: 'error', code: 'forbidden' });
-      expect((await user.attempt(communityApi.openConversation, { body: { userId: other.id } })).status).toBe(403);
-      expect((await user.call(communityApi.conversation, { params: { id: talk.conversationId } })).closed).toBe(true);
+    for (const [user, other] of [
+      [anna, boris],
+      [boris, anna],
+    ] as const) {
+      expect(await tryToSay(await openSocket(server, user), talk, 'Haló')).toMatchObject({
+        type: 'error',
+        code: 'forbidden',
+      });
+      expect((await user.attempt(communityApi.openConversation, { body: { userId: other.id } })).status).toBe(
+        403,
+      );
+      expect(
+        (await user.call(communityApi.conversation, { params: { id: talk.conversationId } })).closed,
+      ).toBe(true);
     }
   });
 
@@ -91,7 +120,11 @@ describe('a block', () => {
     await anna.call(communityApi.block, { params: { userId: boris.id } });
     expect((await anna.call(communityApi.profile, { params: { userId: boris.id } })).blocked).toBe(true);
     expect(await boris.call(communityApi.profile, { params: { userId: anna.id } })).toEqual({
-      id: anna.id, displayName: 'Anna', avatarUrl: null, bio: null, blocked: false,
+      id: anna.id,
+      displayName: 'Anna',
+      avatarUrl: null,
+      bio: null,
+      blocked: false,
     });
     expect((await anna.attempt(communityApi.block, { params: { userId: anna.id } })).status).toBe(400);
   });

@@ -50,20 +50,35 @@ export async function listConversations(
   return mapPage(rows, (row) => ({ ...row, other: personOf(deps, row.other) }));
 }
 
-async function describe(deps: Deps, readerId: string, which: SQL | undefined): Promise<Sendable<Conversation>> {
+async function describe(
+  deps: Deps,
+  readerId: string,
+  which: SQL | undefined,
+): Promise<Sendable<Conversation>> {
   const row = found((await conversationsOf(deps.db, sql`${readerId}`, which))[0], NO_CONVERSATION);
   return { ...row, other: personOf(deps, row.other) };
 }
 
-export function describeConversation(deps: Deps, readerId: string, id: string): Promise<Sendable<Conversation>> {
+export function describeConversation(
+  deps: Deps,
+  readerId: string,
+  id: string,
+): Promise<Sendable<Conversation>> {
   return describe(deps, readerId, eq(threads.id, id));
 }
 
-export async function openConversation(deps: Deps, userId: string, otherId: string): Promise<Sendable<Conversation>> {
+export async function openConversation(
+  deps: Deps,
+  userId: string,
+  otherId: string,
+): Promise<Sendable<Conversation>> {
   if (userId === otherId) throw new Refusal('invalid', 'Sebe správu poslať nemôžete.');
   await requireUser(deps, otherId);
   await assertMayWriteTo(deps, userId, otherId);
   const [firstId, secondId] = [userId, otherId].sort();
-  await deps.db.insert(threads).values({ firstId, secondId, lastMessageAt: deps.now() }).onConflictDoNothing();
+  await deps.db
+    .insert(threads)
+    .values({ firstId, secondId, lastMessageAt: deps.now() })
+    .onConflictDoNothing();
   return describe(deps, userId, takesPart(otherId));
 }

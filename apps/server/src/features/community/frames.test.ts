@@ -51,7 +51,9 @@ it('keeps the unread count that it sends equal to the one that it lists', async 
     }
     const last = randomUUID();
     await writeMessage(server, third, place, last);
-    const frame = await eventually(() => idle.received('unread').find(({ preview }) => preview?.text === last));
+    const frame = await eventually(() =>
+      idle.received('unread').find(({ preview }) => preview?.text === last),
+    );
     expect(frame?.count).toBe((await listedRoom(reader, place)).unread);
   });
   await fc.assert(property, { seed: 8, numRuns: 15 });

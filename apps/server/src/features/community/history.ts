@@ -14,7 +14,16 @@ import { placeOf, requireThread, THREAD_REF, type ThreadRef } from './threads';
 import { estrangedFrom, isNewsTo, isVisibleTo } from './visibility';
 
 const { id, seq, senderId, text, imageId, createdAt } = messages;
-const MESSAGE = { id, seq, senderId, text, imageId, createdAt, senderName: users.displayName, avatarId: users.avatarId };
+const MESSAGE = {
+  id,
+  seq,
+  senderId,
+  text,
+  imageId,
+  createdAt,
+  senderName: users.displayName,
+  avatarId: users.avatarId,
+};
 
 const selectHistory = paged({
   order: 'desc',
@@ -79,6 +88,11 @@ export const latestNews = (db: Db, readerId: SQLWrapper, threadId: SQLWrapper) =
     .orderBy(desc(seq))
     .limit(1)
     .as('latest');
-  const preview = { senderId: latest.senderId, senderName: latest.senderName, text: latest.text, createdAt: latest.createdAt };
+  const preview = {
+    senderId: latest.senderId,
+    senderName: latest.senderName,
+    text: latest.text,
+    createdAt: latest.createdAt,
+  };
   return { latest, preview };
 };

@@ -19,7 +19,10 @@ export function personOf(deps: Deps, { id, displayName, avatarId }: Pick<User, k
 }
 
 export async function requireUser({ db }: Deps, userId: string): Promise<User> {
-  return found((await db.select().from(users).where(eq(users.id, userId)))[0], 'Tento používateľ neexistuje.');
+  return found(
+    (await db.select().from(users).where(eq(users.id, userId)))[0],
+    'Tento používateľ neexistuje.',
+  );
 }
 
 const blockOf = (blockerId: string, blockedId: string) =>
@@ -43,7 +46,11 @@ export async function block(deps: Deps, blockerId: string, blockedId: string): P
   if (blockerId === blockedId) throw new Refusal('invalid', 'Seba zablokovať nemôžete.');
   await requireUser(deps, blockedId);
   await inTransaction(deps, async ({ db, now }) => {
-    const made = await db.insert(blocks).values({ blockerId, blockedId, createdAt: now() }).onConflictDoNothing().returning();
+    const made = await db
+      .insert(blocks)
+      .values({ blockerId, blockedId, createdAt: now() })
+      .onConflictDoNothing()
+      .returning();
     if (made.length > 0) await announce(db, { kind: 'changed', userIds: [blockerId, blockedId] });
   });
 }

@@ -26,7 +26,10 @@ export function createRelay(deps: Deps, hub: Hub): Relay {
   /** Membership is judged at each delivery, so that its end needs no event. */
   function audience(userIds: string[] | undefined): Peer[] {
     const now = deps.now();
-    return userIds?.flatMap(hub.peersOf) ?? [...hub.peers].filter(({ viewer }) => isAdmitted(viewer, 'member', now));
+    return (
+      userIds?.flatMap(hub.peersOf) ??
+      [...hub.peers].filter(({ viewer }) => isAdmitted(viewer, 'member', now))
+    );
   }
 
   async function sendCounts(thread: ThreadRef, arrived: StoredMessage[], peers: Peer[]): Promise<void> {
@@ -53,7 +56,11 @@ export function createRelay(deps: Deps, hub: Hub): Relay {
       const hiddenFrom = new Set(message.hiddenFrom);
       for (const peer of readers) if (!hiddenFrom.has(peer.viewer.id)) peer.send(frame);
     }
-    await sendCounts(thread, arrived, peers.filter((peer) => !hasJoined(peer)));
+    await sendCounts(
+      thread,
+      arrived,
+      peers.filter((peer) => !hasJoined(peer)),
+    );
   }
 
   async function frameOf(notice: Notice): Promise<Buffer> {
@@ -73,7 +80,10 @@ export function createRelay(deps: Deps, hub: Hub): Relay {
     async deliver(ids) {
       const stored = (await selectStored(deps.db, { ids })).filter(({ removed }) => !removed);
       for (const thread of new Map(stored.map(({ thread }) => [thread.id, thread])).values()) {
-        await deliverIn(thread, stored.filter((message) => message.thread.id === thread.id));
+        await deliverIn(
+          thread,
+          stored.filter((message) => message.thread.id === thread.id),
+        );
       }
     },
     async tell(notice) {

@@ -28,7 +28,11 @@ const selectRooms = paged({
   key: (row) => [row.order, row.id],
 });
 
-export function listRooms({ db }: Deps, readerId: string, page: PageQuery): Promise<Page<Sendable<ListedRoom>>> {
+export function listRooms(
+  { db }: Deps,
+  readerId: string,
+  page: PageQuery,
+): Promise<Page<Sendable<ListedRoom>>> {
   return selectRooms(db, page, { readerId });
 }
 
@@ -56,7 +60,14 @@ export function saveRoom(deps: Deps, id: string, details: Pick<Room, 'name' | 'd
     }
     await tx.db.insert(threads).values({ id, lastMessageAt: tx.now() });
     const order = sql`(select coalesce(max(${rooms.order}), 0) + 1 from ${rooms})`;
-    return found((await tx.db.insert(rooms).values({ id, ...details, order }).returning())[0]);
+    return found(
+      (
+        await tx.db
+          .insert(rooms)
+          .values({ id, ...details, order })
+          .returning()
+      )[0],
+    );
   });
 }
 

@@ -21,7 +21,9 @@ export function participantsOf({ firstId, secondId }: ThreadRef): string[] | und
 }
 
 export function placeOf(thread: ThreadRef): Pick<Message, keyof Place> {
-  return thread.firstId ? { roomId: null, conversationId: thread.id } : { roomId: thread.id, conversationId: null };
+  return thread.firstId
+    ? { roomId: null, conversationId: thread.id }
+    : { roomId: thread.id, conversationId: null };
 }
 
 const selectThread = prepared((db, { id }: Params<{ id: string }>) =>
@@ -33,8 +35,14 @@ export async function requireThread(deps: Deps, viewer: Viewer, place: Place): P
   if (place.roomId) assertAdmitted(viewer, 'member', deps.now());
   const rows = await selectThread(deps.db, { id: threadIdOf(place) });
   return place.roomId
-    ? found(rows.find((thread) => !participantsOf(thread)), NO_ROOM)
-    : found(rows.find((thread) => participantsOf(thread)?.includes(viewer.id)), NO_CONVERSATION);
+    ? found(
+        rows.find((thread) => !participantsOf(thread)),
+        NO_ROOM,
+      )
+    : found(
+        rows.find((thread) => participantsOf(thread)?.includes(viewer.id)),
+        NO_CONVERSATION,
+      );
 }
 
 /** The mark only moves on, so that a phone which is behind cannot undo another's reading. */

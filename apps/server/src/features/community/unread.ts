@@ -7,7 +7,10 @@ import { participantsOf, type ThreadRef } from './threads';
 import { unreadCount } from './visibility';
 
 const selectCounts = prepared(
-  (db, { userIds, threadId, upTo }: Params<{ userIds: string[]; threadId: string; upTo: number | undefined }>) =>
+  (
+    db,
+    { userIds, threadId, upTo }: Params<{ userIds: string[]; threadId: string; upTo: number | undefined }>,
+  ) =>
     db
       .select({ userId: sql<string>`reader_id`, count: unreadCount(sql`reader_id`, threadId, upTo) })
       .from(sql`unnest(${userIds}::uuid[]) as reader_id`),

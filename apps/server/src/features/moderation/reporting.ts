@@ -24,7 +24,12 @@ async function takeMessage(tx: Deps, reporterId: string, id: string): Promise<Co
 
 async function copyProfile(tx: Deps, id: string): Promise<Copy> {
   const { displayName, bio, avatarId } = await requireUser(tx, id);
-  return { reportedId: id, text: [displayName, bio].filter(Boolean).join('\n'), imageId: avatarId, roomName: null };
+  return {
+    reportedId: id,
+    text: [displayName, bio].filter(Boolean).join('\n'),
+    imageId: avatarId,
+    roomName: null,
+  };
 }
 
 /** A reporter has one report per target. Reporting a user again opens it anew; a message is judged once. */
@@ -34,8 +39,11 @@ export function fileReport(
   { targetType, targetId, reason, note }: Checked<typeof moderationApi.report, 'body'>,
 ): Promise<{ id: string }> {
   return inTransaction(deps, async (tx) => {
-    const copy = await (targetType === 'message' ? takeMessage(tx, reporterId, targetId) : copyProfile(tx, targetId));
-    if (copy.reportedId === reporterId) throw new Refusal('invalid', 'Seba ani svoju správu nahlásiť nemôžete.');
+    const copy = await (targetType === 'message'
+      ? takeMessage(tx, reporterId, targetId)
+      : copyProfile(tx, targetId));
+    if (copy.reportedId === reporterId)
+      throw new Refusal('invalid', 'Seba ani svoju správu nahlásiť nemôžete.');
     const details = { ...copy, reason, note: note || null, status: 'open' as const, createdAt: tx.now() };
     const [report] = await tx.db
       .insert(reports)

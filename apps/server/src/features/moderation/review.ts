@@ -57,7 +57,8 @@ export function decideReport(deps: Deps, id: string, verdict: Verdict): Promise<
     const { targetType, targetId, reportedId } = found(row, 'Toto nahlásenie už neexistuje.');
     const isThisOne = eq(reports.id, id);
     const isOpen = eq(reports.status, 'open');
-    if (verdict === 'dismiss') return tx.db.update(reports).set({ status: 'dismissed' }).where(and(isThisOne, isOpen));
+    if (verdict === 'dismiss')
+      return tx.db.update(reports).set({ status: 'dismissed' }).where(and(isThisOne, isOpen));
 
     if (verdict === 'suspendUser') await suspend(tx, reportedId);
     else if (targetType === 'message') await removeMessage(tx, targetId);

@@ -33,7 +33,9 @@ async function unusedCondition({ db }: Deps): Promise<SQL | undefined> {
     .where(sql`contype = 'f' and confrelid = 'uploads'::regclass`);
   return and(
     ...references.map(({ table, column }) =>
-      notExists(sql`(select from ${sql.raw(table)} as holder where holder.${sql.raw(column)} = ${uploads.id})`),
+      notExists(
+        sql`(select from ${sql.raw(table)} as holder where holder.${sql.raw(column)} = ${uploads.id})`,
+      ),
     ),
   );
 }
@@ -42,9 +44,20 @@ export async function removeIfUnused(deps: Deps, ids: string[]): Promise<void> {
   const unused = await unusedCondition(deps);
   const gone = await inTransaction(deps, async (tx) => {
     // Locked first and judged after, so that a reference which is being stored right now is seen.
-    const present = await tx.db.select({ id: uploads.id }).from(uploads).where(inArray(uploads.id, ids)).orderBy(uploads.id).for('update');
-    const removed = await tx.db.delete(uploads).where(and(inArray(uploads.id, ids), unused)).returning();
-    await releaseUploads(tx, removed.map(({ posterId }) => posterId));
+    const present = await tx.db
+      .select({ id: uploads.id })
+      .from(uploads)
+      .where(inArray(uploads.id, ids))
+      .orderBy(uploads.id)
+      .for('update');
+    const removed = await tx.db
+      .delete(uploads)
+      .where(and(inArray(uploads.id, ids), unused))
+      .returning();
+    await releaseUploads(
+      tx,
+      removed.map(({ posterId }) => posterId),
+    );
     // An id with no row is from an earlier try, which was cut short before it removed the file.
     return ids.filter((id) => removed.some((row) => row.id === id) || !present.some((row) => row.id === id));
   });
@@ -53,12 +66,25 @@ export async function removeIfUnused(deps: Deps, ids: string[]): Promise<void> {
 
 export async function clearUnusedUploads(deps: Deps): Promise<void> {
   const isOld = lt(uploads.createdAt, new Date(deps.now().getTime() - KEPT_UNUSED));
-  const rows = await deps.db.select({ id: uploads.id }).from(uploads).where(and(isOld, await unusedCondition(deps)));
-  await releaseUploads(deps, rows.map(({ id }) => id));
+  const rows = await deps.db
+    .select({ id: uploads.id })
+    .from(uploads)
+    .where(and(isOld, await unusedCondition(deps)));
+  await releaseUploads(
+    deps,
+    rows.map(({ id }) => id),
+  );
 }
 
 /** What others still use, such as a legal attachment or a published video, stays and loses its owner. */
 export async function releaseUploadsOf(deps: Deps, userId: string): Promise<void> {
-  const rows = await deps.db.update(uploads).set({ ownerId: null }).where(eq(uploads.ownerId, userId)).returning({ id: uploads.id });
-  await releaseUploads(deps, rows.map(({ id }) => id));
+  const rows = await deps.db
+    .update(uploads)
+    .set({ ownerId: null })
+    .where(eq(uploads.ownerId, userId))
+    .returning({ id: uploads.id });
+  await releaseUploads(
+    deps,
+    rows.map(({ id }) => id),
+  );
 }

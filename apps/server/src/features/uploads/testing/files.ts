@@ -24,7 +24,9 @@ export function tinyJpeg(author?: string) {
 /** Noise does not compress, so the file has about this size. */
 export function pngOfSize(bytes: number) {
   const side = Math.round(Math.sqrt(bytes / 3));
-  return sharp(randomBytes(side * side * 3), { raw: { width: side, height: side, channels: 3 } }).png().toBuffer();
+  return sharp(randomBytes(side * side * 3), { raw: { width: side, height: side, channels: 3 } })
+    .png()
+    .toBuffer();
 }
 
 export async function tinyPdf(author?: string) {
@@ -38,7 +40,11 @@ export async function tinyPdf(author?: string) {
 export async function pdfOfSize(bytes: number) {
   const pdf = await tinyPdf();
   const header = pdf.indexOf('\n') + 1;
-  return Buffer.concat([pdf.subarray(0, header), Buffer.from('\n'.padStart(bytes - pdf.length, '%')), pdf.subarray(header)]);
+  return Buffer.concat([
+    pdf.subarray(0, header),
+    Buffer.from('\n'.padStart(bytes - pdf.length, '%')),
+    pdf.subarray(header),
+  ]);
 }
 
 export const sampleClip = () => readFile(SAMPLE_CLIP_PATH);

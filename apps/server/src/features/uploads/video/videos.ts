@@ -17,7 +17,10 @@ export async function describeVideo(deps: Deps, id: string): Promise<Uploaded> {
 
 export function setPoster(deps: Deps, viewer: Viewer, id: string, posterId: string): Promise<Uploaded> {
   return inTransaction(deps, async (tx) => {
-    const video = found((await tx.db.select().from(uploads).where(isVideo(id)).for('no key update'))[0], NO_VIDEO);
+    const video = found(
+      (await tx.db.select().from(uploads).where(isVideo(id)).for('no key update'))[0],
+      NO_VIDEO,
+    );
     await claimUploads(tx, viewer, [posterId], 'poster');
     await tx.db.update(uploads).set({ posterId }).where(isVideo(id));
     await releaseUploads(tx, [video.posterId]);
