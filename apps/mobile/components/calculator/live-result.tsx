@@ -1,5 +1,5 @@
-import { calculate, type Figures } from '@coaching/core/calculator/energy';
-import { macroShares } from '@coaching/core/calculator/macros';
+import type { Figures } from '@coaching/core/calculator/energy';
+import { MACROS, type Macro } from '@coaching/core/calculator/macros';
 import { formatNumber } from '@coaching/core/text/numbers';
 import { useSelector } from '@legendapp/state/react';
 import { useTranslation } from 'react-i18next';
@@ -19,17 +19,14 @@ const MOST_SCALE = 1.3;
 
 type Props = { form: CalculatorForm };
 
+/** With one field to go it already shows the headline, with dashes, so that retyping a number moves nothing. */
 export function LiveResult({ form }: Props) {
+  const isNear = useSelector(() => Object.keys(form.read().errors).length <= 1);
   return (
     <Card accessible role="status" aria-live="polite" testID="live-result" style={styles.card}>
-      <ResultOrHint form={form} />
+      {isNear ? <Headline form={form} /> : <Invitation form={form} />}
     </Card>
   );
-}
-
-function ResultOrHint({ form }: Props) {
-  const inputs = useSelector(() => form.read().inputs);
-  return inputs ? <Headline figures={calculate(inputs)} /> : <Hint form={form} />;
 }
 
 function Hint({ form }: Props) {
@@ -38,8 +35,19 @@ function Hint({ form }: Props) {
     const { typed, errors } = form.read();
     if (!AMOUNTS.some((name) => typed[name])) return t('result.start');
     const names = (Object.keys(errors) as FieldName[]).map((name) => t(`fields.${name}`).toLowerCase());
-    return t('result.missing', { fields: names.join(', ') });
+    return names.length > 0 && t('result.missing', { fields: names.join(', ') });
   });
+  return (
+    hint && (
+      <Text variant="meta" maxFontSizeMultiplier={MOST_SCALE}>
+        {hint}
+      </Text>
+    )
+  );
+}
+
+function Invitation({ form }: Props) {
+  const { t } = useTranslation('calculator');
   return (
     <Row gap="md">
       <Icon name="calculator-outline" size={32} tone="primary" />
@@ -47,17 +55,24 @@ function Hint({ form }: Props) {
         <Text variant="cardTitle" maxFontSizeMultiplier={MOST_SCALE}>
           {t('result.incomplete')}
         </Text>
-        <Text variant="meta" maxFontSizeMultiplier={MOST_SCALE}>
-          {hint}
-        </Text>
+        <Hint form={form} />
       </Stack>
     </Row>
   );
 }
 
-function Headline({ figures }: { figures: Figures }) {
+function Figure({ form, name }: Props & { name: keyof Figures }) {
+  const value = useSelector(() => form.read().figures?.[name]);
+  return value === undefined ? '–' : formatNumber(value);
+}
+
+function Share({ form, macro }: Props & { macro: Macro }) {
+  const percent = useSelector(() => form.read().shares?.find((share) => share.macro === macro)?.percent);
+  return <View style={[usePaint().ground[MACRO_COLORS[macro]], { flexGrow: percent }]} />;
+}
+
+function Headline({ form }: Props) {
   const { t } = useTranslation('calculator');
-  const { ground } = usePaint();
   return (
     <>
       <View style={styles.figures}>
@@ -66,7 +81,7 @@ function Headline({ figures }: { figures: Figures }) {
             {t('result.target')}
           </Text>
           <Text variant="number" tone="primary" maxFontSizeMultiplier={MOST_SCALE}>
-            {formatNumber(figures.targetKcal)}
+            <Figure form={form} name="targetKcal" />
             <Text variant="cardTitle" tone="muted" maxFontSizeMultiplier={MOST_SCALE}>
               {' kcal'}
             </Text>
@@ -78,15 +93,18 @@ function Headline({ figures }: { figures: Figures }) {
               <Text variant="meta" maxFontSizeMultiplier={MOST_SCALE} style={styles.name}>
                 {`${t(`result.${name}`)} `}
               </Text>
-              {formatNumber(figures[name])}
+              <Figure form={form} name={name} />
             </Text>
           ))}
         </View>
       </View>
-      <View style={styles.bar}>
-        {macroShares(figures).map(({ macro, percent }) => (
-          <View key={macro} style={[ground[MACRO_COLORS[macro]], { flexGrow: percent }]} />
-        ))}
+      <View style={styles.foot}>
+        <View style={styles.bar}>
+          {MACROS.map((macro) => (
+            <Share key={macro} form={form} macro={macro} />
+          ))}
+        </View>
+        <Hint form={form} />
       </View>
     </>
   );
@@ -95,10 +113,10 @@ function Headline({ figures }: { figures: Figures }) {
 const styles = StyleSheet.create({
   // The form slides under it. It has one height with and without a result, so that the field being typed in stays put.
   card: {
-    minHeight: 102,
+    minHeight: 104,
     justifyContent: 'center',
-    paddingVertical: 12,
-    gap: spacing.xs,
+    paddingVertical: 10,
+    gap: 0,
     zIndex: 1,
     boxShadow: '0 6px 14px -4px rgba(15, 23, 42, 0.22)',
   },
@@ -112,5 +130,6 @@ const styles = StyleSheet.create({
   bases: { alignItems: 'flex-end', paddingBottom: 6 },
   name: { fontWeight: '400' },
   figure: { fontVariant: ['tabular-nums'] },
-  bar: { flexDirection: 'row', gap: 2, height: spacing.sm, borderRadius: radius.pill, overflow: 'hidden' },
+  foot: { minHeight: 18, justifyContent: 'center' },
+  bar: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', gap: 2, height: spacing.sm, borderRadius: radius.pill, overflow: 'hidden' },
 });

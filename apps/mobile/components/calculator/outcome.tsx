@@ -14,6 +14,7 @@ type Props = { form: CalculatorForm; latest?: ShownResult; mealPlans?: readonly 
 
 /** Follows the fields a moment later, so that a keystroke never waits for it. A wrong field clears it at once. */
 export function Outcome({ form, latest, mealPlans }: Props) {
+  'use memo';
   const { t } = useTranslation();
   const { typed, inputs } = useSelector(form.read);
   const settled = useSettled(inputs);

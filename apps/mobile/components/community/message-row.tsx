@@ -46,7 +46,7 @@ export const MessageRow = memo(function MessageRow({ message, opensDay, opensRun
   );
 });
 
-export function WaitingRow({ post }: { post: WaitingPost }) {
+export const WaitingRow = memo(function WaitingRow({ post }: { post: WaitingPost }) {
   const { t } = useTranslation('community');
   return (
     <Stack gap="xs" align="end" style={styles.row}>
@@ -54,7 +54,7 @@ export function WaitingRow({ post }: { post: WaitingPost }) {
       <PendingMark entry={post} />
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingBottom: 6 },

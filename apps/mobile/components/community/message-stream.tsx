@@ -1,4 +1,4 @@
-import type { Message } from '@coaching/core/community/message';
+import type { Message, Place } from '@coaching/core/community/message';
 import type { Page } from '@coaching/core/http/paging';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
@@ -10,11 +10,11 @@ import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
 import { Notice } from '@/components/ui/notice';
 import type { Resource } from '@/hooks/use-resource';
-import type { WaitingPost } from '@/hooks/community/use-thread';
+import { useWaitingPosts } from '@/hooks/community/use-thread';
 import { MessageRow, WaitingRow } from './message-row';
 import { streamRows, type StreamRow } from './stream-rows';
 
-type Props = { history: Resource<Page<Message>>; waiting: WaitingPost[]; onMenu: (message: Message) => void };
+type Props = { history: Resource<Page<Message>>; place: Place; onMenu: (message: Message) => void };
 
 const AS_CHAT = {
   startRenderingFromBottom: true,
@@ -22,10 +22,11 @@ const AS_CHAT = {
   animateAutoScrollToBottom: false,
 };
 
-export function MessageStream({ history, waiting, onMenu }: Props) {
+export function MessageStream({ history, place, onMenu }: Props) {
   const { t } = useTranslation('community');
   const list = useRef<FlashListRef<StreamRow>>(null);
   const { data, error, loadMore } = history;
+  const waiting = useWaitingPosts(place, data);
   const rows = useMemo(() => streamRows(data?.items ?? [], waiting), [data, waiting]);
   const loadOlder = () => data?.nextCursor && void loadMore();
 

@@ -1,7 +1,7 @@
 import type { Message, Place } from '@coaching/core/community/message';
 import { useSelector } from '@legendapp/state/react';
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
@@ -19,7 +19,7 @@ import { MessageStream } from './message-stream';
 
 type Props = Place & { title?: string; subtitle?: string; action?: ReactNode; closed?: boolean };
 
-function ComposerOrReason({ place, closed }: { place: Place; closed?: boolean }) {
+const ComposerOrReason = memo(function ComposerOrReason({ place, closed }: { place: Place; closed?: boolean }) {
   const { t } = useTranslation(['community', 'common']);
   const { suspended } = useMe();
   if (!useAdmitted('member')) {
@@ -32,15 +32,13 @@ function ComposerOrReason({ place, closed }: { place: Place; closed?: boolean })
   }
   if (suspended) return <Banner tone="warning" text={t('composer.suspended')} />;
   return closed ? <Banner text={t('composer.closed')} /> : <Composer place={place} />;
-}
+});
 
 export function ThreadScreen({ roomId, conversationId, closed, subtitle, ...header }: Props) {
   const { t } = useTranslation(['community', 'common']);
   const place = useMemo(() => ({ roomId, conversationId }), [roomId, conversationId]);
-  const { history, waiting } = useThread(place);
+  const history = useThread(place);
   const [chosen, setChosen] = useState<Message>();
-  // Laying the messages out takes several passes, so the tap is answered with the screen's frame first.
-  const isOpened = useDeferredValue(true, false);
   const { divider } = useColors();
   const lineState = t(useOnline() ? 'reconnecting' : 'common:offline');
   const isRefused = history.error?.isTemporary === false;
@@ -54,7 +52,7 @@ export function ThreadScreen({ roomId, conversationId, closed, subtitle, ...head
       footer={!isRefused && <ComposerOrReason place={place} closed={closed} />}
     >
       <View style={[styles.stream, { borderColor: divider }]}>
-        {isOpened && <MessageStream history={history} waiting={waiting} onMenu={setChosen} />}
+        <MessageStream history={history} place={place} onMenu={setChosen} />
       </View>
       {chosen && <MessageMenu message={chosen} onClose={() => setChosen(undefined)} />}
     </Screen>

@@ -11,6 +11,7 @@ import { ConflictChoice } from './conflict-choice';
 type Props = { editor: PlanEditor; actions: PlanActions; wide: boolean };
 
 export function BuilderFooter({ editor: { plan, isDirty }, actions, wide }: Props) {
+  'use memo';
   const { t } = useTranslation(['planning', 'common']);
   if (actions.conflict) return <ConflictChoice conflict={actions.conflict} actions={actions} />;
   const isLive = plan.status === 'published';

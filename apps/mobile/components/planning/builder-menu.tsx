@@ -16,6 +16,7 @@ export function BuilderMenu({
   editor: PlanEditor;
   actions: PlanActions;
 }) {
+  'use memo';
   const { t } = useTranslation(['planning', 'imports']);
   const { sheet, show, choose } = useMenu();
   return (

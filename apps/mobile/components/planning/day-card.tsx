@@ -11,6 +11,7 @@ import { DayFields } from './day-fields';
 import { DayHead, type Opening } from './day-head';
 
 export function DayCard({ editor, day, open, onOpen }: Opening & { editor: PlanEditor; day: PlanDay }) {
+  'use memo';
   const { t } = useTranslation('planning');
   const name = usePlanWords().day(day);
   const [editing, setEditing] = useState(false);

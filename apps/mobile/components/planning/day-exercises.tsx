@@ -16,9 +16,10 @@ import type { PlanEditor } from '@/hooks/planning/use-plan-editor';
 import { ExerciseFields } from './exercise-fields';
 import { ExerciseRow, type EditRows } from './exercise-row';
 
-const FIRST_GROUPS = 2;
+const FIRST_GROUPS = 1;
 
 export function DayExercises({ editor, day }: { editor: PlanEditor; day: PlanDay }) {
+  'use memo';
   const { t } = useTranslation('planning');
   const { divider } = useColors();
   /** While the picker is open: the rows from before, which a second tap must not take away. */
@@ -43,7 +44,7 @@ export function DayExercises({ editor, day }: { editor: PlanEditor; day: PlanDay
     editor.learn(exercise);
   }
 
-  // The tap that opens the day is answered with what fits a phone's screen, and the other rows follow.
+  // The tap that opens the day is answered with its first exercise, and the other rows follow.
   const isWhole = useDeferredValue(true, false);
   const groups = supersetsOf(day.exercises).slice(0, isWhole ? undefined : FIRST_GROUPS);
   return (

@@ -12,6 +12,7 @@ import { DetailsFields } from './details-fields';
 import { PlanStatusBadges } from './plan-status';
 
 export function DetailsCard({ editor }: { editor: PlanEditor }) {
+  'use memo';
   const { t } = useTranslation(['planning', 'exercises']);
   const words = usePlanWords();
   const [open, setOpen] = useState(false);

@@ -34,6 +34,7 @@ export const ExerciseRow = memo(function ExerciseRow({
   editRows,
   onMore,
 }: Props) {
+  'use memo';
   const { t } = useTranslation('planning');
   const colors = useColors();
   const card = cards.get(row.contentId);

@@ -20,6 +20,7 @@ type Props = {
 
 /** While a cell holds something wrong, the plan keeps the value from before the typing began. */
 export function PrescriptionCells({ row, onChange, trailing }: Props) {
+  'use memo';
   const { t } = useTranslation('planning');
   const [typing, setTyping] = useState<{ field: Field; text: string; before: PlanExercise; gave: unknown }>();
   const [error, setError] = useState<{ field: Field; message: string | undefined }>();

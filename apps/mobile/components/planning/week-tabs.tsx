@@ -29,6 +29,7 @@ const WeekTab = memo(function WeekTab({ week, differs, selected, onChange }: Tab
 });
 
 export function WeekTabs({ plan, week, onChange, wrap }: Props) {
+  'use memo';
   const { t } = useTranslation('planning');
   const filled = new Set(plan.days.map((day) => day.week));
   const tabs = (

@@ -49,7 +49,7 @@ export function Screen({ scroll = true, footer, wide, scrollRef, children, ...he
           <View style={column}>
             <ScreenHeader {...header} />
           </View>
-          {scroll ? (
+          {!isFilled ? null : scroll ? (
             <ScrollView
               ref={scrollRef ?? ownRef}
               {...handlers}
@@ -59,12 +59,12 @@ export function Screen({ scroll = true, footer, wide, scrollRef, children, ...he
               contentContainerStyle={styles.grow}
             >
               <Stack ref={contentRef} collapsable={false} style={[column, styles.body, styles.scrolled]}>
-                {isFilled && children}
+                {children}
               </Stack>
             </ScrollView>
           ) : (
             <Stack grow style={[column, styles.body]}>
-              {isFilled && children}
+              {children}
             </Stack>
           )}
           {isFilled && footer ? (

@@ -27,15 +27,9 @@ export function Stack({ gap = 'md', align = 'stretch', grow, style, ...rest }: S
   return <View {...rest} style={[GAPS[gap], ALIGNMENTS[align], grow && styles.grow, style]} />;
 }
 
-export function Row({ gap = 'sm', align = 'center', wrap, between, style, ...rest }: RowProps) {
-  return (
-    <Stack
-      {...rest}
-      gap={gap}
-      align={align}
-      style={[styles.row, wrap && styles.wrap, between && styles.between, style]}
-    />
-  );
+export function Row({ gap = 'sm', align = 'center', grow, wrap, between, style, ...rest }: RowProps) {
+  const flow = [styles.row, wrap && styles.wrap, between && styles.between];
+  return <View {...rest} style={[GAPS[gap], ALIGNMENTS[align], grow && styles.grow, flow, style]} />;
 }
 
 const styles = StyleSheet.create({

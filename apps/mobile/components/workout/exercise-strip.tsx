@@ -49,6 +49,7 @@ export function ExerciseStrip({
 }: {
   workout: GuidedWorkout;
 }) {
+  'use memo';
   const { t } = useTranslation('workout');
   const scrollRef = useRef<ScrollView>(null);
   const { exercises } = session.day;

@@ -2,7 +2,7 @@ import { slotKey } from '@coaching/core/training/log';
 import { cardOf } from '@coaching/core/training/session';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { Banner } from '@/components/ui/banner';
@@ -26,11 +26,14 @@ import { WorkoutControls } from './workout-controls';
 import { WorkoutNotes } from './workout-notes';
 
 export function WorkoutScreen({ workout }: { workout: GuidedWorkout }) {
+  'use memo';
   const { t } = useTranslation(['workout', 'training']);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const isMember = useAdmitted('member');
   const scrollRef = useRef<ScrollView>(null);
-  const { session, sets, steps, card, upcoming } = workout;
+  // A logged set is drawn first in the table and on the button, and the rest of the screen a frame later.
+  const later = useDeferredValue(workout);
+  const { session, sets, steps, card, upcoming, update } = later;
   const { place, day } = session;
   const count = { done: steps.filter((step) => step.logged).length, total: steps.length };
 
@@ -47,7 +50,7 @@ export function WorkoutScreen({ workout }: { workout: GuidedWorkout }) {
     if (count.done < count.total && !(await confirm({ ...question, confirmLabel: t('finishWorkout') })))
       return;
     await markDay(place, 'done');
-    workout.update((current) => ({ ...current, countdown: null }));
+    update((current) => ({ ...current, countdown: null }));
     router.replace(`/history/${slotKey(place)}?finished=1`);
   }
   const onFinish = () => void finish().catch(showFailure);
@@ -63,11 +66,11 @@ export function WorkoutScreen({ workout }: { workout: GuidedWorkout }) {
     >
       {!isMember && <Banner tone="warning" text={t('lapsed')} />}
       <Stack gap="sm">
-        <ExerciseStrip workout={workout} />
+        <ExerciseStrip workout={later} />
         <WorkoutClip card={card} next={upcoming && cardOf(session, upcoming.entry, sets)} />
-        <ExerciseBrief workout={workout} />
+        <ExerciseBrief workout={later} />
         <SetTable workout={workout} />
-        <ExerciseOptions workout={workout} />
+        <ExerciseOptions workout={later} />
       </Stack>
       <WorkoutNotes note={day.note} cues={isMember ? card.cues : undefined} />
     </Screen>

@@ -43,8 +43,8 @@ function useReadMark(place: Place, seq: number | undefined, isLive: boolean): vo
   useEffect(() => (isLive ? () => unsent.current() : undefined), [isLive]);
 }
 
-/** A thread's messages, live while its screen is in front, and the posts that wait to join them. Keep `place` stable. */
-export function useThread(place: Place): { history: Resource<Page<Message>>; waiting: WaitingPost[] } {
+/** A thread's messages, live while its screen is in front. Keep `place` stable. */
+export function useThread(place: Place): Resource<Page<Message>> {
   const history = useResource(...historyOf(place));
   const { refresh, data } = history;
   const isConnected = useSelector(realtime.connected.get);
@@ -59,9 +59,13 @@ export function useThread(place: Place): { history: Resource<Page<Message>>; wai
   }, [isLive, roomId, refresh]);
 
   useReadMark(place, data?.items[0]?.seq, isLive);
+  return history;
+}
 
+/** The posts that wait to join a thread's messages. */
+export function useWaitingPosts(place: Place, data: Page<Message> | undefined): WaitingPost[] {
   const pending = usePending(communityApi.post);
-  const waiting = useMemo(
+  return useMemo(
     () =>
       pending.filter(
         ({ input: { body } }) =>
@@ -69,5 +73,4 @@ export function useThread(place: Place): { history: Resource<Page<Message>>; wai
       ),
     [pending, place, data],
   );
-  return { history, waiting };
 }

@@ -1,4 +1,6 @@
+import { calculate, type Figures } from '@coaching/core/calculator/energy';
 import { calculatorInputs, type CalculatorInputs } from '@coaching/core/calculator/inputs';
+import { macroShares, type MacroShare } from '@coaching/core/calculator/macros';
 import { check } from '@coaching/core/http/check';
 import { now } from '../clock';
 import { asTyped, keptDraft, type Draft, type TypedInputs } from './draft';
@@ -9,6 +11,8 @@ interface FormState {
   typed: TypedInputs;
   /** Undefined while any field is wrong or empty. */
   inputs?: CalculatorInputs;
+  figures?: Figures;
+  shares?: MacroShare[];
   errors: Partial<Record<FieldName, string>>;
 }
 
@@ -35,7 +39,8 @@ export function calculatorForm(
       const { typed } = draft();
       if (state?.typed === typed) return state;
       const { value, fields = {} } = check(calculatorInputs, typed);
-      return (state = { typed, inputs: value, errors: fields });
+      const figures = value && calculate(value);
+      return (state = { typed, inputs: value, figures, shares: figures && macroShares(figures), errors: fields });
     },
     change(name, value) {
       const { typed, changedAt } = draft();
