@@ -1,10 +1,12 @@
 import { plansApi, type CoachPlan } from '@coaching/core/plans/contract';
 import { giveOwnDays, moveDay } from '@coaching/core/plans/edit-days';
 import { trainingApi } from '@coaching/core/training/contract';
+import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import type { TestUser } from '../../testing/server';
 import { sharedServer } from '../../testing/shared-server';
+import { BUSY_FROM, RECOUNT_EVERY, recountBusyPlans } from './stored-figures';
 import { day, editPlan, makePlan } from './testing/builders';
 
 const server = await sharedServer();
@@ -86,4 +88,33 @@ test('progress follows the days through edits, and history outlives the plan', a
   await coach.call(plansApi.remove, { params: plan });
   expect(await member.call(trainingApi.logs)).toEqual(history);
   expect(history.items).toHaveLength(4);
+});
+
+test('a busy plan shows its last count, never an old one, and a quiet plan is counted at once', async () => {
+  const [busy, quiet] = [await makePlan(coach), await makePlan(coach)];
+  await server.deps.db.execute(sql`
+    with made as (
+      insert into users (email, display_name, created_at)
+      select n || '@example.com', n, now() from generate_series(1, ${BUSY_FROM}) n returning id
+    )
+    insert into plan_runs (user_id, plan_id, run, following, changed_at) select id, ${busy.id}, 1, true, now() from made`);
+  async function finishBoth() {
+    const member = await server.member();
+    for (const plan of [busy, quiet]) await tick(member, plan, WHOLE_PLAN);
+  }
+  const finished = async () => [(await figures(busy))?.finished, (await figures(quiet))?.finished];
+
+  await finishBoth();
+  await recountBusyPlans(server.deps);
+  expect(await figures(busy)).toEqual({ started: BUSY_FROM + 1, trainedThisWeek: 1, finished: 1 });
+  await finishBoth();
+  expect(await finished()).toEqual([1, 2]);
+
+  server.clock.advance(RECOUNT_EVERY);
+  await recountBusyPlans(server.deps);
+  expect(await finished()).toEqual([2, 2]);
+
+  await finishBoth();
+  server.clock.advance(3 * RECOUNT_EVERY);
+  expect(await finished()).toEqual([3, 3]);
 });

@@ -6,7 +6,7 @@ import type { Deps } from '../../deps';
 import { planRuns as runs, workoutLogs as logs } from '../training/tables';
 import type { PlanRow } from './tables';
 
-type Schedule = Pick<PlanRow, 'id' | 'weeks' | 'days'>;
+export type Schedule = Pick<PlanRow, 'id' | 'weeks' | 'days'>;
 
 /** A member has finished when, in any one of her runs, no workout of the plan as it is now is left. */
 function countActivity({ db, now }: Deps, plans: Schedule[]) {
@@ -53,7 +53,7 @@ function countActivity({ db, now }: Deps, plans: Schedule[]) {
 }
 
 /** Two queries for all the plans, with one pass over their logs. Gives a look-up by plan id. */
-export async function figuresOf(deps: Deps, plans: Schedule[]): Promise<(planId: string) => PlanFigures> {
+export async function countFigures(deps: Deps, plans: Schedule[]): Promise<(planId: string) => PlanFigures> {
   const starts = await deps.db
     .select({ planId: runs.planId, started: count() })
     .from(runs)

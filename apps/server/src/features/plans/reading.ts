@@ -12,7 +12,7 @@ import type { Deps } from '../../deps';
 import type { Sendable } from '../../http/api';
 import type { Viewer } from '../account/sessions';
 import { exerciseCards } from '../content/exercises';
-import { figuresOf } from './figures';
+import { figuresOf } from './stored-figures';
 import { trainingPlans as plans, type PlanRow } from './tables';
 
 const { id, title, level, weeks, daysPerWeek, contentIds, publishedAt } = plans;

@@ -3,6 +3,7 @@ import type { Deps } from '../../deps';
 import type { Api } from '../../http/api';
 import { removePlan, savePlan } from './editing';
 import { describePlan, listCoachPlans, listPlans } from './reading';
+import { RECOUNT_EVERY, recountBusyPlans } from './stored-figures';
 
 export function plansRoutes(api: Api, deps: Deps): void {
   api.on(plansApi.list, ({ viewer, query }) => listPlans(deps, viewer, query));
@@ -11,4 +12,6 @@ export function plansRoutes(api: Api, deps: Deps): void {
   api.on(plansApi.coachDetail, ({ viewer, params }) => describePlan(deps, viewer, params.id));
   api.on(plansApi.save, ({ viewer, params, body }) => savePlan(deps, viewer, params.id, body));
   api.on(plansApi.remove, ({ params }) => removePlan(deps, params.id));
+
+  deps.jobs.repeat(RECOUNT_EVERY, () => recountBusyPlans(deps));
 }

@@ -1,4 +1,5 @@
 import { LEVELS } from '@coaching/core/content/traits';
+import type { PlanFigures } from '@coaching/core/plans/contract';
 import type { PlanDay } from '@coaching/core/plans/plan';
 import { PLAN_STATUSES } from '@coaching/core/plans/plan-input';
 import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
@@ -27,5 +28,14 @@ export const trainingPlans = pgTable(
   },
   (table) => [index().on(table.status, table.publishedAt, table.id), index().on(table.updatedAt, table.id)],
 );
+
+/** The coach's figures of the plans that too many members follow to count them on each request. */
+export const planFigures = pgTable('plan_figures', {
+  planId: uuid()
+    .primaryKey()
+    .references(() => trainingPlans.id),
+  figures: jsonb().$type<PlanFigures>().notNull(),
+  countedAt: instant().notNull(),
+});
 
 export type PlanRow = typeof trainingPlans.$inferSelect;

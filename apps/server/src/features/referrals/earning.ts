@@ -5,6 +5,7 @@ import type { Deps } from '../../deps';
 import { users } from '../account/tables';
 import { wasListedBefore } from '../membership/listed';
 import { listPayments } from '../membership/payments';
+import { changeMoney } from './queries';
 import { commissions, partners, referrals } from './tables';
 
 /** Takes the code in any case, with spaces, or as the whole link pasted in. */
@@ -59,15 +60,17 @@ export async function settleCommissions(deps: Deps, userId: string): Promise<voi
     : firstPeriodPayments(paid, signedUpAt);
   const idsOf = (payments: typeof paid): string[] => payments.map(({ id }) => id);
 
-  for (const { id, amountCents, paidAt } of earning) {
-    const terms = { amountCents: commissionOn(amountCents), earnedAt: paidAt };
+  await changeMoney(deps.db, partnerUserId, async () => {
+    for (const { id, amountCents, paidAt } of earning) {
+      const terms = { amountCents: commissionOn(amountCents), earnedAt: paidAt };
+      await deps.db
+        .insert(commissions)
+        .values({ partnerUserId, paymentId: id, ...terms })
+        .onConflictDoUpdate({ target: commissions.paymentId, set: terms });
+    }
     await deps.db
-      .insert(commissions)
-      .values({ partnerUserId, paymentId: id, ...terms })
-      .onConflictDoUpdate({ target: commissions.paymentId, set: terms });
-  }
-  await deps.db
-    .update(commissions)
-    .set({ withdrawn: sql`not (${inArray(commissions.paymentId, idsOf(earning))})` })
-    .where(and(eq(commissions.partnerUserId, partnerUserId), inArray(commissions.paymentId, idsOf(paid))));
+      .update(commissions)
+      .set({ withdrawn: sql`not (${inArray(commissions.paymentId, idsOf(earning))})` })
+      .where(and(eq(commissions.partnerUserId, partnerUserId), inArray(commissions.paymentId, idsOf(paid))));
+  });
 }

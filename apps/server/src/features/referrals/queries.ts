@@ -6,7 +6,7 @@ import { paged } from '../../db/paged';
 import { prepared, type Params } from '../../db/prepared';
 import { users } from '../account/tables';
 import { payments } from '../membership/tables';
-import { commissions, partners, payouts } from './tables';
+import { commissions, mayBeDue, partners, payouts } from './tables';
 
 type Now = Placeholder | Date;
 
@@ -63,7 +63,7 @@ export const pageOfPartners = paged({
         and(
           status
             ? eq(partners.status, status)
-            : sql`${partners.signups} > 0 and ${balanceAt(now)} >= ${LEAST_PAYOUT_CENTS}`,
+            : sql`${mayBeDue(partners)} and ${balanceAt(now)} >= ${LEAST_PAYOUT_CENTS}`,
           after,
         ),
       )
@@ -95,6 +95,25 @@ export const pageOfPayouts = paged({
       .$dynamic(),
   key: (row) => [row.paidAt, row.id],
 });
+
+/** Changes to one partner's money take turns, each seeing what the one before has left. Call it in a transaction. */
+export async function changeMoney<Result>(
+  db: Db,
+  partnerId: string,
+  change: () => Promise<Result>,
+): Promise<Result> {
+  const isThePartner = eq(partners.userId, partnerId);
+  await db.select().from(partners).where(isThePartner).for('no key update');
+  const result = await change();
+  const earned = sumOf(
+    sql`from ${commissions} where ${commissions.partnerUserId} = ${partnerId} and not ${commissions.withdrawn}`,
+  );
+  await db
+    .update(partners)
+    .set({ mostOwedCents: sql`${earned} - ${paidOut(partnerId)}` })
+    .where(isThePartner);
+  return result;
+}
 
 /** Marks as paid the approved commissions, oldest first, that the partner's payouts now cover. */
 export async function markCovered(db: Db, partnerId: string, payoutId: string, now: Date): Promise<void> {

@@ -134,6 +134,19 @@ describe('a payout', () => {
     expect(await earned(partner)).toEqual(['1 paid', '1999 paid']);
   });
 
+  test('is due when the payments that make it up arrive at once, or a refund is reversed', async () => {
+    const partner = await makePartner(server);
+    const buyers = await Promise.all(Array.from({ length: 8 }, () => referredUser(server, partner.code)));
+    await Promise.all(buyers.map((buyer) => buyer.pay('p1', 1250)));
+    server.clock.advance(31 * DAY);
+    expect(await listed('due')).toContain(partner.id);
+    await buyers[0].refund('p1');
+    expect(await listed('due')).not.toContain(partner.id);
+    server.clock.advance(1000);
+    await buyers[0].reverseRefund('p1');
+    expect(await listed('due')).toContain(partner.id);
+  });
+
   test('is recorded once, however many requests race or repeat', async () => {
     const { partner } = await partnerWithSale(15_000);
     server.clock.advance(31 * DAY);

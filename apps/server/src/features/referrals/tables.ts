@@ -1,8 +1,14 @@
+import { LEAST_PAYOUT_CENTS } from '@coaching/core/referrals/commission';
 import { PARTNER_STATUSES } from '@coaching/core/referrals/contract';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
 import { ownedByUser, users } from '../account/tables';
 import { payments } from '../membership/tables';
+
+/** The limit is written into the statement, or the database could not use the index. */
+export const mayBeDue = ({ mostOwedCents }: { mostOwedCents: SQLWrapper }): SQL =>
+  sql`${mostOwedCents} >= ${sql.raw(String(LEAST_PAYOUT_CENTS))}`;
 
 export const partners = pgTable(
   'partners',
@@ -18,9 +24,14 @@ export const partners = pgTable(
     payoutAccountId: text(),
     clicks: integer().notNull().default(0),
     signups: integer().notNull().default(0),
+    /** Never less than the balance, as it also counts pending and refunded commissions. It narrows the search for payouts due. */
+    mostOwedCents: integer().notNull().default(0),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.status, table.createdAt, table.userId)],
+  (table) => [
+    index().on(table.status, table.createdAt, table.userId),
+    index('partners_may_be_due').on(table.createdAt, table.userId).where(mayBeDue(table)),
+  ],
 );
 
 const ofPartner = () =>
