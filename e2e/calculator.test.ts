@@ -47,7 +47,8 @@ for (const network of ['online', 'offline']) {
       await expect(page.getByRole('alert')).toHaveCount(0);
       await field(page, 'Hmotnosť').blur();
       await expect(field(page, 'Hmotnosť')).toHaveAccessibleDescription('Zadajte hmotnosť od 35 do 250 kg.');
-      await expect(page.getByText(/kcal/)).toHaveCount(0);
+      await expect(page.getByText(/\d\skcal/)).toHaveCount(0);
+      await expect(result(page)).not.toContainText(/\d/);
       await expect(button(page, 'Uložiť výsledok')).toBeHidden();
     });
   });
@@ -73,6 +74,7 @@ test('the result is in sight while typing above a keyboard, and explains itself'
 
   await button(page, 'Ako sme to vypočítali').click();
   await expect(text(page, '10 × 72,5 kg + 6,25 × 180 cm − 5 × 30 + 5')).toBeVisible();
+  await expect(text(page, 'Celkový výdaj (TDEE): BMR × aktivita')).toBeVisible();
   await expect(text(page, 'Mifflin-St Jeor')).toBeVisible();
   await expect(
     page.getByRole('img', { name: /Bielkoviny 20\s%, Sacharidy 55\s%, Tuky 25\s%/ }),

@@ -239,3 +239,19 @@ test('an admin makes, orders and deletes rooms', async ({ page, server }) => {
   await inSheet(page, 'Odstrániť').click();
   await expect(text(page, 'Strava')).toBeHidden();
 });
+
+test('a failure shows above the open sheet, and outlasts it', async ({ page, server }) => {
+  await makeRoom(server, 'Strava');
+  await openAs(page, server, await server.admin(), '/coach/rooms');
+  await button(page, 'Upraviť: Strava').click();
+  await goOffline(page);
+  await inSheet(page, 'Odstrániť miestnosť').click();
+  await inSheet(page, 'Odstrániť').click();
+  const failure = /Skúste neskôr|pripojen/;
+  await expect(page.getByRole('dialog', { name: 'Upraviť miestnosť' }).getByRole('status')).toContainText(
+    failure,
+  );
+  await inSheet(page, 'Zavrieť').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('status').filter({ hasText: failure })).toBeVisible();
+});

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mealsApi } from '@coaching/core/meals/contract';
 import type { Page } from '@playwright/test';
 import { expect, openAs, test } from './testing/fixtures';
-import { button, expectSoundScreen, field, goOffline, text } from './testing/screen';
+import { button, expectSoundScreen, field, goOffline, inSheet, text } from './testing/screen';
 
 const MEALS = '/fitness?section=meals';
 const soup = { name: 'Kapustnica', kcal: 400, proteinG: 20, carbsG: 35, fatG: 20 };
@@ -79,4 +79,24 @@ test('the coach writes a meal plan, is led to a mistake on another day, edits it
   await button(page, 'Odstrániť jedálniček').click();
   await button(page, 'Odstrániť').click();
   await expect(text(page, 'Zatiaľ žiadne jedálničky')).toBeVisible();
+});
+
+test('the editor asks before it overwrites a colleague, and Back after a reload leads to the workspace', async ({
+  page,
+  server,
+}) => {
+  const coach = await server.coach();
+  const { params, body } = aPlan();
+  await coach.call(mealsApi.save, { params, body });
+  await openAs(page, server, coach, `/coach/meal-plans/${params.id}`);
+  await field(page, 'Názov').fill('Môj');
+  await coach.call(mealsApi.save, { params, body: { ...body, title: 'Kolegov' } });
+  await button(page, 'Uložiť').click();
+  await inSheet(page, 'Zrušiť').click();
+  expect(await coach.call(mealsApi.detail, { params })).toMatchObject({ title: 'Kolegov' });
+
+  await button(page, 'Uložiť').click();
+  await inSheet(page, 'Prepísať').click();
+  await expect(page).toHaveURL(({ pathname }) => pathname === '/coach');
+  expect(await coach.call(mealsApi.detail, { params })).toMatchObject({ title: 'Môj' });
 });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { trainingApi } from '@coaching/core/training/contract';
 import { makePlan } from '../apps/server/src/features/plans/testing/builders';
 import { expect, openAs, test } from './testing/fixtures';
 import { button, expectSoundScreen, inSheet, tab, text } from './testing/screen';
@@ -65,4 +67,18 @@ test('a lapsed member sees locks on the plans, and no workout opens', async ({ p
   await page.goto(`${server.url}/fitness?section=plans`);
   await button(page, /Silový základ.*Len pre členov/).click();
   await expect(page).toHaveURL(/paywall/);
+});
+
+test('a year-long plan keeps its weeks in one row, and opens at the week in hand', async ({
+  page,
+  server,
+}) => {
+  const plan = await makePlan(await server.coach(), { weeks: 52 });
+  const member = await server.member();
+  const body = { planId: plan.id, week: 40, day: 1, doneAt: new Date().toISOString() };
+  await member.call(trainingApi.saveLog, { params: { id: randomUUID() }, body });
+  await openAs(page, server, member, `/plans/${plan.id}`);
+  await expect(page.getByRole('radio', { name: 'Týždeň 40', checked: true })).toBeInViewport();
+  expect((await page.getByRole('radiogroup').boundingBox()).height).toBeLessThan(60);
+  await expectSoundScreen(page, 'plan-long');
 });

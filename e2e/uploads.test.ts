@@ -6,7 +6,7 @@ import { filesOnDisk, readyVideo, upload } from '../apps/server/src/features/upl
 import { film, HEVC } from '../apps/server/src/features/uploads/testing/videos';
 import { hasFfmpeg } from '../apps/server/src/features/uploads/video/ffmpeg';
 import { expect, openAs, test } from './testing/fixtures';
-import { button, expectSoundScreen, goOffline, pickFiles, text } from './testing/screen';
+import { button, expectSoundScreen, goOffline, pickFiles, tab, text } from './testing/screen';
 
 const UPLOADS = '**/v1/uploads?*';
 const clip = async (name: string, buffer?: Buffer) => ({
@@ -154,4 +154,17 @@ test("the coach's document is saved by a member under its own name", async ({ pa
   const [saved] = await Promise.all([page.waitForEvent('download'), button(page, /Jedálniček/).click()]);
   expect(saved.suggestedFilename()).toBe('Jedálniček.pdf');
   expect(await readFile(await saved.path())).toEqual(pdf);
+});
+
+test('signing out warns of clips that are still on their way', async ({ page, server }) => {
+  await page.route(UPLOADS, () => {});
+  await openAs(page, server, await server.coach(), '/coach/videos');
+  await pickFiles(button(page, 'Vybrať videá'), await clip('drep.mp4'));
+  await expect(row(page, 'drep.mp4')).toContainText('Nahráva sa');
+  await button(page, 'Späť').click();
+  await expect(page).toHaveURL(/\/coach$/);
+  await button(page, 'Späť').click();
+  await tab(page, 'Profil').click();
+  await button(page, 'Odhlásiť sa').click();
+  await expect(text(page, 'Videá sa ešte nahrávajú')).toBeVisible();
 });

@@ -22,10 +22,11 @@ export const test = base.extend<Fixtures>({
     await server.close();
   },
   demo: async ({ server }, provide) => provide(await startDemo(server)),
-  // Depends on the server so that the browser lets go of it first. An uncaught error fails the test.
+  // Depends on the server so that the browser lets go of it first. An uncaught error or a missing text fails the test.
   context: async ({ context, server }, provide) => {
     const errors: string[] = [];
     context.on('weberror', (failure) => errors.push(failure.error().message));
+    context.on('console', (line) => line.text().startsWith('Missing text') && errors.push(line.text()));
     await provide(context);
     server.api.app.server.closeAllConnections();
     expect(errors).toEqual([]);

@@ -1,22 +1,21 @@
-import { once } from 'node:events';
-import { SMTPServer } from 'smtp-server';
 import { freePort } from '../../apps/server/src/testing/postgres';
 import { startProcess } from '../../apps/server/src/testing/process';
+import { createSmtp } from '../../apps/server/src/testing/smtp';
 import { createStorage } from '../../apps/server/src/testing/storage';
 import { test as base } from './fixtures';
 
 /** The built `coaching` command as an operator runs it, with its own storage, address and mail server. */
 async function install() {
   const storage = await createStorage();
-  const smtp = new SMTPServer({ disabledCommands: ['STARTTLS', 'AUTH'] });
-  const [port, mailPort] = [await freePort(), await freePort()];
-  await once(smtp.listen(mailPort, '127.0.0.1'), 'listening');
+  const smtp = await createSmtp();
+  await smtp.listen();
+  const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const env = {
     ...storage.env,
     PORT: String(port),
     PUBLIC_URL: url,
-    SMTP_URL: `smtp://127.0.0.1:${mailPort}`,
+    SMTP_URL: smtp.url,
   };
   let running: Awaited<ReturnType<typeof startProcess>> | undefined;
 

@@ -1,14 +1,15 @@
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { palettes, type Colors } from '@/constants/theme';
 import { useScheme } from './use-colors';
 
-type Paint = Record<'ground' | 'edge' | 'ink', Record<keyof Colors, TextStyle>>;
+type Styles<Property extends string> = Record<keyof Colors, Record<Property, string>>;
+type Paint = { ground: Styles<'backgroundColor'>; edge: Styles<'borderColor'>; ink: Styles<'color'> };
 
 function paintOf(colors: Colors): Paint {
-  const each = (property: 'backgroundColor' | 'borderColor' | 'color') =>
+  const each = <Property extends string>(property: Property) =>
     StyleSheet.create(
       Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { [property]: color }])),
-    ) as object as Paint['ink'];
+    ) as object as Styles<Property>;
   return { ground: each('backgroundColor'), edge: each('borderColor'), ink: each('color') };
 }
 

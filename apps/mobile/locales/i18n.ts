@@ -24,11 +24,14 @@ function remembering(t: (key: string, values?: object) => string): TFunction {
   }) as TFunction;
 }
 
-const lookUpIn = i18n.getFixedT.bind(i18n, 'sk') as (namespace: string) => (key: string) => string;
-const byNamespace = new Map(Object.keys(sk).map((name) => [name, remembering(lookUpIn(name))]));
+const makeT = i18n.getFixedT.bind(i18n) as (...scope: unknown[]) => (key: string) => string;
+const byScope = new Map<string, TFunction>();
 // `useTranslation` takes its `t` from here.
-i18n.getFixedT = ((_language: string, namespace: string) =>
-  byNamespace.get(namespace)) as typeof i18n.getFixedT;
+i18n.getFixedT = ((...scope: unknown[]) => {
+  const name = JSON.stringify(scope);
+  if (!byScope.has(name)) byScope.set(name, remembering(makeT(...scope)));
+  return byScope.get(name);
+}) as typeof i18n.getFixedT;
 
 void i18n.use(initReactI18next).init({
   lng: 'sk',
@@ -36,6 +39,9 @@ void i18n.use(initReactI18next).init({
   resources: { sk },
   defaultNS: 'common',
   initAsync: false,
+  // The browser tests fail on this line.
+  saveMissing: true,
+  missingKeyHandler: (_languages, namespace, key) => console.error(`Missing text: ${namespace}:${key}`),
   interpolation: { escapeValue: false },
   react: { useSuspense: false },
 });

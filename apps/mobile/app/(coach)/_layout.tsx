@@ -1,5 +1,8 @@
 import { GuardedStack } from '@/components/session/guarded-stack';
 
+// Back leads here from a screen that was opened by its address.
+export const unstable_settings = { anchor: 'coach/index' };
+
 export default function CoachLayout() {
   return <GuardedStack audience="coach" />;
 }

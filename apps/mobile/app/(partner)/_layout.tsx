@@ -1,5 +1,8 @@
 import { GuardedStack } from '@/components/session/guarded-stack';
 
+// Back leads here from a screen that was opened by its address.
+export const unstable_settings = { anchor: 'partner/index' };
+
 export default function PartnerLayout() {
   return <GuardedStack audience="signedIn" />;
 }

@@ -28,7 +28,7 @@ const stored = {
 test('the fields ask for number keypads, read a comma, and complain only once they are left', async () => {
   await signIn([stored]);
   render(<CalculatorPane />);
-  await screen.findByText('1 780');
+  await screen.findByText('BMR 1 780');
   expect(['Vek', 'Výška', 'Hmotnosť'].map((label) => field(label).props.inputMode)).toEqual([
     'numeric',
     'decimal',
@@ -36,20 +36,20 @@ test('the fields ask for number keypads, read a comma, and complain only once th
   ]);
 
   await act(async () => fireEvent.changeText(field('Hmotnosť'), '7'));
-  expect(screen.queryByText(/kcal/)).toBeNull();
+  expect(screen.queryByText(/\d\skcal|(BMR|TDEE) \d/)).toBeNull();
   expect(screen.queryByText(/od 35 do 250/)).toBeNull();
   fireEvent(field('Hmotnosť'), 'blur');
   expect(screen.getByText(/od 35 do 250/)).toBeTruthy();
 
   await act(async () => fireEvent.changeText(field('Hmotnosť'), '72,5'));
-  expect(screen.getByText('1 705')).toBeTruthy();
+  expect(screen.getByText('BMR 1 705')).toBeTruthy();
 });
 
 test('what was delivered while the calculator was closed is there when it opens offline', async () => {
   const server = await signIn([stored]);
   keepResultCopies();
   render(<CalculatorPane />);
-  await screen.findByText('1 780');
+  await screen.findByText('BMR 1 780');
   screen.unmount();
 
   await saveResult({ ...aMan, weightKg: 79 });
@@ -57,6 +57,6 @@ test('what was delivered while the calculator was closed is there when it opens 
   await waitFor(() => expect(outbox.entries()).toEqual([]));
   server.reachable = false;
   render(<CalculatorPane />);
-  expect(await screen.findByText('1 770')).toBeTruthy();
+  expect(await screen.findByText('BMR 1 770')).toBeTruthy();
   expect(await screen.findByRole('button', { name: 'Uložené v histórii' })).toBeTruthy();
 });

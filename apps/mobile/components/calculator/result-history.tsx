@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useSavedResults } from '@/hooks/calculator/use-saved-results';
 import type { ShownResult } from '@/hooks/calculator/use-unsent-results';
 import { CourseCard } from './course-card';
-import { ExportButton } from './export-button';
+import { ResultsExport } from './results-export';
 import { ProgressChart } from './progress-chart';
 import { ResultRow } from './result-row';
 import { ResultSheet } from './result-sheet';
@@ -32,7 +32,7 @@ export function ResultHistory() {
       back
       scroll={false}
       title={t('history.title')}
-      action={latest && <ExportButton page={list.data} />}
+      action={latest && <ResultsExport page={list.data} />}
       footer={latest && <WeighInButton latest={latest} />}
     >
       {isDrawn && (

@@ -15,14 +15,14 @@ import { messageOf } from '@/services/api/client';
 import { queuePost } from '@/services/community/actions';
 import { showToast } from '@/services/toast';
 
-/** In a browser the box grows with its text, Enter sends, and Shift+Enter starts a line. */
+/** In a browser Enter sends, and Shift+Enter starts a line. */
 function browserProps(send: () => void): object {
   const onKeyPress = (event: KeyboardEvent & { nativeEvent: KeyboardEvent }) => {
     if (event.key !== 'Enter' || event.shiftKey || event.nativeEvent.isComposing) return;
     event.preventDefault();
     send();
   };
-  return { rows: 1, onKeyPress, style: [styles.input, { fieldSizing: 'content' }] };
+  return { rows: 1, onKeyPress };
 }
 
 export function Composer({ place }: { place: Place }) {

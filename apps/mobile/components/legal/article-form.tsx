@@ -9,6 +9,7 @@ import { UnsavedWork } from '@/components/form/unsaved-work';
 import { goBack } from '@/components/ui/screen-header';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { request } from '@/services/api/client';
+import { saveOrAsk } from '@/services/overwrite';
 import { showToast } from '@/services/toast';
 
 const KEPT_FIELDS = ['title', 'body'] as const;
@@ -16,11 +17,14 @@ const KEPT_FIELDS = ['title', 'body'] as const;
 export function ArticleForm({ article }: { article?: LegalArticle }) {
   const { t } = useTranslation(['legal', 'common']);
   const [id] = useState(() => article?.id ?? randomUUID());
+  const [base] = useState(article?.revision);
   const form = useCheckedForm({
     schema: legalApi.saveArticle.body,
     defaults: { title: article?.title ?? '', body: article?.body ?? '', status: article?.status ?? 'draft' },
     async onSubmit(body) {
-      await request(legalApi.saveArticle, { params: { id }, body });
+      await saveOrAsk(base, (revision) =>
+        request(legalApi.saveArticle, { params: { id }, body: { ...body, revision } }),
+      );
       showToast({ text: t('common:saved') });
       goBack();
     },

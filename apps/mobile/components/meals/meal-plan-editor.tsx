@@ -17,6 +17,7 @@ import { useAction } from '@/hooks/use-action';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { request } from '@/services/api/client';
 import { confirm } from '@/services/confirm';
+import { saveOrAsk } from '@/services/overwrite';
 import { showToast } from '@/services/toast';
 import { BLANK_MEAL, DayEditor } from './day-editor';
 
@@ -27,12 +28,13 @@ const KEPT_FIELDS = ['title', 'days'] as const;
 export function MealPlanEditor({ plan }: { plan?: MealPlan }) {
   const { t } = useTranslation(['meals', 'common']);
   const [params] = useState(() => ({ id: plan?.id ?? randomUUID() }));
+  const [base] = useState(plan?.revision);
   const [day, setDay] = useState(0);
   const form = useCheckedForm({
     schema: mealPlanInput,
     defaults: { title: plan?.title ?? '', days: plan?.days.map(({ meals }) => ({ meals })) ?? [BLANK_DAY] },
     async onSubmit(body) {
-      await request(mealsApi.save, { params, body });
+      await saveOrAsk(base, (revision) => request(mealsApi.save, { params, body: { ...body, revision } }));
       showToast({ text: t('common:saved') });
       goBack();
     },

@@ -1,12 +1,9 @@
-import { weekNumbers } from '@coaching/core/plans/outline';
 import { daysOfWeek, type PlanDay, type TrainingPlan } from '@coaching/core/plans/plan';
-import { memo, Fragment, useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Chip } from '@/components/ui/chip';
 import { Section } from '@/components/ui/section';
-import { Row } from '@/components/ui/stack';
 import { DayCard } from './day-card';
+import { WeekChips } from './week-chips';
 
 type Props = {
   plan: Pick<TrainingPlan, 'weeks' | 'days' | 'library'>;
@@ -17,23 +14,6 @@ type Props = {
   renderDay?: (day: PlanDay, week: number) => ReactNode;
 };
 
-type ChipProps = { week: number; isDone?: boolean; selected: boolean; onChoose: (week: number) => void };
-
-const WeekChip = memo(function WeekChip({ week, isDone, selected, onChoose }: ChipProps) {
-  const { t } = useTranslation('training');
-  return (
-    <Chip
-      role="radio"
-      label={String(week)}
-      aria-label={t(isDone ? 'plan.weekDone' : 'week', { week })}
-      icon={isDone ? 'checkmark' : undefined}
-      selected={selected}
-      onPress={() => onChoose(week)}
-      style={styles.chip}
-    />
-  );
-});
-
 export function PlanWeeks({ plan, currentWeek = 1, isWeekDone, renderDay }: Props) {
   const { t } = useTranslation('training');
   const [chosen, setChosen] = useState(currentWeek);
@@ -41,17 +21,7 @@ export function PlanWeeks({ plan, currentWeek = 1, isWeekDone, renderDay }: Prop
   return (
     <Section title={t('week', { week })}>
       {plan.weeks > 1 && (
-        <Row role="radiogroup" aria-label={t('plan.weeks')} gap="xs" wrap>
-          {weekNumbers(plan.weeks).map((number) => (
-            <WeekChip
-              key={number}
-              week={number}
-              isDone={isWeekDone?.(number)}
-              selected={number === week}
-              onChoose={setChosen}
-            />
-          ))}
-        </Row>
+        <WeekChips weeks={plan.weeks} week={week} isWeekDone={isWeekDone} onChoose={setChosen} />
       )}
       {daysOfWeek(plan.days, week).map((day) => (
         <Fragment key={`${week}/${day.id}`}>
@@ -61,5 +31,3 @@ export function PlanWeeks({ plan, currentWeek = 1, isWeekDone, renderDay }: Prop
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ chip: { paddingHorizontal: 10, gap: 2 } });

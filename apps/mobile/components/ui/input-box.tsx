@@ -1,11 +1,14 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { radius, sizes, spacing, typography } from '@/constants/theme';
 import { usePaint } from '@/hooks/use-paint';
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 type Props = InputProps & { invalid?: boolean; leading?: ReactNode; trailing?: ReactNode };
+
+// On a phone a multiline field grows with its text by itself.
+const GROWING = Platform.select<object>({ web: { fieldSizing: 'content' } });
 
 /** The bare outlined input, for places where a visible label would be in the way. Give it an `aria-label`. */
 export function InputBox({ invalid, leading, trailing, style, onFocus, onBlur, ...rest }: Props) {
@@ -19,7 +22,7 @@ export function InputBox({ invalid, leading, trailing, style, onFocus, onBlur, .
       style={[
         styles.box,
         paint,
-        (focused || invalid) && { boxShadow: `inset 0 0 0 1px ${String(ink[outline].color)}` },
+        (focused || invalid) && { boxShadow: `inset 0 0 0 1px ${ink[outline].color}` },
       ]}
     >
       {leading ? <View style={styles.leading}>{leading}</View> : null}
@@ -37,7 +40,7 @@ export function InputBox({ invalid, leading, trailing, style, onFocus, onBlur, .
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, ink.text, style]}
+        style={[styles.input, ink.text, rest.multiline && GROWING, style]}
       />
       {trailing}
     </View>

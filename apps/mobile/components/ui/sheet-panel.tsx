@@ -16,6 +16,7 @@ import { KeyboardClear } from './keyboard-clear';
 import type { SheetProps } from './sheet';
 import { Row, Stack } from './stack';
 import { Text } from './text';
+import { ToastHost } from './toast-host';
 
 const SLIDE = { duration: 200 };
 
@@ -89,6 +90,7 @@ export function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'open'
           </BottomSheet>
         </View>
       </KeyboardClear>
+      <ToastHost />
     </GestureHandlerRootView>
   );
 }

@@ -1,9 +1,10 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import type { ToastMessage } from '@/services/toast';
+import { handOverToast, type ToastMessage } from '@/services/toast';
 import { MESSAGE_ICONS } from './banner';
 import { Icon } from './icon';
 import { Row } from './stack';
@@ -34,9 +35,16 @@ function ToastCard({ props: { text, tone = 'success', action }, hide }: ToastCon
 // The library parks a hidden toast off screen, where a screen reader would still find it.
 const CONFIG: ToastConfig = { message: (toast) => (toast.isVisible ? <ToastCard {...toast} /> : null) };
 
-/** Toasts appear at the top, clear of the keyboard and of pinned buttons. Taps pass through, except on the action. */
+/**
+ * Toasts appear at the top, clear of the keyboard and of pinned buttons. Taps pass through, except on the action.
+ * The app has one host, and so does each open sheet, which would cover the app's.
+ */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  useEffect(() => {
+    const since = performance.now();
+    return () => handOverToast(since);
+  }, []);
   return <Toast config={CONFIG} topOffset={insets.top + spacing.sm} swipeable={false} />;
 }
 

@@ -8,34 +8,21 @@ import {
   type ContentItem,
 } from '@coaching/core/content/item';
 import type { Category } from '@coaching/core/content/traits';
-import { Refusal } from '@coaching/core/http/refusal';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
-import { i18n } from '@/locales/i18n';
 import { request } from '@/services/api/client';
-import { confirm } from '@/services/confirm';
 import { resourceOf } from '@/services/offline/resources';
+import { saveOrAsk } from '@/services/overwrite';
 import { useCheckedForm, type CheckedForm } from '../use-checked-form';
 
 export type ContentForm = CheckedForm<ContentInput>;
 
-const update = ({ id, revision }: ContentItem, fields: ContentFields): Promise<ContentItem> =>
-  request(contentApi.update, { params: { id }, body: { ...fields, revision } });
-
-async function updateOrAsk(base: ContentItem, fields: ContentFields): Promise<ContentItem> {
-  try {
-    return await update(base, fields);
-  } catch (error) {
-    if (!(error instanceof Refusal && error.code === 'conflict')) throw error;
-    const question = {
-      title: i18n.t('content:editor.conflict'),
-      text: i18n.t('content:editor.conflictText'),
-      confirmLabel: i18n.t('content:editor.overwrite'),
-      danger: true,
-    };
-    if (!(await confirm(question))) throw error;
-    return update(await request(contentApi.detail, { params: { id: base.id } }), fields);
-  }
+function update({ id, revision }: ContentItem, fields: ContentFields): Promise<ContentItem> {
+  const params = { id };
+  return saveOrAsk(revision, async (given) => {
+    const base = given ?? (await request(contentApi.detail, { params })).revision;
+    return request(contentApi.update, { params, body: { ...fields, revision: base } });
+  });
 }
 
 /** `base` is the version that the editing began from, and undefined for a new item. */
@@ -58,7 +45,7 @@ export function useContentForm(
     schema: contentInput,
     defaults: base ? inputOf(base) : blankInput(category),
     async onSubmit(fields) {
-      const item = await (base ? updateOrAsk(base, fields) : create(fields));
+      const item = await (base ? update(base, fields) : create(fields));
       onSaved(item);
       resourceOf(contentApi.detail, { params: { id: item.id } }).update(() => item);
     },

@@ -76,7 +76,6 @@ export const calculator = {
   history: {
     title: 'Môj vývoj',
     list: 'História výsledkov',
-    export: 'Exportovať do CSV',
     fileName: 'vysledky-kalkulacky.csv',
     reuse: 'Použiť v kalkulačke',
     removed: 'Výsledok je odstránený',

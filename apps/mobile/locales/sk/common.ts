@@ -40,6 +40,12 @@ export const common = {
     overtaken:
       'Obnovili sme vaše neuložené zmeny. Medzitým tu však úpravy uložil niekto iný a uložením ich prepíšete.',
   },
+  overwrite: {
+    title: 'Medzitým túto položku upravil niekto iný',
+    text: 'Chcete jeho zmeny prepísať svojou verziou?',
+    confirm: 'Prepísať',
+  },
+  exportCsv: 'Exportovať do CSV',
   pending: 'čaká na odoslanie',
   unsent: {
     title: 'Neodoslané',

@@ -71,8 +71,5 @@ export const content = {
     publish: 'Zverejniť',
     saveDraft: 'Uložiť koncept',
     unpublish: 'Vrátiť do konceptov',
-    conflict: 'Medzitým túto položku upravil niekto iný',
-    conflictText: 'Chcete jeho zmeny prepísať svojou verziou?',
-    overwrite: 'Prepísať',
   },
 } as const;

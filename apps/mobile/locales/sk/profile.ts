@@ -51,5 +51,6 @@ export const profile = {
     unsent: 'Niečo ešte čaká na odoslanie a odhlásením sa to vymaže.',
     workout: 'Máte nedokončený tréning. Zostanú z neho len série, ktoré sa už odoslali.',
     drafts: 'Prídete o rozpísané texty a neuložené úpravy.',
+    uploads: 'Videá sa ešte nahrávajú a odhlásením sa nahrávanie zruší.',
   },
 } as const;

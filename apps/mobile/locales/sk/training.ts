@@ -83,7 +83,6 @@ export const training = {
     perWeek: 'Tréningy za týždeň',
     perWeekSummary: 'Za posledných {{weeks}} týždňov: {{workouts}}',
     unfinished: 'Nedokončený',
-    export: 'Exportovať do CSV',
   },
   record: {
     title: 'Vaše rekordy',

@@ -4,8 +4,10 @@ import { keptUnder } from '../offline/kept';
 import { outbox } from '../offline/outbox';
 import { logStore } from '../training/logbook';
 import { openWorkout } from '../training/open-workout';
+import { clipQueue } from '../uploads/clips';
+import { isUnderWay } from '../uploads/queue';
 
-export type UnsavedWork = 'unsent' | 'workout' | 'drafts';
+export type UnsavedWork = 'unsent' | 'workout' | 'drafts' | 'uploads';
 
 const DRAFTS = ['edits/', 'chat-draft/', 'plan-draft/'];
 
@@ -21,5 +23,6 @@ export function unsavedWork(): UnsavedWork[] {
   if (outbox.entries().some((entry) => !entry.outlivesSignOut && !entry.quiet)) found.push('unsent');
   if (isTraining()) found.push('workout');
   if (DRAFTS.some((prefix) => keptUnder(prefix).length > 0)) found.push('drafts');
+  if (clipQueue().transfers.peek().some(isUnderWay)) found.push('uploads');
   return found;
 }

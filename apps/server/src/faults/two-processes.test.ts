@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { accountApi } from '@coaching/core/account/contract';
 import { serviceApi } from '@coaching/core/service/contract';
 import { referralsApi } from '@coaching/core/referrals/contract';
 import { DAY } from '@coaching/core/time/calendar';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { waitingJobs } from '../adapters/jobs';
 import { joinRoom, makeRoom, readTexts, say } from '../features/community/testing/chat';
@@ -13,28 +11,24 @@ import { paid, sendFromWeb, SOURCE_SETTINGS, subscriptionOf } from '../features/
 import { openSocket } from '../features/realtime/testing/socket';
 import { makePartner, referredUser } from '../features/referrals/testing/builders';
 import { createClient } from '../testing/client';
-import { freePort, startPostgres } from '../testing/postgres';
+import { startPostgres } from '../testing/postgres';
 import { REAL_SETTINGS, startProcess } from '../testing/process';
 import { eventually, startServer } from '../testing/server';
+import { createSmtp } from '../testing/smtp';
 import { createStorage } from '../testing/storage';
 
 describe.skipIf(!process.env.TEST_DATABASE_URL)('two processes on one PostgreSQL', () => {
-  const mailedTo = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS', 'AUTH'],
-    onData: (stream, { envelope }, done) =>
-      stream.resume().on('end', () => (mailedTo.push(envelope.rcptTo[0].address), done())),
-  });
-  let postgres, storage, env, one, other, cast;
+  const mailedTo = () => smtp.letters.map(({ to }) => to);
+  let smtp, postgres, storage, env, one, other, cast;
   const at = (server, user) => createClient(server.url, user.token);
 
   beforeAll(async () => {
     // Its own, since it is crashed.
     postgres = await startPostgres();
     storage = await createStorage(postgres.url);
-    const port = await freePort();
-    await once(smtp.listen(port, '127.0.0.1'), 'listening');
-    env = { ...storage.env, ...SOURCE_SETTINGS, ...REAL_SETTINGS, SMTP_URL: `smtp://127.0.0.1:${port}` };
+    smtp = await createSmtp();
+    await smtp.listen();
+    env = { ...storage.env, ...SOURCE_SETTINGS, ...REAL_SETTINGS, SMTP_URL: smtp.url };
 
     const setUp = await startServer({ env, mode: 'real' });
     const ending = await Promise.all(Array.from({ length: 12 }, () => setUp.member({ paidDays: 5 })));
@@ -65,10 +59,10 @@ describe.skipIf(!process.env.TEST_DATABASE_URL)('two processes on one PostgreSQL
     const addresses = cast.ending.map(({ email }) => email).sort();
     const watcher = await startServer({ env, mode: 'real' });
     await eventually(
-      async () => mailedTo.length >= addresses.length && (await waitingJobs(watcher.deps.db)).length === 0,
+      async () => mailedTo().length >= addresses.length && (await waitingJobs(watcher.deps.db)).length === 0,
     );
     await watcher.close();
-    expect(mailedTo.sort()).toEqual(addresses);
+    expect(mailedTo().sort()).toEqual(addresses);
   });
 
   test('a payout raced through both is recorded once', async () => {
@@ -125,7 +119,7 @@ describe.skipIf(!process.env.TEST_DATABASE_URL)('two processes on one PostgreSQL
     await expectToActAsOne('štvrtá');
     expect(await readTexts(at(one, cast.member), cast.room)).toEqual(['prvá', 'druhá', 'tretia', 'štvrtá']);
     expect((await at(other, cast.partner).call(referralsApi.dashboard)).payouts).toHaveLength(1);
-    expect(mailedTo).toHaveLength(cast.ending.length);
+    expect(mailedTo()).toHaveLength(cast.ending.length);
     expect(one.output() + other.output()).not.toMatch(
       new RegExp(`${cast.member.token}|@example.com|signature=`),
     );

@@ -1,6 +1,9 @@
 import { Refusal } from '@coaching/core/http/refusal';
 import { HEAVY_WORK, type WorkName } from './work';
 
+// pdf-lib warns of each oddity in a file, which would let an upload write into the server's log.
+console.warn = () => undefined;
+
 export interface Order {
   name: WorkName;
   args: unknown[];

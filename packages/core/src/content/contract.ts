@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { endpoint } from '../http/endpoint';
-import { anyText, byId, id, listOf, typedNumber } from '../http/fields';
+import { baseRevision, anyText, byId, id, listOf } from '../http/fields';
 import { pageOf, paging } from '../http/paging';
 import { contentInput, contentItem, contentSummary } from './item';
 import { CATEGORIES, CONTENT_STATUSES, EQUIPMENT, LEVELS, MUSCLES } from './traits';
@@ -92,7 +92,7 @@ export const contentApi = {
     summary: 'Replace an item; 409 when it has changed since `revision`',
     audience: 'coach',
     params: byId,
-    body: v.object({ ...contentInput.entries, revision: typedNumber({ min: 1, max: 1e9 }) }),
+    body: v.object({ ...contentInput.entries, revision: baseRevision }),
     output: contentItem,
   }),
   publish: endpoint({

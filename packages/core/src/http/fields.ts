@@ -93,3 +93,6 @@ export const email = v.pipe(
 export function consent(message: string): v.GenericSchema<boolean> {
   return v.pipe(v.boolean(message), v.value(true, message));
 }
+
+/** Of the stored copy that an edit began from. */
+export const baseRevision = typedNumber({ min: 1, max: 1e9 });

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { endpoint } from '../http/endpoint';
-import { byId, id, instant, listOf, requiredText } from '../http/fields';
+import { baseRevision, byId, id, instant, listOf, requiredText } from '../http/fields';
 import { pageOf, pageQuery } from '../http/paging';
 
 export const LEGAL_QUESTION_STATUSES = ['open', 'answered', 'closed'] as const;
@@ -33,7 +33,7 @@ const articleSummary = v.object({
   publishedAt: v.nullable(instant),
 });
 
-const article = v.object({ ...articleSummary.entries, body: v.string() });
+const article = v.object({ ...articleSummary.entries, body: v.string(), revision: v.number() });
 
 export type LegalQuestionSummary = v.InferOutput<typeof questionSummary>;
 export type LegalQuestion = v.InferOutput<typeof question>;
@@ -118,13 +118,14 @@ export const legalApi = {
   saveArticle: endpoint({
     method: 'PUT',
     path: '/legal/articles/:id',
-    summary: 'Write or change an article',
+    summary: 'Write or change an article; 409 when it has changed since a given `revision`',
     audience: 'lawyer',
     posts: true,
     params: byId,
     body: v.object({
       title,
       body: requiredText(100_000, 'Napíšte text článku.'),
+      revision: v.optional(baseRevision),
       status: v.picklist(ARTICLE_STATUSES),
     }),
     output: article,

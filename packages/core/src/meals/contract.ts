@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { endpoint } from '../http/endpoint';
-import { byId, id, listOf, requiredText, typedNumber } from '../http/fields';
+import { baseRevision, byId, id, listOf, requiredText, typedNumber } from '../http/fields';
 import { pageOf, pageQuery } from '../http/paging';
 
 /** One page holds them all, so that the app can find the closest ones offline. */
@@ -38,7 +38,7 @@ const nutrition = v.object({ kcal: v.number(), proteinG: v.number(), carbsG: v.n
 const meal = v.object({ name: v.string(), ...nutrition.entries });
 const mealDay = v.object({ day: v.number(), meals: v.array(meal) });
 const mealPlanSummary = v.object({ id, title: v.string(), dayCount: v.number(), daily: nutrition });
-const mealPlan = v.object({ ...mealPlanSummary.entries, days: v.array(mealDay) });
+const mealPlan = v.object({ ...mealPlanSummary.entries, days: v.array(mealDay), revision: v.number() });
 
 export type TypedMealPlan = v.InferInput<typeof mealPlanInput>;
 export type MealPlanInput = v.InferOutput<typeof mealPlanInput>;
@@ -68,10 +68,10 @@ export const mealsApi = {
   save: endpoint({
     method: 'PUT',
     path: '/meal-plans/:id',
-    summary: 'Make or replace a meal plan',
+    summary: 'Make or replace a meal plan; 409 when it has changed since a given `revision`',
     audience: 'coach',
     params: byId,
-    body: mealPlanInput,
+    body: v.object({ ...mealPlanInput.entries, revision: v.optional(baseRevision) }),
     output: mealPlan,
   }),
   remove: endpoint({

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ExportButton } from '@/components/history/export-button';
+import { HistoryExport } from '@/components/history/history-export';
 import { HistoryPanes } from '@/components/history/history-panes';
 import { WithHistory } from '@/components/history/with-history';
 import { Screen } from '@/components/ui/screen';
@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/screen';
 export default function HistoryRoute() {
   const { t } = useTranslation('training');
   return (
-    <Screen back title={t('history.open')} scroll={false} action={<ExportButton />}>
+    <Screen back title={t('history.open')} scroll={false} action={<HistoryExport />}>
       <WithHistory>{(history) => <HistoryPanes history={history} />}</WithHistory>
     </Screen>
   );

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { contentInput, type ContentFields, type ContentInput } from '@coaching/core/content/item';
 import { checked } from '@coaching/core/http/check';
-import { fieldRefusal, found, Refusal } from '@coaching/core/http/refusal';
+import { fieldRefusal, found } from '@coaching/core/http/refusal';
 import { fold } from '@coaching/core/text/fold';
 import { sortKey } from '@coaching/core/text/sort-key';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { changedMeanwhile, nextRevision } from '../../db/revisions';
 import { inTransaction, type Deps } from '../../deps';
 import type { Viewer } from '../account/sessions';
 import { releaseUploads } from '../uploads/service';
@@ -14,7 +15,7 @@ import { fragmentsOf } from './search';
 import { contentItems as items, type ContentRow } from './tables';
 
 const ROWS_PER_INSERT = 500;
-const NEXT_REVISION = sql`${items.revision} + 1`;
+const NEXT_REVISION = nextRevision(items.revision);
 
 function columnsOf(entry: Entry, now: Date, before?: ContentRow): typeof items.$inferInsert {
   const everPublished = entry.status === 'published' || Boolean(before?.everPublished);
@@ -66,8 +67,7 @@ export function changeContent(
   const entry = { ...fields, id };
   return inTransaction(deps, async (tx) => {
     const before = await lockItem(tx, id);
-    if (before.revision !== revision)
-      throw new Refusal('conflict', 'Túto položku medzitým upravil niekto iný.');
+    if (before.revision !== revision) throw changedMeanwhile();
     if (before.category === 'exercise' && entry.category !== 'exercise') {
       throw fieldRefusal('category', 'Cvik nemožno zmeniť na iný druh obsahu, lebo ho môžu používať plány.');
     }

@@ -6,6 +6,7 @@ import type { legalApi, LegalArticle, LegalArticleSummary } from '@coaching/core
 import { and, eq, sql } from 'drizzle-orm';
 import { paged } from '../../db/paged';
 import type { Params } from '../../db/prepared';
+import { changedMeanwhile, nextRevision, unchangedSince } from '../../db/revisions';
 import type { Deps } from '../../deps';
 import type { Sendable } from '../../http/api';
 import type { Viewer } from '../account/sessions';
@@ -54,7 +55,7 @@ export async function saveArticle(
   deps: Deps,
   lawyerId: string,
   articleId: string,
-  content: Checked<typeof legalApi.saveArticle, 'body'>,
+  { revision, ...content }: Checked<typeof legalApi.saveArticle, 'body'>,
 ): Promise<Sendable<LegalArticle>> {
   const now = deps.now();
   const firstPublished = sql`coalesce(${publishedAt}, excluded.published_at)`;
@@ -73,8 +74,11 @@ export async function saveArticle(
         ...content,
         publishedAt: firstPublished,
         listedAt: sql`coalesce(${firstPublished}, ${listedAt})`,
+        revision: nextRevision(articles.revision),
       },
+      setWhere: unchangedSince(articles.revision, revision),
     })
     .returning();
-  return found(saved);
+  if (!saved) throw changedMeanwhile();
+  return saved;
 }

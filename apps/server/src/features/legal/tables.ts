@@ -72,6 +72,7 @@ export const legalArticles = pgTable(
     publishedAt: instant(),
     /** Orders the lists: when it was first published, and until then when it was begun. */
     listedAt: instant().notNull(),
+    revision: integer().notNull().default(1),
   },
   (table) => [index().on(table.listedAt, table.id), index().on(table.lawyerId)],
 );

@@ -18,6 +18,14 @@ const newId = () => ({ id: randomUUID() });
 
 beforeEach(() => server.deps.db.delete(mealPlans).then(() => {}));
 
+test('of two saves from one revision the second is refused, and changes nothing', async () => {
+  const params = newId();
+  const { revision } = await coach.call(mealsApi.save, { params, body });
+  const saveAs = (title) => coach.attempt(mealsApi.save, { params, body: { ...body, title, revision } });
+  expect([(await saveAs('Prvý')).status, (await saveAs('Druhý')).status]).toEqual([200, 409]);
+  expect(await member.call(mealsApi.detail, { params })).toMatchObject({ title: 'Prvý', revision: 2 });
+});
+
 test('the coach makes, changes and removes a plan, and a member reads it', async () => {
   const params = newId();
   const saved = await coach.call(mealsApi.save, { params, body });

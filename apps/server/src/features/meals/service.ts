@@ -10,10 +10,11 @@ import { dailyAverage } from '@coaching/core/meals/nutrition';
 import { eq, ne } from 'drizzle-orm';
 import { paged } from '../../db/paged';
 import { prepared, type Params } from '../../db/prepared';
+import { changedMeanwhile, nextRevision, unchangedSince } from '../../db/revisions';
 import type { Deps } from '../../deps';
 import { mealPlans } from './tables';
 
-const { kcal, proteinG, carbsG, fatG } = mealPlans;
+const { kcal, proteinG, carbsG, fatG, revision } = mealPlans;
 const SUMMARY = {
   id: mealPlans.id,
   title: mealPlans.title,
@@ -30,7 +31,7 @@ const pageOfPlans = paged({
 
 const selectPlan = prepared((db, { id }: Params<{ id: string }>) =>
   db
-    .select({ ...SUMMARY, days: mealPlans.days })
+    .select({ ...SUMMARY, days: mealPlans.days, revision })
     .from(mealPlans)
     .where(eq(mealPlans.id, id)),
 );
@@ -43,7 +44,11 @@ export async function describeMealPlan({ db }: Deps, id: string): Promise<MealPl
   return found((await selectPlan(db, { id }))[0], 'Tento jedálniček už neexistuje.');
 }
 
-export async function saveMealPlan({ db }: Deps, id: string, input: MealPlanInput): Promise<MealPlan> {
+export async function saveMealPlan(
+  { db }: Deps,
+  id: string,
+  input: MealPlanInput & { revision?: number },
+): Promise<MealPlan> {
   if ((await db.$count(mealPlans, ne(mealPlans.id, id))) >= MOST_MEAL_PLANS) {
     throw new Refusal(
       'conflict',
@@ -54,8 +59,17 @@ export async function saveMealPlan({ db }: Deps, id: string, input: MealPlanInpu
   const plan = { id, title: input.title, days, dayCount: days.length };
   const daily = dailyAverage(days);
   const row = { ...plan, ...daily };
-  await db.insert(mealPlans).values(row).onConflictDoUpdate({ target: mealPlans.id, set: row });
-  return { ...plan, daily };
+  const [saved] = await db
+    .insert(mealPlans)
+    .values(row)
+    .onConflictDoUpdate({
+      target: mealPlans.id,
+      set: { ...row, revision: nextRevision(revision) },
+      setWhere: unchangedSince(revision, input.revision),
+    })
+    .returning({ revision });
+  if (!saved) throw changedMeanwhile();
+  return { ...plan, ...saved, daily };
 }
 
 export async function removeMealPlan({ db }: Deps, id: string): Promise<void> {

@@ -7,6 +7,7 @@ export const mealPlans = pgTable(
     id: uuid().primaryKey(),
     title: text().notNull(),
     days: jsonb().$type<MealDay[]>().notNull(),
+    revision: integer().notNull().default(1),
     // The count and the daily averages are kept beside the days, so that a list reads no meals.
     dayCount: integer().notNull(),
     kcal: integer().notNull(),

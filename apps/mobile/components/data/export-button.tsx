@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/icon-button';
+import { useAction } from '@/hooks/use-action';
+import { shareText } from '@/services/uploads/share';
+
+type Props = { fileName: string; makeCsv: () => Promise<string> };
+
+export function ExportButton({ fileName, makeCsv }: Props) {
+  const { t } = useTranslation();
+  const { run, busy } = useAction(async () => shareText(fileName, await makeCsv(), 'text/csv'));
+  return (
+    <IconButton
+      icon="share-outline"
+      tone="primary"
+      label={t('exportCsv')}
+      disabled={busy}
+      onPress={() => void run()}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import { Refusal } from '@coaching/core/http/refusal';
+import { eq, sql, type Column, type SQL } from 'drizzle-orm';
+
+export const changedMeanwhile = (): Refusal =>
+  new Refusal('conflict', 'Túto položku medzitým upravil niekto iný.');
+
+export const nextRevision = (column: Column): SQL => sql`${column} + 1`;
+
+/** The `setWhere` of an upsert that must not undo a save made since `revision`. Without one it replaces anything. */
+export function unchangedSince(column: Column, revision: number | undefined): SQL | undefined {
+  return revision === undefined ? undefined : eq(column, revision);
+}
