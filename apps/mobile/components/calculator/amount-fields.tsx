@@ -1,4 +1,3 @@
-import { useSelector } from '@legendapp/state/react';
 import { useId, useRef, useState, type ComponentProps, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
@@ -6,6 +5,7 @@ import { FieldError } from '@/components/ui/field-error';
 import { InputBox } from '@/components/ui/input-box';
 import { Row, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useFormPart } from '@/hooks/calculator/use-form-part';
 import type { CalculatorForm } from '@/services/calculator/form';
 import { AMOUNTS, type Amount } from '@/services/calculator/draft';
 
@@ -15,10 +15,9 @@ type Props = { form: CalculatorForm; errorId: string; unfinished: Amount | undef
 
 /** "8" on the way to "80" is no mistake, so an error waits until the field is left. */
 function useError(name: Amount, { form, unfinished }: Props): string | undefined {
-  return useSelector(() => {
-    const { typed, errors } = form.read();
-    return typed[name] && name !== unfinished ? errors[name] : undefined;
-  });
+  return useFormPart(form, ({ typed, errors }) =>
+    typed[name] && name !== unfinished ? errors[name] : undefined,
+  );
 }
 
 /** Age, height and weight in one row. Their errors run under the whole row, where they have room. */
@@ -112,7 +111,7 @@ function AmountInput({
   name,
   ...rest
 }: ComponentProps<typeof InputBox> & Pick<FieldProps, 'form' | 'name'>) {
-  return <InputBox {...rest} value={useSelector(() => form.read().typed[name])} />;
+  return <InputBox {...rest} value={useFormPart(form, ({ typed }) => typed[name])} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,4 @@
 import { ACTIVITIES, SEXES } from '@coaching/core/calculator/inputs';
-import { useSelector } from '@legendapp/state/react';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,13 +9,14 @@ import { Icon } from '@/components/ui/icon';
 import { Row, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { radius } from '@/constants/theme';
+import { useFormPart } from '@/hooks/calculator/use-form-part';
 import type { CalculatorForm } from '@/services/calculator/form';
 import { describeActivity } from './words';
 
 type Props = { form: CalculatorForm };
 
-export const SexChoice = memo(function SexChoice({ form: { read, change } }: Props) {
-  const value = useSelector(() => read().typed.sex);
+export const SexChoice = memo(function SexChoice({ form }: Props) {
+  const value = useFormPart(form, ({ typed }) => typed.sex);
   const { t } = useTranslation('calculator');
   return (
     <Row role="radiogroup" aria-label={t('fields.sex')}>
@@ -26,7 +26,7 @@ export const SexChoice = memo(function SexChoice({ form: { read, change } }: Pro
           role="radio"
           label={t(`sex.${sex}`)}
           selected={sex === value}
-          onPress={() => change('sex', sex)}
+          onPress={() => form.change('sex', sex)}
           style={styles.half}
         />
       ))}
@@ -35,8 +35,8 @@ export const SexChoice = memo(function SexChoice({ form: { read, change } }: Pro
 });
 
 /** A prefilled level is folded into one row, so that a returning user sees the whole form at once. */
-export const ActivityChoice = memo(function ActivityChoice({ form: { read, change } }: Props) {
-  const value = useSelector(() => read().typed.activity);
+export const ActivityChoice = memo(function ActivityChoice({ form }: Props) {
+  const value = useFormPart(form, ({ typed }) => typed.activity);
   const { t } = useTranslation('calculator');
   const [unfolded, setUnfolded] = useState(false);
 
@@ -72,7 +72,7 @@ export const ActivityChoice = memo(function ActivityChoice({ form: { read, chang
       value={value}
       onChange={(factor) => {
         setUnfolded(true);
-        change('activity', factor);
+        form.change('activity', factor);
       }}
     />
   );

@@ -1,7 +1,7 @@
 import type { Figures } from '@coaching/core/calculator/energy';
-import { MACROS, type Macro } from '@coaching/core/calculator/macros';
+import { macroShares } from '@coaching/core/calculator/macros';
 import { formatNumber } from '@coaching/core/text/numbers';
-import { useSelector } from '@legendapp/state/react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/card';
@@ -9,6 +9,8 @@ import { Icon } from '@/components/ui/icon';
 import { Row, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { radius, spacing } from '@/constants/theme';
+import { useFormPart } from '@/hooks/calculator/use-form-part';
+import { useSettled } from '@/hooks/use-settled';
 import type { CalculatorForm, FieldName } from '@/services/calculator/form';
 import { usePaint } from '@/hooks/use-paint';
 import { AMOUNTS } from '@/services/calculator/draft';
@@ -21,7 +23,7 @@ type Props = { form: CalculatorForm };
 
 /** With one field to go it already shows the headline, with dashes, so that retyping a number moves nothing. */
 export function LiveResult({ form }: Props) {
-  const isNear = useSelector(() => Object.keys(form.read().errors).length <= 1);
+  const isNear = useFormPart(form, ({ errors }) => Object.keys(errors).length <= 1);
   return (
     <Card accessible role="status" aria-live="polite" testID="live-result" style={styles.card}>
       {isNear ? <Headline form={form} /> : <Invitation form={form} />}
@@ -31,8 +33,7 @@ export function LiveResult({ form }: Props) {
 
 function Hint({ form }: Props) {
   const { t } = useTranslation('calculator');
-  const hint = useSelector(() => {
-    const { typed, errors } = form.read();
+  const hint = useFormPart(form, ({ typed, errors }) => {
     if (!AMOUNTS.some((name) => typed[name])) return t('result.start');
     const names = (Object.keys(errors) as FieldName[]).map((name) => t(`fields.${name}`).toLowerCase());
     return names.length > 0 && t('result.missing', { fields: names.join(', ') });
@@ -62,14 +63,25 @@ function Invitation({ form }: Props) {
 }
 
 function Figure({ form, name }: Props & { name: keyof Figures }) {
-  const value = useSelector(() => form.read().figures?.[name]);
+  const value = useFormPart(form, ({ figures }) => figures?.[name]);
   return value === undefined ? '–' : formatNumber(value);
 }
 
-function Share({ form, macro }: Props & { macro: Macro }) {
-  const percent = useSelector(() => form.read().shares?.find((share) => share.macro === macro)?.percent);
-  return <View style={[usePaint().ground[MACRO_COLORS[macro]], { flexGrow: percent }]} />;
+function SettledBar({ form }: Props) {
+  const figures = useSettled(useFormPart(form, (state) => state.figures));
+  return figures && <MacroBar figures={figures} />;
 }
+
+const MacroBar = memo(function MacroBar({ figures }: { figures: Figures }) {
+  const { ground } = usePaint();
+  return (
+    <View style={styles.bar}>
+      {macroShares(figures).map(({ macro, percent }) => (
+        <View key={macro} style={[ground[MACRO_COLORS[macro]], { flexGrow: percent }]} />
+      ))}
+    </View>
+  );
+});
 
 function Headline({ form }: Props) {
   const { t } = useTranslation('calculator');
@@ -99,11 +111,7 @@ function Headline({ form }: Props) {
         </View>
       </View>
       <View style={styles.foot}>
-        <View style={styles.bar}>
-          {MACROS.map((macro) => (
-            <Share key={macro} form={form} macro={macro} />
-          ))}
-        </View>
+        <SettledBar form={form} />
         <Hint form={form} />
       </View>
     </>
@@ -131,5 +139,14 @@ const styles = StyleSheet.create({
   name: { fontWeight: '400' },
   figure: { fontVariant: ['tabular-nums'] },
   foot: { minHeight: 18, justifyContent: 'center' },
-  bar: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', gap: 2, height: spacing.sm, borderRadius: radius.pill, overflow: 'hidden' },
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    gap: 2,
+    height: spacing.sm,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+  },
 });

@@ -1,7 +1,9 @@
+import type { CalculatorInputs } from '@coaching/core/calculator/inputs';
 import type { MealPlanSummary } from '@coaching/core/meals/contract';
-import { useSelector } from '@legendapp/state/react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/text';
+import { useFormPart } from '@/hooks/calculator/use-form-part';
 import type { CalculatorForm } from '@/services/calculator/form';
 import type { ShownResult } from '@/hooks/calculator/use-unsent-results';
 import { useSettled } from '@/hooks/use-settled';
@@ -14,21 +16,29 @@ type Props = { form: CalculatorForm; latest?: ShownResult; mealPlans?: readonly 
 
 /** Follows the fields a moment later, so that a keystroke never waits for it. A wrong field clears it at once. */
 export function Outcome({ form, latest, mealPlans }: Props) {
-  'use memo';
+  const inputs = useSettled(useFormPart(form, (state) => state.inputs));
+  return <SettledOutcome form={form} latest={latest} mealPlans={mealPlans} inputs={inputs} />;
+}
+
+const SettledOutcome = memo(function SettledOutcome({
+  form,
+  latest,
+  mealPlans,
+  inputs,
+}: Props & { inputs?: CalculatorInputs }) {
   const { t } = useTranslation();
-  const { typed, inputs } = useSelector(form.read);
-  const settled = useSettled(inputs);
+  const goal = useFormPart(form, ({ typed }) => typed.goal);
   return (
     <>
-      <GoalChoice value={typed.goal} inputs={settled} change={form.change} />
-      {inputs && settled && (
+      <GoalChoice value={goal} inputs={inputs} change={form.change} />
+      {inputs && (
         <>
-          <Cautions inputs={settled} />
+          <Cautions inputs={inputs} />
           <SaveButton form={form} latest={latest} />
-          <ResultDetails inputs={settled} mealPlans={mealPlans} />
+          <ResultDetails inputs={inputs} mealPlans={mealPlans} />
         </>
       )}
       <Text variant="meta">{t('disclaimer')}</Text>
     </>
   );
-}
+});

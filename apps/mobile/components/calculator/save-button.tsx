@@ -1,11 +1,11 @@
 import { dayOf } from '@coaching/core/time/calendar';
-import { useSelector } from '@legendapp/state/react';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingMark } from '@/components/data/pending-mark';
 import { Button } from '@/components/ui/button';
 import { Stack } from '@/components/ui/stack';
+import { useFormPart } from '@/hooks/calculator/use-form-part';
 import { useWhileFocused } from '@/hooks/use-while-focused';
 import type { CalculatorForm, FieldName } from '@/services/calculator/form';
 import type { ShownResult } from '@/hooks/calculator/use-unsent-results';
@@ -25,8 +25,7 @@ export const SaveButton = memo(function SaveButton({ form, latest }: Props) {
     await saveResult(inputs);
     showToast({ text: t('result.saved') });
   });
-  const isLatest = useSelector(() => {
-    const { inputs } = form.read();
+  const isLatest = useFormPart(form, ({ inputs }) => {
     return inputs && (Object.keys(inputs) as FieldName[]).every((name) => latest?.[name] === inputs[name]);
   });
   const today = useWhileFocused(() => dayOf(now()));

@@ -13,18 +13,12 @@ const GROWING = Platform.select<object>({ web: { fieldSizing: 'content' } });
 /** The bare outlined input, for places where a visible label would be in the way. Give it an `aria-label`. */
 export function InputBox({ invalid, leading, trailing, style, onFocus, onBlur, ...rest }: Props) {
   const { t } = useTranslation();
-  const { ground, edge, ink } = usePaint();
+  const { ground, edge, ink, ring } = usePaint();
   const [focused, setFocused] = useState(false);
   const outline = invalid ? 'error' : focused ? 'primary' : 'inputBorder';
   const paint = [ground[rest.editable === false ? 'fill' : 'card'], edge[outline]];
   return (
-    <View
-      style={[
-        styles.box,
-        paint,
-        (focused || invalid) && { boxShadow: `inset 0 0 0 1px ${ink[outline].color}` },
-      ]}
-    >
+    <View style={[styles.box, paint, outline !== 'inputBorder' && ring[outline]]}>
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <TextInput
         placeholderTextColor={ink.muted.color}

@@ -43,7 +43,7 @@ export function Screen({ scroll = true, footer, wide, scrollRef, children, ...he
     paddingBottom: homeBar,
   };
   return (
-    <KeyboardClear style={ground.page}>
+    <KeyboardClear style={[ground.page, styles.contained]}>
       <ScrollContext value={scrollTo}>
         <View role="main" style={[styles.fill, safeArea]}>
           <View style={column}>
@@ -82,6 +82,11 @@ export function Screen({ scroll = true, footer, wide, scrollRef, children, ...he
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Keeps a browser from laying out the navigators again for a change inside the screen.
+  contained: Platform.select<object>({
+    web: { position: 'absolute', inset: 0, contain: 'strict' },
+    default: {},
+  }),
   grow: { flexGrow: 1 },
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   wide: { maxWidth: sizes.wideColumn },

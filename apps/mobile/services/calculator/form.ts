@@ -1,25 +1,28 @@
 import { calculate, type Figures } from '@coaching/core/calculator/energy';
 import { calculatorInputs, type CalculatorInputs } from '@coaching/core/calculator/inputs';
-import { macroShares, type MacroShare } from '@coaching/core/calculator/macros';
 import { check } from '@coaching/core/http/check';
 import { now } from '../clock';
 import { asTyped, keptDraft, type Draft, type TypedInputs } from './draft';
 
 export type FieldName = keyof CalculatorInputs;
 
-interface FormState {
+export interface FormState {
   typed: TypedInputs;
   /** Undefined while any field is wrong or empty. */
   inputs?: CalculatorInputs;
   figures?: Figures;
-  shares?: MacroShare[];
   errors: Partial<Record<FieldName, string>>;
 }
 
 export interface CalculatorForm {
-  /** Each part of the screen picks what it shows with `useSelector`, so that a keystroke redraws only what it changes. */
   read(): FormState;
+  subscribe(listener: () => void): () => void;
   change<Name extends FieldName>(name: Name, value: TypedInputs[Name]): void;
+}
+
+function stateOf(typed: TypedInputs): FormState {
+  const { value, fields = {} } = check(calculatorInputs, typed);
+  return { typed, inputs: value, figures: value && calculate(value), errors: fields };
 }
 
 /** Starts from the last values, whether they were typed, saved on any device or taken from the history. */
@@ -27,20 +30,32 @@ export function calculatorForm(
   latest: (CalculatorInputs & { createdAt: string }) | undefined,
 ): CalculatorForm {
   const saved = latest && { typed: asTyped(latest), changedAt: Date.parse(latest.createdAt) };
-  let state: FormState | undefined;
+  const listeners = new Set<() => void>();
+  let stopFollowing: (() => void) | undefined;
+  let state = stateOf(draft().typed);
 
   function draft(): Draft {
     const own = keptDraft.get();
     return saved && saved.changedAt > own.changedAt ? saved : own;
   }
 
+  function follow(): void {
+    const { typed } = draft();
+    if (typed === state.typed) return;
+    state = stateOf(typed);
+    listeners.forEach((listener) => listener());
+  }
+
   return {
-    read() {
-      const { typed } = draft();
-      if (state?.typed === typed) return state;
-      const { value, fields = {} } = check(calculatorInputs, typed);
-      const figures = value && calculate(value);
-      return (state = { typed, inputs: value, figures, shares: figures && macroShares(figures), errors: fields });
+    read: () => state,
+    subscribe(listener) {
+      if (listeners.size === 0) stopFollowing = keptDraft.onChange(follow);
+      listeners.add(listener);
+      follow();
+      return () => {
+        listeners.delete(listener);
+        if (listeners.size === 0) stopFollowing?.();
+      };
     },
     change(name, value) {
       const { typed, changedAt } = draft();

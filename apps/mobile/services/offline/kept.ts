@@ -10,6 +10,7 @@ export interface Kept<Value> {
   /** For what is being typed, which cannot wait for the device: it shows at once, and a failure to store it is ignored. */
   jot(value: Value): void;
   clear(): Promise<void>;
+  onChange: Cell<Value>['onChange'];
 }
 
 const PREFIX = 'kept/';
@@ -55,6 +56,7 @@ export function kept<Value>(name: string, initial: Value): Kept<Value> {
       own.value.set(value);
       own.lastChange = own.lastChange.then(() => store(storage, own.value.peek())).catch(() => undefined);
     },
+    onChange: (listener) => slot().value.onChange(listener),
     clear: () => update(() => initial),
   };
 }
