@@ -17,6 +17,7 @@ export interface ResourceState<Data> {
 export interface CachedResource<Data> {
   path: string;
   state: Cell<ResourceState<Data>>;
+  hasCopy(): boolean;
   /** Joins a fetch that is under way. Like the two below, it never throws: a failure lands in `state`. */
   load(): Promise<void>;
   /** Fetches after any fetch that is under way, for when something has changed since that began. */
@@ -98,6 +99,7 @@ function createResource<Data>(
   return {
     path: declared.path,
     state,
+    hasCopy: () => state.peek().data !== undefined,
     load,
     refresh: () => (running ? (queued ??= running.then(() => ((queued = undefined), load()))) : load()),
     async loadMore() {

@@ -56,5 +56,5 @@ export const catchUp = perAccount((storage) => {
       .catch((error: Refusal) => state.set({ ...state.peek(), error }))
       .finally(() => (running = undefined)));
 
-  return { path: trainingApi.changes.path, state, load, refresh: load };
+  return { path: trainingApi.changes.path, state, hasCopy: () => state.peek().isKnown, load, refresh: load };
 });
