@@ -7,7 +7,7 @@ import type { Deps } from '../../deps';
 import type { Viewer } from '../account/sessions';
 import { uploads } from '../uploads/tables';
 import { addressOf, isEditor, videoUrlOf } from './access';
-import { commonSummaryOf, ITS_VIDEO, selectSummaries, SUMMARY, summaryFor } from './summaries';
+import { ITS_VIDEO, selectSummaries, summariser, SUMMARY } from './summaries';
 import { contentFiles, contentItems as items, favourites } from './tables';
 
 export const NOT_FOUND = 'Tento obsah nie je dostupný.';
@@ -19,7 +19,7 @@ const selectItem = prepared((db, { id, userId }: Params<{ id: string; userId: st
   db
     .select({
       ...DETAIL,
-      ...SUMMARY,
+      summary: SUMMARY,
       width: uploads.width,
       height: uploads.height,
       favouredBy: favourites.userId,
@@ -39,9 +39,10 @@ const selectFiles = prepared((db, { id }: Params<{ id: string }>) =>
     .orderBy(contentFiles.position),
 );
 
-type ItemRow = Awaited<ReturnType<typeof selectItem>>[number];
+type Selected = Awaited<ReturnType<typeof selectItem>>[number];
+type ItemRow = Omit<Selected, 'summary'> & Selected['summary'];
 
-const wasReleased = (row: ItemRow): boolean => row.everPublished && row.status !== 'draft';
+const wasReleased = (row: ItemRow): boolean => row.publishedAt !== null && row.status !== 'draft';
 
 /** A plan may name an exercise in any status, and its clip has to play there. */
 const mayBeInPlan = (row: ItemRow): boolean => row.category === 'exercise' || wasReleased(row);
@@ -52,7 +53,8 @@ async function openItem(
   id: string,
   isShown: (row: ItemRow) => boolean,
 ): Promise<ItemRow> {
-  const rows = await selectItem(deps.db, { id, userId: viewer.id });
+  const selected = await selectItem(deps.db, { id, userId: viewer.id });
+  const rows = selected.map(({ summary, ...detail }) => ({ ...summary, ...detail }));
   const row = found(isEditor(deps, viewer) ? rows[0] : rows.find(isShown), NOT_FOUND);
   if (row.membersOnly) assertAdmitted(viewer, 'member', deps.now());
   return row;
@@ -60,11 +62,9 @@ async function openItem(
 
 export async function describeContent(deps: Deps, viewer: Viewer, id: string): Promise<ContentItem> {
   const row = await openItem(deps, viewer, id, wasReleased);
-  const ids = [...row.easierIds, ...row.harderIds];
-  const related = ids.length > 0 ? await selectSummaries(deps.db, { ids }) : [];
+  const related = await selectSummaries(deps.db, [...row.easierIds, ...row.harderIds]);
   const shown = related.filter((other) => other.status === 'published' || isEditor(deps, viewer));
-  const summaryOf = (item: (typeof related)[number]): ContentSummary =>
-    summaryFor(deps, viewer, commonSummaryOf(deps, item));
+  const summaryOf = summariser(deps, viewer);
   const alternatives = (wanted: string[]): ContentSummary[] =>
     wanted.flatMap((one) => shown.filter((other) => other.id === one)).map((other) => summaryOf(other));
   const files = (await selectFiles(deps.db, { id })).map((file) => ({

@@ -2,6 +2,7 @@ import type { ContentQuery } from '@coaching/core/content/contract';
 import type { ContentSummary } from '@coaching/core/content/item';
 import type { Page } from '@coaching/core/http/paging';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { asInstant } from '../../db/as-object';
 import { coalesced } from '../../db/coalesced';
 import type { Db } from '../../db/database';
 import { mapPage, paged } from '../../db/paged';
@@ -10,7 +11,7 @@ import type { Deps } from '../../deps';
 import type { Viewer } from '../account/sessions';
 import { uploads } from '../uploads/tables';
 import { searchOf, type Search } from './search';
-import { commonSummaryOf, ITS_VIDEO, SUMMARY, summaryFor } from './summaries';
+import { ITS_VIDEO, summariser, SUMMARY } from './summaries';
 import { contentItems as items, favourites } from './tables';
 
 interface Filters
@@ -48,21 +49,21 @@ function listBy(column: 'sortKey' | 'listedAt', order: 'asc' | 'desc') {
     by: [items[column], items.id],
     select: (db, given: Params<Filters>, after) =>
       db
-        .select({ ...SUMMARY, [column]: items[column] } as typeof SUMMARY & { sortKey: typeof items.sortKey })
+        .select({ summary: SUMMARY, place: column === 'listedAt' ? asInstant(items[column]) : items[column] })
         .from(items)
         .leftJoin(uploads, ITS_VIDEO)
         .where(and(matching(db, given), after))
         .$dynamic(),
-    key: (row) => [row[column], row.id],
+    key: (row) => [row.place, row.summary.id],
   });
 }
 
 const LISTS = { title: listBy('sortKey', 'asc'), newest: listBy('listedAt', 'desc') };
 
-const readPage = coalesced(async (deps, query: ContentQuery & Pick<Filters, 'favouredBy'>) => {
+const readPage = coalesced((deps, query: ContentQuery & Pick<Filters, 'favouredBy'>) => {
   const { category, status, muscle, equipment, level, favouredBy } = query;
   const list = LISTS[query.sort ?? (category === 'exercise' ? 'title' : 'newest')];
-  const page = await list(deps.db, query, {
+  return list(deps.db, query, {
     ...(status === 'usable' ? { usable: true } : { status }),
     ...(category === 'article' ? { articles: true } : { category }),
     ...searchOf(query.q),
@@ -71,7 +72,6 @@ const readPage = coalesced(async (deps, query: ContentQuery & Pick<Filters, 'fav
     level,
     favouredBy,
   });
-  return mapPage(page, (row) => commonSummaryOf(deps, row));
 });
 
 export async function listContent(
@@ -80,5 +80,6 @@ export async function listContent(
   query: ContentQuery,
 ): Promise<Page<ContentSummary>> {
   const page = await readPage(deps, { ...query, favouredBy: query.only && viewer.id });
-  return mapPage(page, (common) => summaryFor(deps, viewer, common));
+  const summaryOf = summariser(deps, viewer);
+  return mapPage(page, ({ summary }) => summaryOf(summary));
 }

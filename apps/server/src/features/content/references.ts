@@ -28,8 +28,7 @@ export async function claimMedia(tx: Deps, editor: Viewer, entries: Entry[]): Pr
 /** After the items are stored, since they may name each other. */
 export async function assertAlternatives({ db }: Deps, entries: Entry[]): Promise<void> {
   const ids = entries.flatMap((entry) => [...entry.easierIds, ...entry.harderIds]);
-  if (ids.length === 0) return;
-  const rows = await selectSummaries(db, { ids });
+  const rows = await selectSummaries(db, ids);
   const exercises = new Set(rows.filter((row) => row.category === 'exercise').map((row) => row.id));
   for (const entry of entries) {
     for (const field of ['easierIds', 'harderIds'] as const) {

@@ -1,5 +1,8 @@
 import type { ContentSummary } from '@coaching/core/content/item';
+import type { UploadState } from '@coaching/core/uploads/contract';
 import { eq, sql } from 'drizzle-orm';
+import { asInstant, asObject } from '../../db/as-object';
+import type { Db } from '../../db/database';
 import { prepared, type Params } from '../../db/prepared';
 import type { Deps } from '../../deps';
 import type { Viewer } from '../account/sessions';
@@ -11,51 +14,41 @@ import { contentItems as items } from './tables';
 export const ITS_VIDEO = eq(uploads.id, items.videoId);
 
 /** Needs a left join of `uploads` on `ITS_VIDEO`. */
-export const SUMMARY = {
+export const SUMMARY = asObject({
   id: items.id,
   category: items.category,
   title: items.title,
   membersOnly: items.membersOnly,
   status: items.status,
-  listedAt: items.listedAt,
-  everPublished: items.everPublished,
+  publishedAt: sql<string | null>`case when ${items.everPublished} then ${asInstant(items.listedAt)} end`,
   muscles: items.muscles,
   equipment: items.equipment,
   level: items.level,
   posterId: uploads.posterId,
-  videoState: uploads.state,
+  videoState: sql<UploadState | null>`${uploads.state}`,
   durationSeconds: uploads.durationSeconds,
-};
+});
 
-export const selectSummaries = prepared((db, { ids }: Params<{ ids: string[] }>) =>
+const selectByIds = prepared((db, { ids }: Params<{ ids: string[] }>) =>
   db
-    .select(SUMMARY)
+    .select({ summary: SUMMARY })
     .from(items)
     .leftJoin(uploads, ITS_VIDEO)
     .where(sql`${items.id} = any(${ids}::uuid[])`),
 );
 
-type CommonSummary = Omit<ContentSummary, 'locked'>;
-type SummaryRow = Awaited<ReturnType<typeof selectSummaries>>[number];
+type SummaryRow = Awaited<ReturnType<typeof selectByIds>>[number]['summary'];
 
-/** The part that is the same for every viewer. */
-export function commonSummaryOf(deps: Deps, row: SummaryRow): CommonSummary {
-  return {
-    id: row.id,
-    category: row.category,
-    title: row.title,
-    membersOnly: row.membersOnly,
-    status: row.status,
-    publishedAt: row.everPublished ? row.listedAt.toISOString() : null,
-    posterUrl: optionalFileUrl(deps, row.posterId),
-    videoState: row.videoState,
-    durationSeconds: row.durationSeconds,
-    muscles: row.muscles,
-    equipment: row.equipment,
-    level: row.level,
-  };
+export async function selectSummaries(db: Db, ids: string[]): Promise<SummaryRow[]> {
+  return ids.length > 0 ? (await selectByIds(db, { ids })).map(({ summary }) => summary) : [];
 }
 
-export function summaryFor(deps: Deps, viewer: Viewer, common: CommonSummary): ContentSummary {
-  return { locked: isLocked(deps, viewer, common), ...common };
+/** Gives the way to make this viewer's summary of a row. */
+export function summariser(deps: Deps, viewer: Viewer): (row: SummaryRow) => ContentSummary {
+  const meetsLocks = isLocked(deps, viewer, { membersOnly: true });
+  return (row) => ({
+    locked: row.membersOnly && meetsLocks,
+    posterUrl: optionalFileUrl(deps, row.posterId),
+    ...row,
+  });
 }

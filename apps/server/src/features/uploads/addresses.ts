@@ -15,16 +15,22 @@ const signatureOf = (deps: Deps, id: string, expires: number, payerId: unknown =
   deps.sign('file', `${id}\n${expires}\n${payerId}`);
 
 const MOST_REMEMBERED = 20_000;
-const remembered = new WeakMap<Deps['sign'], Map<string, string>>();
+const remembered = new WeakMap<Deps['sign'], { expires: number; byId: Map<string, string> }>();
+
+function pathOf(deps: Deps, id: string, expires: number, payerId?: string): string {
+  const payer = payerId ? `&payer=${payerId}` : '';
+  const signature = signatureOf(deps, id, expires, payerId);
+  return `${FILES_PATH}/${id}?expires=${expires}${payer}&signature=${signature}`;
+}
 
 /** Every list signs its posters, and within a window the answer is the same for everyone. */
-function sharedSignatureOf(deps: Deps, id: string, expires: number): string {
+function sharedPathOf(deps: Deps, id: string, expires: number): string {
   let known = remembered.get(deps.sign);
-  if (!known || known.size >= MOST_REMEMBERED) remembered.set(deps.sign, (known = new Map()));
-  const key = id + expires;
-  const signature = known.get(key) ?? signatureOf(deps, id, expires);
-  known.set(key, signature);
-  return signature;
+  if (known?.expires !== expires || known.byId.size >= MOST_REMEMBERED)
+    remembered.set(deps.sign, (known = { expires, byId: new Map() }));
+  let path = known.byId.get(id);
+  if (!path) known.byId.set(id, (path = pathOf(deps, id, expires)));
+  return path;
 }
 
 /**
@@ -33,11 +39,9 @@ function sharedSignatureOf(deps: Deps, id: string, expires: number): string {
  */
 export function fileUrl(deps: Deps, uploadId: string, until?: Moment | null, payerId?: string): string {
   const usualEnd = (Math.floor(deps.now().getTime() / WINDOW) + 2) * WINDOW;
+  if (until == null && !payerId) return deps.publicUrl() + sharedPathOf(deps, uploadId, usualEnd);
   const expires = Math.min(usualEnd, new Date(until ?? usualEnd).getTime());
-  const query = payerId
-    ? `expires=${expires}&payer=${payerId}&signature=${signatureOf(deps, uploadId, expires, payerId)}`
-    : `expires=${expires}&signature=${sharedSignatureOf(deps, uploadId, expires)}`;
-  return `${deps.publicUrl()}${FILES_PATH}/${uploadId}?${query}`;
+  return deps.publicUrl() + pathOf(deps, uploadId, expires, payerId);
 }
 
 /** For a viewer whom `audience` admits. Where only her paid time does, the address ends with that time. */
