@@ -85,16 +85,6 @@ test('an attachment’s address ends with the reader’s paid time', async () =>
   expect(await Promise.all(addresses.map(async (url) => (await fetch(url)).status))).toEqual([403, 200]);
 });
 
-test('an article that was saved meanwhile is not overwritten from an older revision', async () => {
-  const params = { id: randomUUID() };
-  const body = { title: 'Záruka', body: 'Text', status: 'draft' } as const;
-  const { revision } = await lawyer.call(legalApi.saveArticle, { params, body });
-  const write = (text) =>
-    lawyer.attempt(legalApi.saveArticle, { params, body: { ...body, body: text, revision } });
-  expect([(await write('Prvý')).status, (await write('Druhý')).status]).toEqual([200, 409]);
-  expect(await lawyer.call(legalApi.article, { params })).toMatchObject({ body: 'Prvý', revision: 2 });
-});
-
 test('only lawyers see a draft, and an article keeps the date of its first publishing', async () => {
   const params = { id: randomUUID() };
   const save = (status) =>
@@ -109,4 +99,14 @@ test('only lawyers see a draft, and an article keeps the date of its first publi
   server.clock.advance(DAY);
   await save('published');
   expect(await member.call(legalApi.article, { params })).toMatchObject({ body: 'Text', publishedAt });
+});
+
+test('an article that was saved meanwhile is not overwritten from an older revision', async () => {
+  const params = { id: randomUUID() };
+  const body = { title: 'Záruka', body: 'Text', status: 'draft' } as const;
+  const { revision } = await lawyer.call(legalApi.saveArticle, { params, body });
+  const write = (text) =>
+    lawyer.attempt(legalApi.saveArticle, { params, body: { ...body, body: text, revision } });
+  expect([(await write('Prvý')).status, (await write('Druhý')).status]).toEqual([200, 409]);
+  expect(await lawyer.call(legalApi.article, { params })).toMatchObject({ body: 'Prvý', revision: 2 });
 });
