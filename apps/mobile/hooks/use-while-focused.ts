@@ -4,7 +4,7 @@ import type { Cell } from '@/utils/cell';
 
 /**
  * Follows a value only on the front screen, so that a change does not also redraw the screens under it.
- * Coming back to the screen redraws it only if the value is another. Without `onChange`, that is the only time it is read.
+ * The value is read again on coming back to the screen, which redraws only if it has changed.
  */
 export function useWhileFocused<Value>(read: () => Value, onChange?: Cell<Value>['onChange']): Value {
   const navigation = useContext(NavigationContext);

@@ -10,10 +10,10 @@ import { Row, Stack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { radius, spacing } from '@/constants/theme';
 import { useFormPart } from '@/hooks/calculator/use-form-part';
-import { useSettled } from '@/hooks/use-settled';
-import type { CalculatorForm, FieldName } from '@/services/calculator/form';
 import { usePaint } from '@/hooks/use-paint';
+import { useSettled } from '@/hooks/use-settled';
 import { AMOUNTS } from '@/services/calculator/draft';
+import type { CalculatorForm, FieldName } from '@/services/calculator/form';
 import { MACRO_COLORS } from './words';
 
 /** The card is pinned, so at the system's largest text it would leave the form no room. */
@@ -140,9 +140,6 @@ const styles = StyleSheet.create({
   figure: { fontVariant: ['tabular-nums'] },
   foot: { minHeight: 18, justifyContent: 'center' },
   bar: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
     flexDirection: 'row',
     gap: 2,
     height: spacing.sm,

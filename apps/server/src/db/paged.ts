@@ -11,6 +11,8 @@ interface List<Values, Query extends PgSelect> {
   by: SQLWrapper[];
   /** `after` belongs in the `where`. End with `.$dynamic()`. */
   select(db: Db, params: Params<Values>, after: SQL | undefined): Query;
+  /** True where one plan suits any such values, as when nothing narrows the list. PostgreSQL may then keep it. */
+  hasOnePlan?(values: Values): boolean;
   /** A row's values for `by`. The client can read them in the cursor. */
   key(row: Awaited<Query>[number]): (string | number | Date | null)[];
 }
@@ -48,7 +50,7 @@ export function paged<Values extends object, Query extends PgSelect>(
   );
 
   return async (db, { limit, cursor }, values) => {
-    const pageSize = limit === USUAL_LIMIT ? undefined : limit + 1;
+    const pageSize = limit === USUAL_LIMIT && list.hasOnePlan?.(values) ? undefined : limit + 1;
     const given = { ...values, ...readCursor(cursor, list.by.length), pageSize };
     const rows = (await run(db, given)) as Awaited<Query>[number][];
     const last = rows.length > limit ? rows[limit - 1] : undefined;

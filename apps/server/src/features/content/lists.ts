@@ -54,6 +54,8 @@ function listBy(column: 'sortKey' | 'listedAt', order: 'asc' | 'desc') {
         .leftJoin(uploads, ITS_VIDEO)
         .where(and(matching(db, given), after))
         .$dynamic(),
+    hasOnePlan: ({ status, muscle, equipment, level, fragments, patterns, favouredBy }) =>
+      status === 'published' && !(muscle || equipment || level || fragments || patterns || favouredBy),
     key: (row) => [row.place, row.summary.id],
   });
 }
