@@ -9,9 +9,8 @@ import { mapPage, paged } from '../../db/paged';
 import type { Params } from '../../db/prepared';
 import type { Deps } from '../../deps';
 import type { Viewer } from '../account/sessions';
-import { uploads } from '../uploads/tables';
 import { searchOf, type Search } from './search';
-import { ITS_VIDEO, summariser, SUMMARY } from './summaries';
+import { summariser, SUMMARY } from './summaries';
 import { contentItems as items, favourites } from './tables';
 
 interface Filters
@@ -51,7 +50,6 @@ function listBy(column: 'sortKey' | 'listedAt', order: 'asc' | 'desc') {
       db
         .select({ summary: SUMMARY, place: column === 'listedAt' ? asInstant(items[column]) : items[column] })
         .from(items)
-        .leftJoin(uploads, ITS_VIDEO)
         .where(and(matching(db, given), after))
         .$dynamic(),
     hasOnePlan: ({ status, muscle, equipment, level, fragments, patterns, favouredBy }) =>

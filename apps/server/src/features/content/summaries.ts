@@ -1,6 +1,6 @@
 import type { ContentSummary } from '@coaching/core/content/item';
 import type { UploadState } from '@coaching/core/uploads/contract';
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { asInstant, asObject } from '../../db/as-object';
 import type { Db } from '../../db/database';
 import { prepared, type Params } from '../../db/prepared';
@@ -13,8 +13,7 @@ import { contentItems as items } from './tables';
 
 export const ITS_VIDEO = eq(uploads.id, items.videoId);
 
-/** Needs a left join of `uploads` on `ITS_VIDEO`. */
-export const SUMMARY = asObject({
+const FIELDS = asObject({
   id: items.id,
   category: items.category,
   title: items.title,
@@ -29,15 +28,17 @@ export const SUMMARY = asObject({
   durationSeconds: uploads.durationSeconds,
 });
 
+type SummaryRow = typeof FIELDS extends SQL<infer Row> ? Row : never;
+
+/** As a subquery it is worked out only for the rows of the page, and not for all that a filter matches. */
+export const SUMMARY = sql<SummaryRow>`(select ${FIELDS} from (select) as item left join ${uploads} on ${ITS_VIDEO})`;
+
 const selectByIds = prepared((db, { ids }: Params<{ ids: string[] }>) =>
   db
     .select({ summary: SUMMARY })
     .from(items)
-    .leftJoin(uploads, ITS_VIDEO)
     .where(sql`${items.id} = any(${ids}::uuid[])`),
 );
-
-type SummaryRow = Awaited<ReturnType<typeof selectByIds>>[number]['summary'];
 
 export async function selectSummaries(db: Db, ids: string[]): Promise<SummaryRow[]> {
   return ids.length > 0 ? (await selectByIds(db, { ids })).map(({ summary }) => summary) : [];
