@@ -14,5 +14,5 @@ export function ResultsExport({ page }: { page?: Page<CalcResult> }) {
     const all = page && !page.nextCursor ? page.items : await fetchAllResults();
     return resultsCsv(withUnsent(all).reverse());
   }
-  return <ExportButton fileName={t('history.fileName')} makeCsv={makeCsv} />;
+  return <ExportButton fileName={() => t('history.fileName')} makeCsv={makeCsv} />;
 }

@@ -3,11 +3,14 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useAction } from '@/hooks/use-action';
 import { shareText } from '@/services/uploads/share';
 
-type Props = { fileName: string; makeCsv: () => Promise<string> };
+type Props = { fileName: () => string; makeCsv: () => Promise<string> };
 
 export function ExportButton({ fileName, makeCsv }: Props) {
   const { t } = useTranslation();
-  const { run, busy } = useAction(async () => shareText(fileName, await makeCsv(), 'text/csv'));
+  const { run, busy } = useAction(async () => {
+    const csv = await makeCsv();
+    await shareText(fileName(), csv, 'text/csv');
+  });
   return (
     <IconButton
       icon="share-outline"

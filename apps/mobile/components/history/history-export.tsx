@@ -14,5 +14,5 @@ async function makeCsv(): Promise<string> {
 
 export function HistoryExport() {
   if (useLogbook().history().length === 0) return null;
-  return <ExportButton fileName={`treningy-${dayOf(now())}.csv`} makeCsv={makeCsv} />;
+  return <ExportButton fileName={() => `treningy-${dayOf(now())}.csv`} makeCsv={makeCsv} />;
 }
