@@ -2,11 +2,10 @@ import { cautionsFor } from '@coaching/core/calculator/cautions';
 import { calculate } from '@coaching/core/calculator/energy';
 import type { CalculatorInputs } from '@coaching/core/calculator/inputs';
 import { formatAmount } from '@coaching/core/text/numbers';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 
-export const Cautions = memo(function Cautions({ inputs }: { inputs: CalculatorInputs }) {
+export function Cautions({ inputs }: { inputs: CalculatorInputs }) {
   const { t } = useTranslation('calculator');
   const { targetKcal, tdee } = calculate(inputs);
   const amounts = { target: formatAmount(targetKcal, 'kcal'), tdee: formatAmount(tdee, 'kcal') };
@@ -17,4 +16,4 @@ export const Cautions = memo(function Cautions({ inputs }: { inputs: CalculatorI
       text={t(`cautions.${caution}`, amounts)}
     />
   ));
-});
+}

@@ -87,7 +87,7 @@ function Headline({ form }: Props) {
   const { t } = useTranslation('calculator');
   return (
     <>
-      <View style={styles.figures}>
+      <Row between wrap align="end">
         <View>
           <Text variant="meta" maxFontSizeMultiplier={MOST_SCALE}>
             {t('result.target')}
@@ -109,7 +109,7 @@ function Headline({ form }: Props) {
             </Text>
           ))}
         </View>
-      </View>
+      </Row>
       <View style={styles.foot}>
         <SettledBar form={form} />
         <Hint form={form} />
@@ -127,13 +127,6 @@ const styles = StyleSheet.create({
     gap: 0,
     zIndex: 1,
     boxShadow: '0 6px 14px -4px rgba(15, 23, 42, 0.22)',
-  },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
   },
   bases: { alignItems: 'flex-end', paddingBottom: 6 },
   name: { fontWeight: '400' },

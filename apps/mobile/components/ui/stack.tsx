@@ -27,9 +27,10 @@ export function Stack({ gap = 'md', align = 'stretch', grow, style, ...rest }: S
   return <View {...rest} style={[GAPS[gap], ALIGNMENTS[align], grow && styles.grow, style]} />;
 }
 
-export function Row({ gap = 'sm', align = 'center', grow, wrap, between, style, ...rest }: RowProps) {
+export function Row({ gap = 'sm', align = 'center', wrap, between, style, ...rest }: RowProps) {
   const flow = [styles.row, wrap && styles.wrap, between && styles.between];
-  return <View {...rest} style={[GAPS[gap], ALIGNMENTS[align], grow && styles.grow, flow, style]} />;
+  // Called rather than nested, which saves a component for every row on the screen. `Stack` uses no hooks.
+  return Stack({ ...rest, gap, align, style: [flow, style] });
 }
 
 const styles = StyleSheet.create({

@@ -28,9 +28,9 @@ function useUpdate(session: Session | undefined): UpdateSession {
   });
   return useCallback((change) => {
     // The stored one may be newer than the shown one, by a keystroke made while a set was being stored.
-    const stored = openWorkout().peek();
+    const stored = openWorkout.get();
     const current = stored?.place === shown.current?.place ? stored : shown.current;
-    if (current) openWorkout().set(change(current));
+    if (current) openWorkout.set(change(current));
   }, []);
 }
 

@@ -47,7 +47,7 @@ export function usePlanTracking(plan: TrainingPlan): PlanTracking {
       }));
     if (!agreed) return;
     // The next workout now comes from this choice. Sets already logged stay in the history.
-    if (kind || wantedRun > run) openWorkout().set(undefined);
+    if (kind || wantedRun > run) openWorkout.set(undefined);
     choose({ run: wantedRun, following: true });
   }
 

@@ -11,8 +11,7 @@ import { useWhileFocused } from '../use-while-focused';
 import { usePlan } from './use-plan';
 
 export function useSessionUnderWay(): Session | undefined {
-  const { underWay, onChange } = openWorkout();
-  return useWhileFocused(underWay, onChange);
+  return useWhileFocused(openWorkout.underWay, openWorkout.onChange);
 }
 
 function sessionFromPlan(plan: TrainingPlan, key: string): Session | undefined {

@@ -12,7 +12,7 @@ export type UnsavedWork = 'unsent' | 'workout' | 'drafts' | 'uploads';
 const DRAFTS = ['edits/', 'chat-draft/', 'plan-draft/'];
 
 function isTraining(): boolean {
-  const session = openWorkout().underWay();
+  const session = openWorkout.underWay();
   if (!session) return false;
   return stateOf(logStore().book.peek().logOf(slotKey(session.place))) === 'begun';
 }
